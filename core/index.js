@@ -1,1 +1,6 @@
+export * from './dates/index.js';
+export * from './errors/index.js';
+export * from './ids/index.js';
+export * from './money/index.js';
 export * from './schemas/index.js';
+export * from './text/index.js';

@@ -1,0 +1,1 @@
+export { UserFacingError } from './UserFacingError.js';

@@ -1,0 +1,1 @@
+export { createId, deriveId } from './ids.js';

@@ -1,0 +1,1 @@
+export { matchesSearch, normalizeForSearch } from './search.js';
