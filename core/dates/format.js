@@ -1,4 +1,4 @@
-import { memoizeFormatter } from '../text/memoizeFormatter.js';
+import { memoizeFactory } from '../text/memoizeFactory.js';
 
 const STYLE_OPTIONS = {
   date: {
@@ -12,7 +12,7 @@ const STYLE_OPTIONS = {
   },
 };
 
-const getFormatter = memoizeFormatter(
+const getFormatter = memoizeFactory(
   (locale, unit, style) =>
     new Intl.DateTimeFormat(locale, {
       ...STYLE_OPTIONS[unit][style],

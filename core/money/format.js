@@ -1,10 +1,10 @@
 import Big from 'big.js';
-import { memoizeFormatter } from '../text/memoizeFormatter.js';
+import { memoizeFactory } from '../text/memoizeFactory.js';
 import { toMajorUnits } from './arithmetic.js';
 import { currencyDigits } from './currencies.js';
 import { normalizeDigits } from './digits.js';
 
-const getCurrencyFormatter = memoizeFormatter(
+const getCurrencyFormatter = memoizeFactory(
   (locale, currency) =>
     new Intl.NumberFormat(locale, {
       style: 'currency',
@@ -15,7 +15,7 @@ const getCurrencyFormatter = memoizeFormatter(
 );
 
 // Hermes on iOS has no formatToParts, so separators and symbols are read from a sample.
-export const getDecimalSeparator = memoizeFormatter(locale =>
+export const getDecimalSeparator = memoizeFactory(locale =>
   new Intl.NumberFormat(locale).format(1.5).includes(',') ? ',' : '.',
 );
 

@@ -1,0 +1,2 @@
+export { friendlyFormatIBAN as formatIban } from 'ibantools';
+export { getPaperFormat, getRegionSuggestions } from './suggestions.js';

@@ -1,0 +1,2 @@
+export const pickFields = (source, fieldNames) =>
+  Object.fromEntries(fieldNames.map(name => [name, source[name]]));
