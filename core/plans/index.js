@@ -1,0 +1,8 @@
+export {
+  EMPTY_USAGE,
+  FREE_ENTITLEMENT,
+  FREE_LIMITS,
+  getRemainingAllowance,
+  isPro,
+} from './allowance.js';
+export { exportEventsSchema, MAX_EXPORT_EVENTS } from './exportEvents.js';
