@@ -1,0 +1,3 @@
+export { createAuthApi } from './authApi.js';
+export { createFirebaseServices } from './createFirebaseServices.js';
+export { createFunctionsApi } from './functionsApi.js';
