@@ -92,6 +92,7 @@ module.exports = {
     'dist/',
     'playwright-report/',
     'test-results/',
+    '/tmp/',
   ],
   overrides: [
     {
