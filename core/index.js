@@ -4,5 +4,6 @@ export * from './ids/index.js';
 export * from './money/index.js';
 export * from './plans/index.js';
 export * from './regions/index.js';
+export * from './requests/index.js';
 export * from './schemas/index.js';
 export * from './text/index.js';

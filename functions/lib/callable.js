@@ -3,7 +3,7 @@ import { HttpsError, onCall } from 'firebase-functions/https';
 
 import { createAccountDeletedError, ensureMarker } from './accounts.js';
 import { verifyRequestToken } from './authentication.js';
-import { logFailure } from './logging.js';
+import { logUnlessRefusal } from './logging.js';
 import { enforceRateLimit, getCallerAddress } from './rateLimits.js';
 import { checkRequestBounds, parseRequest } from './validation.js';
 
@@ -79,10 +79,7 @@ export const createCallable = (
       });
       return await handler({ data, uid, email, services });
     } catch (error) {
-      const isRefusal = error instanceof UserFacingError && !error.cause;
-      if (!isRefusal) {
-        logFailure(services, name, error);
-      }
+      logUnlessRefusal(services, name, error);
       throw toHttpsError(error);
     }
   });

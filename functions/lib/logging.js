@@ -1,3 +1,5 @@
+import { UserFacingError } from '@chalkbill/core';
+
 import { SettingError } from './settings.js';
 
 // `stack` starts with the message, which may span lines.
@@ -20,3 +22,10 @@ const describeError = error => ({
 
 export const logFailure = ({ logger }, operation, error) =>
   logger.error(`${operation} failed`, { failure: describeError(error) });
+
+/** A refusal is a UserFacingError with no `cause`: nothing is wrong on our side. */
+export const logUnlessRefusal = (services, operation, error) => {
+  if (!(error instanceof UserFacingError) || error.cause) {
+    logFailure(services, operation, error);
+  }
+};

@@ -10,3 +10,12 @@ export const requireSetting = parameter => {
   }
   return value;
 };
+
+/** Maps an object of params and secrets to their required values. */
+export const requireSettings = parameters =>
+  Object.fromEntries(
+    Object.entries(parameters).map(([key, parameter]) => [
+      key,
+      requireSetting(parameter),
+    ]),
+  );

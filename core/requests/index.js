@@ -1,0 +1,22 @@
+export {
+  accountEmailSchema,
+  CODE_LENGTH,
+  MIN_PASSWORD_LENGTH,
+  newPasswordSchema,
+  oneTimeCodeSchema,
+} from './accountFields.js';
+export {
+  confirmEmailRequestSchema,
+  deleteAccountRequestSchema,
+  requestCodeRequestSchema,
+  verifyCodeRequestSchema,
+} from './accountRequests.js';
+export { getBase64Length } from './base64.js';
+export {
+  emailMessageSchema,
+  sendDocumentRequestSchema,
+} from './sendDocumentRequest.js';
+export {
+  AUDIO_EXTENSIONS,
+  transcribeRequestSchema,
+} from './transcribeRequest.js';
