@@ -1,3 +1,10 @@
+export {
+  codeFormSchema,
+  emailFormSchema,
+  emailMessageFormSchema,
+  newPasswordFormSchema,
+  signInFormSchema,
+} from './accountForms.js';
 export { activityEntrySchema } from './activity.js';
 export {
   COLLECTIONS,

@@ -20,6 +20,8 @@ export const LIMITS = Object.freeze({
   activityCount: 500,
   businessIdCount: 5,
   linkLength: 500,
+  subjectLength: 500,
+  messageLength: 20000,
   paymentNoteLength: 500,
   aliasCount: 50,
   counter: 999999999,

@@ -1,0 +1,65 @@
+import { deriveDocumentState } from './state.js';
+
+// The order is part of the stored format: append only.
+const PACKED_FIELDS = [
+  'id',
+  'type',
+  'number',
+  'clientId',
+  'clientName',
+  'currency',
+  'issueDate',
+  'dueDate',
+  'validUntil',
+  'createdAt',
+  'updatedAt',
+  'status',
+  'outcome',
+  'changedSinceSent',
+  'total',
+  'tax',
+  'paid',
+  'balance',
+  'sourceEstimateId',
+  'logoId',
+  'receipts',
+];
+
+/**
+ * Reduces a document to what lists, search and reports need. The result does not
+ * depend on the date, but an invoice's does depend on `sourceEstimate`: `paid` includes
+ * the carried deposit, while `receipts` holds only money recorded on this document.
+ */
+export const summarizeDocument = (document, { sourceEstimate } = {}) => {
+  const state = deriveDocumentState(document, { sourceEstimate });
+  return {
+    id: document.id,
+    type: document.type,
+    number: document.number,
+    clientId: document.clientId,
+    clientName: document.clientSnapshot.name,
+    currency: document.currency,
+    issueDate: document.issueDate,
+    dueDate: document.dueDate,
+    validUntil: document.validUntil,
+    createdAt: document.createdAt,
+    updatedAt: document.updatedAt,
+    status: state.status,
+    outcome: state.outcome,
+    changedSinceSent: state.changedSinceSent,
+    total: state.total,
+    tax: state.totals.tax,
+    paid: state.paid,
+    balance: state.balance,
+    sourceEstimateId: document.sourceEstimateId,
+    logoId: document.businessSnapshot.logoId,
+    receipts: state.payments
+      .filter(payment => payment.documentId === document.id)
+      .map(({ date, amount, currency }) => [date, amount, currency]),
+  };
+};
+
+export const packSummary = summary => PACKED_FIELDS.map(name => summary[name]);
+
+export const unpackSummary = values =>
+  Object.fromEntries(PACKED_FIELDS.map((name, index) => [name, values[index]]));

@@ -1,0 +1,72 @@
+// Each transition returns the next document, or the same object when it is a repeat.
+import { assertActionAvailable, assertComplete } from './actions.js';
+import {
+  createEntry,
+  createSentEntry,
+  listActiveEntries,
+  withdrawEntries,
+} from './activity.js';
+import { appendEntry } from './snapshots.js';
+import { deriveDocumentState } from './state.js';
+
+export const markSent = (document, { channel }, context) => {
+  assertComplete(document);
+  const { lastSent, changedSinceSent } = deriveDocumentState(document, context);
+  if (channel === 'manual' && lastSent && !changedSinceSent) {
+    return document;
+  }
+  const { now, deviceId } = context;
+  return appendEntry(
+    document,
+    createSentEntry(document, { channel, now, deviceId }),
+    context,
+  );
+};
+
+/** Records a reminder that has already gone out, so no state can refuse it. */
+export const markReminded = (document, { channel }, context) =>
+  appendEntry(
+    document,
+    createEntry(document, { kind: 'reminded', channel }, context),
+    context,
+  );
+
+const setOutcome = (document, { action, kind, outcome }, context) => {
+  if (deriveDocumentState(document, context).outcome === outcome) {
+    return document;
+  }
+  assertActionAvailable(document, action, context);
+  return appendEntry(
+    document,
+    createEntry(document, { kind }, context),
+    context,
+  );
+};
+
+export const markAccepted = (document, context) =>
+  setOutcome(
+    document,
+    { action: 'markAccepted', kind: 'accepted', outcome: 'accepted' },
+    context,
+  );
+
+export const markDeclined = (document, context) =>
+  setOutcome(
+    document,
+    { action: 'markDeclined', kind: 'declined', outcome: 'declined' },
+    context,
+  );
+
+export const voidInvoice = (document, context) =>
+  setOutcome(
+    document,
+    { action: 'void', kind: 'voided', outcome: 'void' },
+    context,
+  );
+
+export const undoVoid = (document, context) =>
+  withdrawEntries(
+    document,
+    listActiveEntries(document).filter(entry => entry.kind === 'voided'),
+    context,
+  );

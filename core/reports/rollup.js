@@ -1,0 +1,76 @@
+/*
+ * A rollup is a tree of sums over document summaries, independent of the date:
+ *   {documentCount, statusCounts: {[status]: count}, currencies: {[code]:
+ *     {outstanding, receivedByMonth: {[month]: amount}, dueByDate: {[date]: {count, amount}}}}}
+ * Zero sums and empty branches are omitted, so equal books give equal rollups
+ * and the size grows with months and open due dates, not with documents.
+ */
+import { getMonth } from '../dates/index.js';
+import { hasBalanceDue, matchesStatus } from '../documents/index.js';
+
+export const EMPTY_ROLLUP = Object.freeze({});
+
+/** Adds `sign` times `source` into `target`, mutating only `target`. */
+const accumulateSums = (target, source, sign) => {
+  for (const [key, value] of Object.entries(source)) {
+    target[key] =
+      typeof value === 'number'
+        ? (target[key] ?? 0) + sign * value
+        : accumulateSums(target[key] ?? {}, value, sign);
+  }
+  return target;
+};
+
+const omitZeroSums = sums =>
+  Object.fromEntries(
+    Object.entries(sums)
+      .map(([key, value]) => [
+        key,
+        typeof value === 'number' ? value : omitZeroSums(value),
+      ])
+      .filter(([, value]) =>
+        typeof value === 'number' ? value !== 0 : Object.keys(value).length > 0,
+      ),
+  );
+
+/** Returns the partial rollups that `summary` contributes. */
+const listContributions = summary => {
+  const { status, currency, balance, dueDate, receipts } = summary;
+  const contributions = receipts.map(([date, amount, receiptCurrency]) => ({
+    currencies: {
+      [receiptCurrency]: { receivedByMonth: { [getMonth(date)]: amount } },
+    },
+  }));
+  contributions.push({ documentCount: 1 });
+  if (matchesStatus(summary, status)) {
+    contributions.push({ statusCounts: { [status]: 1 } });
+  }
+  if (hasBalanceDue(summary)) {
+    const dueByDate = dueDate
+      ? { [dueDate]: { count: 1, amount: balance } }
+      : {};
+    contributions.push({
+      currencies: { [currency]: { outstanding: balance, dueByDate } },
+    });
+  }
+  return contributions;
+};
+
+export const mergeRollups = rollups =>
+  omitZeroSums(
+    rollups.reduce((sums, rollup) => accumulateSums(sums, rollup, 1), {}),
+  );
+
+export const createRollup = summaries =>
+  mergeRollups(summaries.flatMap(listContributions));
+
+/** Replaces one document's contribution. A summary is null for a created or deleted document. */
+export const updateRollup = (rollup, previousSummary, nextSummary) => {
+  const removed = previousSummary ? listContributions(previousSummary) : [];
+  const added = nextSummary ? listContributions(nextSummary) : [];
+  return mergeRollups([
+    rollup,
+    ...removed.map(contribution => accumulateSums({}, contribution, -1)),
+    ...added,
+  ]);
+};
