@@ -1,0 +1,32 @@
+import { Text as NativeText, StyleSheet } from 'react-native';
+import { typography, useTheme } from '../../theme/index.js';
+
+const Text = ({
+  variant = 'body',
+  color = 'text',
+  align,
+  tabular = false,
+  style,
+  ...textProps
+}) => {
+  const { colors } = useTheme();
+
+  return (
+    <NativeText
+      style={[
+        styles[variant],
+        { color: colors[color], textAlign: align },
+        tabular && styles.tabular,
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  ...typography,
+  tabular: { fontVariant: ['tabular-nums'] },
+});
+
+export default Text;

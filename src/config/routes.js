@@ -1,0 +1,23 @@
+export const ROUTES = Object.freeze({
+  Welcome: 'Welcome',
+  OneTimeCode: 'OneTimeCode',
+  NewPassword: 'NewPassword',
+  ConfirmEmail: 'ConfirmEmail',
+  Onboarding: 'Onboarding',
+  Tabs: 'Tabs',
+  Dashboard: 'Dashboard',
+  Documents: 'Documents',
+  Clients: 'Clients',
+  Settings: 'Settings',
+  NewDocument: 'NewDocument', // {type?, clientId?}
+  Editor: 'Editor',
+  DocumentDetail: 'DocumentDetail', // {documentId}
+  Preview: 'Preview', // {documentId}
+  Paywall: 'Paywall', // {reason}
+  ClientDetail: 'ClientDetail', // {clientId}
+  ClientForm: 'ClientForm', // {clientId?}
+  Reports: 'Reports',
+  PriceBook: 'PriceBook',
+  ImportData: 'ImportData',
+  ExportData: 'ExportData',
+});

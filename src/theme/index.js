@@ -1,0 +1,5 @@
+export { createThemedStyles } from './createThemedStyles.js';
+export * from './metrics.js';
+export { default as ThemeProvider, useTheme } from './ThemeProvider.js';
+export { fonts, typography } from './typography.js';
+export { withOpacity } from './withOpacity.js';
