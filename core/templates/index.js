@@ -1,0 +1,7 @@
+export { getTemplate, templates } from './catalog.js';
+export { composeMessage } from './composeMessage.js';
+export { buildDocumentName, buildFileName } from './naming.js';
+export { getPageMargin, pageSize } from './pageFormats.js';
+export { renderDocument } from './renderDocument.js';
+export { renderFooterLabel } from './renderFooterLabel.js';
+export { renderTemplateThumbnail } from './renderTemplateThumbnail.js';

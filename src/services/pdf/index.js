@@ -1,0 +1,3 @@
+export { createPageImages } from './createPageImages.js';
+export { createPdf } from './createPdf.js';
+export { listMediaIds, renderHtml } from './renderHtml.js';
