@@ -44,6 +44,7 @@ export { default as CurrencyPicker } from './organisms/CurrencyPicker.js';
 export { default as CurrencySheet } from './organisms/CurrencySheet.js';
 export { default as DateField } from './organisms/DateField.js';
 export { default as DialogProvider } from './organisms/DialogProvider.js';
+export { default as LogoField } from './organisms/LogoField.js';
 export { default as OptionSheet } from './organisms/OptionSheet.js';
 export { default as SelectField } from './organisms/SelectField.js';
 export { default as Sheet } from './organisms/Sheet.js';

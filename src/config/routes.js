@@ -1,9 +1,7 @@
 export const ROUTES = Object.freeze({
   Welcome: 'Welcome',
   OneTimeCode: 'OneTimeCode',
-  NewPassword: 'NewPassword',
   ConfirmEmail: 'ConfirmEmail',
-  Onboarding: 'Onboarding',
   Tabs: 'Tabs',
   Dashboard: 'Dashboard',
   Documents: 'Documents',

@@ -1,0 +1,22 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { ROUTES } from '../config/routes.js';
+import ClientsScreen from '../screens/clients/ClientsScreen.js';
+import DashboardScreen from '../screens/dashboard/DashboardScreen.js';
+import DocumentsScreen from '../screens/documents/DocumentsScreen.js';
+import SettingsScreen from '../screens/settings/SettingsScreen.js';
+import TabBar from './TabBar.js';
+
+const Tabs = createBottomTabNavigator();
+
+const renderTabBar = tabBarProps => <TabBar {...tabBarProps} />;
+
+const TabNavigator = () => (
+  <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <Tabs.Screen name={ROUTES.Dashboard} component={DashboardScreen} />
+    <Tabs.Screen name={ROUTES.Documents} component={DocumentsScreen} />
+    <Tabs.Screen name={ROUTES.Clients} component={ClientsScreen} />
+    <Tabs.Screen name={ROUTES.Settings} component={SettingsScreen} />
+  </Tabs.Navigator>
+);
+
+export default TabNavigator;
