@@ -85,6 +85,7 @@ module.exports = {
   extends: ['eslint:recommended', '@react-native'],
   plugins: ['import'],
   env: { es2022: true },
+  globals: { TextEncoder: 'readonly' },
   ignorePatterns: [
     '!.eslintrc.js',
     '!.prettierrc.js',

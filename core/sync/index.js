@@ -1,0 +1,14 @@
+export { isLostEdit, isSameVersion, isUndeletion } from './conflicts.js';
+export { getContent, getNumbering, mergeRecords } from './mergeRecords.js';
+export {
+  SYNC_FORMAT_VERSION,
+  SYNC_PAGE,
+  countJsonBytes,
+  syncRequestSchema,
+} from './protocol.js';
+export { stampRecord } from './stampRecord.js';
+export {
+  createTombstone,
+  reconcileRecords,
+  supersedeContent,
+} from './tombstones.js';

@@ -1,0 +1,45 @@
+import { getNumbering, mergeRecords } from './mergeRecords.js';
+
+const UNDELETING_KINDS = ['sent', 'settled', 'payment', 'refund'];
+
+/**
+ * Returns the unstamped tombstone of `record`. A document's tombstone keeps its
+ * number and activity: they merge apart from the content, and a document that
+ * is undeleted must still have every payment.
+ */
+export const createTombstone = record => ({
+  id: record.id,
+  userId: record.userId,
+  createdAt: record.createdAt,
+  deleted: true,
+  seenActivityIds: record.activity?.map(entry => entry.id) ?? [],
+  ...('activity' in record && {
+    type: record.type,
+    ...getNumbering(record),
+    activity: record.activity,
+  }),
+});
+
+const hasUnseenSendOrPayment = ({ activity = [], seenActivityIds }) =>
+  activity.some(
+    entry =>
+      UNDELETING_KINDS.includes(entry.kind) &&
+      !entry.withdrawn &&
+      !seenActivityIds.includes(entry.id),
+  );
+
+/** Merges `preferred` into `merged` as a new version that outranks it. */
+export const supersedeContent = (merged, preferred) =>
+  mergeRecords(merged, { ...preferred, updatedAt: merged.updatedAt + 1 });
+
+/**
+ * Merges two versions, then undeletes the document if the winning tombstone's
+ * author had not seen one of its sends or payments.
+ */
+export const reconcileRecords = (left, right) => {
+  const merged = mergeRecords(left, right);
+  const liveVersion = [left, right].find(version => !version.deleted);
+  return merged.deleted && liveVersion && hasUnseenSendOrPayment(merged)
+    ? supersedeContent(merged, liveVersion)
+    : merged;
+};
