@@ -6,7 +6,7 @@ export const REGION = 'us-central1';
 export const FIREBASE_OPTIONS = { projectId: PROJECT_ID, apiKey: 'emulator' };
 
 // Neighboring ports end in different digits, so stacks whose offsets differ by
-// a multiple of 10 (up to 3,970) never share a port.
+// a multiple of 10 (up to 3,920) never share a port.
 const BASE_PORTS = {
   smtp: 1025,
   inbox: 1080,
@@ -21,6 +21,7 @@ const BASE_PORTS = {
   app: 5173,
   firestore: 8080,
   auth: 9099,
+  logging: 9103,
 };
 
 export const getPorts = portOffset =>

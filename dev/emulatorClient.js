@@ -1,0 +1,53 @@
+import { FIREBASE_OPTIONS } from './addresses.js';
+
+const post = async (url, body, headers = {}) => {
+  const response = await fetch(url, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json', ...headers },
+    body: JSON.stringify(body),
+  });
+  const text = await response.text();
+  if (!response.headers.get('Content-Type')?.includes('json')) {
+    throw new Error(`POST ${url} returned ${response.status}: ${text}`);
+  }
+  return JSON.parse(text);
+};
+
+/** Signs in to the Auth emulator and calls functions, as any number of users. */
+export const createEmulatorClient = urls => {
+  const authenticate = async (method, { email, password }) => {
+    const { error, localId, idToken } = await post(
+      `${urls.auth}/identitytoolkit.googleapis.com/v1/accounts:${method}?key=${FIREBASE_OPTIONS.apiKey}`,
+      { email, password, returnSecureToken: true },
+    );
+    if (error) {
+      throw Object.assign(
+        new Error(`${method} failed for ${email}: ${error.message}`),
+        { code: error.message },
+      );
+    }
+    return { uid: localId, email, password, idToken };
+  };
+
+  /** Rejects with the callable's `code` (such as 'invalid-argument') and `details`. */
+  const callFunction = async (name, data = null, user = null) => {
+    const { error, result } = await post(
+      `${urls.functionsBase}/${name}`,
+      { data },
+      user ? { Authorization: `Bearer ${user.idToken}` } : {},
+    );
+    if (error) {
+      throw Object.assign(new Error(error.message), {
+        code: error.status.toLowerCase().replaceAll('_', '-'),
+        details: error.details,
+      });
+    }
+    return result;
+  };
+
+  return {
+    signUpUser: credentials => authenticate('signUp', credentials),
+    signInUser: credentials => authenticate('signInWithPassword', credentials),
+    callFunction,
+  };
+};

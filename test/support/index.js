@@ -1,0 +1,13 @@
+export { closeAdmin, getAdmin } from './admin.js';
+export { listEmails, readAttachment, waitForEmail } from './inbox.js';
+export { readPdf, readPdfText, renderPdfPages } from './pdf.js';
+export {
+  callFunction,
+  model,
+  portOffset,
+  ports,
+  signInUser,
+  urls,
+} from './stack.js';
+export { createEmailAddress, createUser } from './users.js';
+export { waitUntil } from './waitUntil.js';
