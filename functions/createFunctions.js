@@ -6,6 +6,7 @@ import { createFinishAccountDeletions } from './finishAccountDeletions.js';
 import { createCallable } from './lib/callable.js';
 import { createPages } from './pages/index.js';
 import { requestCode } from './requestCode.js';
+import { sendDocument } from './sendDocument.js';
 import { transcribe } from './transcribe.js';
 import { verifyCode } from './verifyCode.js';
 
@@ -15,6 +16,7 @@ const CALLABLES = {
   confirmEmail,
   deleteAccount,
   requestCode,
+  sendDocument,
   transcribe,
   verifyCode,
 };

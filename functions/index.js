@@ -67,6 +67,7 @@ export const {
   finishAccountDeletions,
   pages,
   requestCode,
+  sendDocument,
   transcribe,
   verifyCode,
 } = createFunctions(services, { secrets });

@@ -1,0 +1,209 @@
+import {
+  buildFileName,
+  computeTotals,
+  createSentEntry,
+  getBase64Length,
+  getTemplate,
+  isPro,
+  LIMITS,
+  listSendProblems,
+  markReminded,
+  parseRecord,
+  sendDocumentRequestSchema,
+  UserFacingError,
+} from '@chalkbill/core';
+
+import { MailError } from './clients/mailer.js';
+import { runWithAllowance, UnknownOutcomeError } from './lib/allowance.js';
+import { hashKey } from './lib/hash.js';
+import { logFailure } from './lib/logging.js';
+import { readAccount } from './lib/usage.js';
+import { appendActivity, readRecord } from './sync/index.js';
+
+const MAX_MESSAGE_BYTES = 100000;
+const SERVER_DEVICE_ID = 'server';
+
+const checkTemplateAccess = async ({ data, uid, services }) => {
+  if (!getTemplate(data.templateId).premium) {
+    return;
+  }
+  const { entitlement } = await readAccount(services, uid);
+  if (!isPro(entitlement, services.now())) {
+    throw new UserFacingError(
+      'pro-required',
+      'This template comes with Pro. Upgrade, or choose a basic template.',
+    );
+  }
+};
+
+const readSendableDocument = async ({ data, uid, services }) => {
+  const document = await readRecord(
+    services,
+    uid,
+    'documents',
+    data.documentId,
+  );
+  if (!document) {
+    throw new UserFacingError(
+      'not-found',
+      "We couldn't find this document in your account. Sync and try again.",
+    );
+  }
+  const [problem] = listSendProblems(document);
+  if (problem) {
+    throw new UserFacingError('invalid-argument', problem.message);
+  }
+
+  const { number } = document;
+  const { total } = computeTotals(document);
+  if ((data.number ?? number) !== number || (data.total ?? total) !== total) {
+    throw new UserFacingError(
+      'document-changed',
+      'This document just changed on another phone. Check it and send again.',
+    );
+  }
+  return document;
+};
+
+const buildMessage = ({ data, email }, document) => ({
+  fromName: document.businessSnapshot.name,
+  replyTo: document.businessSnapshot.email || email,
+  to: data.to,
+  subject: data.subject,
+  text: data.body,
+  attachments: [
+    {
+      filename: buildFileName(document, { purpose: data.purpose }),
+      contentType: 'application/pdf',
+      content: Buffer.from(data.pdfBase64, 'base64'),
+    },
+  ],
+});
+
+const toDeliveryError = (error, recipient) => {
+  switch (error.outcome) {
+    case 'recipientRefused':
+      return new UserFacingError(
+        'recipient-refused',
+        `The mail server refused ${recipient}. Check the address and try again.`,
+      );
+    case 'notSent':
+      return new UserFacingError(
+        'send-failed',
+        "The email wasn't sent. Try again in a moment, or share the PDF instead.",
+        { cause: error },
+      );
+    default:
+      return new UnknownOutcomeError(error.message, { cause: error });
+  }
+};
+
+const deliverMessage = async ({ mailer }, message) => {
+  try {
+    await mailer.sendMail(message);
+  } catch (error) {
+    throw error instanceof MailError
+      ? toDeliveryError(error, message.to)
+      : error;
+  }
+};
+
+// Not a Bcc, which would reach the owner even when the client's address is refused.
+const deliverCopy = async ({ email, services }, message) => {
+  try {
+    await services.mailer.sendMail({
+      ...message,
+      to: email,
+      subject: `Copy: ${message.subject}`,
+      text: `This is your copy of the email sent to ${message.to}.\n\n${message.text}`,
+    });
+    return true;
+  } catch (error) {
+    logFailure(services, 'sendDocument.copy', error);
+    return false;
+  }
+};
+
+const createActivityEntry = (document, purpose, now) => {
+  const stamp = { now, deviceId: SERVER_DEVICE_ID };
+  const channel = 'email';
+  switch (purpose) {
+    case 'document':
+      return createSentEntry(document, { channel, ...stamp });
+    case 'reminder':
+      return markReminded(document, { channel }, stamp).activity.at(-1);
+    default:
+      return null;
+  }
+};
+
+const emailDocument = async context => {
+  const { data, services } = context;
+  await checkTemplateAccess(context);
+  const document = await readSendableDocument(context);
+  const message = buildMessage(context, document);
+  const now = services.now();
+  const activity = createActivityEntry(document, data.purpose, now);
+  if (activity) {
+    // Throws before any email leaves if the document has no room for the entry.
+    parseRecord('documents', {
+      ...document,
+      activity: [...document.activity, activity],
+    });
+  }
+
+  await deliverMessage(services, message);
+  const isCopySent = data.copyToSelf
+    ? await deliverCopy(context, message)
+    : false;
+  return { sentAt: now, activity, isCopySent };
+};
+
+const emailDocumentOnce = async context => {
+  const { data, uid, services } = context;
+  // A requestId reused for another document or recipient is a different send:
+  // replaying the first result would report an email that never left.
+  const sendId = hashKey(
+    data.requestId,
+    data.documentId,
+    data.purpose,
+    data.to,
+  );
+  try {
+    return await runWithAllowance(
+      services,
+      {
+        uid,
+        counter: 'exports',
+        operation: 'sendDocument',
+        requestId: sendId,
+        isRepeatable: false,
+      },
+      () => emailDocument(context),
+    );
+  } catch (error) {
+    if (!(error instanceof UnknownOutcomeError)) {
+      throw error;
+    }
+    throw new UserFacingError(
+      'send-unknown',
+      "The mail server didn't answer, so this email may have been sent. Check with your client before sending it again.",
+      { cause: error },
+    );
+  }
+};
+
+export const sendDocument = {
+  schema: sendDocumentRequestSchema,
+  maxRequestBytes: getBase64Length(LIMITS.pdfBytes) + MAX_MESSAGE_BYTES,
+  options: { timeoutSeconds: 120, memory: '1GiB', concurrency: 16 },
+  handler: async context => {
+    const { data, uid, services } = context;
+    const result = await emailDocumentOnce(context);
+    // Idempotent, so a retry repairs a crash between the send and this write.
+    if (result.activity) {
+      await appendActivity(services, uid, data.documentId, result.activity);
+    }
+    return result;
+  },
+};
