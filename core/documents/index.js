@@ -40,7 +40,7 @@ export {
   freezeSnapshots,
 } from './snapshots.js';
 export { deriveDocumentState } from './state.js';
-export { packSummary, summarizeDocument, unpackSummary } from './summary.js';
+export { summarizeDocument } from './summary.js';
 export { getDocumentTitle } from './title.js';
 export {
   markAccepted,

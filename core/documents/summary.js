@@ -1,30 +1,5 @@
 import { deriveDocumentState } from './state.js';
 
-// The order is part of the stored format: append only.
-const PACKED_FIELDS = [
-  'id',
-  'type',
-  'number',
-  'clientId',
-  'clientName',
-  'currency',
-  'issueDate',
-  'dueDate',
-  'validUntil',
-  'createdAt',
-  'updatedAt',
-  'status',
-  'outcome',
-  'changedSinceSent',
-  'total',
-  'tax',
-  'paid',
-  'balance',
-  'sourceEstimateId',
-  'logoId',
-  'receipts',
-];
-
 /**
  * Reduces a document to what lists, search and reports need. The result does not
  * depend on the date, but an invoice's does depend on `sourceEstimate`: `paid` includes
@@ -58,8 +33,3 @@ export const summarizeDocument = (document, { sourceEstimate } = {}) => {
       .map(({ date, amount, currency }) => [date, amount, currency]),
   };
 };
-
-export const packSummary = summary => PACKED_FIELDS.map(name => summary[name]);
-
-export const unpackSummary = values =>
-  Object.fromEntries(PACKED_FIELDS.map((name, index) => [name, values[index]]));

@@ -1,4 +1,4 @@
-import { matchesSearch, normalizeForSearch } from '../text/index.js';
+import { createSearchMatcher, normalizeForSearch } from '../text/index.js';
 import { CURRENCY_ROWS } from './currencyTable.js';
 
 export const CURRENCIES = CURRENCY_ROWS.map(
@@ -25,8 +25,9 @@ export const getCurrencyName = code => getCurrency(code).name;
 /** Matches by code, name or sign. Currencies whose code starts with `query` come first. */
 export const searchCurrencies = query => {
   const codePrefix = query.trim().toUpperCase();
+  const matchesQuery = createSearchMatcher(query);
   const matches = CURRENCIES.filter(({ code, name, signs }) =>
-    matchesSearch(normalizeForSearch([code, name, ...signs].join(' ')), query),
+    matchesQuery(normalizeForSearch([code, name, ...signs].join(' '))),
   );
   return [
     ...matches.filter(({ code }) => code.startsWith(codePrefix)),

@@ -8,8 +8,6 @@
 import { getMonth } from '../dates/index.js';
 import { hasBalanceDue, matchesStatus } from '../documents/index.js';
 
-export const EMPTY_ROLLUP = Object.freeze({});
-
 /** Adds `sign` times `source` into `target`, mutating only `target`. */
 const accumulateSums = (target, source, sign) => {
   for (const [key, value] of Object.entries(source)) {
@@ -56,21 +54,17 @@ const listContributions = summary => {
   return contributions;
 };
 
-export const mergeRollups = rollups =>
-  omitZeroSums(
-    rollups.reduce((sums, rollup) => accumulateSums(sums, rollup, 1), {}),
-  );
+/** Subtracts the `removed` summaries and adds the `added` ones. An edit is one of each. */
+export const updateRollup = (rollup, { removed, added }) => {
+  const sums = accumulateSums({}, rollup, 1);
+  for (const contribution of removed.flatMap(listContributions)) {
+    accumulateSums(sums, contribution, -1);
+  }
+  for (const contribution of added.flatMap(listContributions)) {
+    accumulateSums(sums, contribution, 1);
+  }
+  return omitZeroSums(sums);
+};
 
 export const createRollup = summaries =>
-  mergeRollups(summaries.flatMap(listContributions));
-
-/** Replaces one document's contribution. A summary is null for a created or deleted document. */
-export const updateRollup = (rollup, previousSummary, nextSummary) => {
-  const removed = previousSummary ? listContributions(previousSummary) : [];
-  const added = nextSummary ? listContributions(nextSummary) : [];
-  return mergeRollups([
-    rollup,
-    ...removed.map(contribution => accumulateSums({}, contribution, -1)),
-    ...added,
-  ]);
-};
+  updateRollup({}, { removed: [], added: summaries });

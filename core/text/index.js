@@ -1,1 +1,1 @@
-export { matchesSearch, normalizeForSearch } from './search.js';
+export { createSearchMatcher, normalizeForSearch } from './search.js';

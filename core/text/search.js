@@ -22,8 +22,8 @@ export const normalizeForSearch = text =>
     .replace(/\s+/g, ' ')
     .trim();
 
-/** True if every word of `query` occurs in `normalizedText`, in any order. */
-export const matchesSearch = (normalizedText, query) =>
-  normalizeForSearch(query)
-    .split(' ')
-    .every(word => normalizedText.includes(word));
+/** Returns a predicate: true if its normalized text contains every word of `query`. */
+export const createSearchMatcher = query => {
+  const words = normalizeForSearch(query).split(' ');
+  return normalizedText => words.every(word => normalizedText.includes(word));
+};
