@@ -9,8 +9,9 @@ export const compareEntries = (left, right) =>
 export const listActiveEntries = ({ activity = [] }) =>
   activity.filter(entry => !entry.withdrawn).sort(compareEntries);
 
+/** Refunding a carried deposit does not issue an invoice; any other activity does. */
 export const isDraft = ({ activity = [] }) =>
-  activity.every(entry => entry.withdrawn);
+  activity.every(entry => entry.withdrawn || entry.kind === 'refund');
 
 /** Returns `now`, or the instant after `previous` if the clock is behind it. */
 export const getNextTimestamp = (now, previous) => Math.max(now, previous + 1);

@@ -2,13 +2,20 @@ import { sumAmounts } from '../money/index.js';
 import { listActiveEntries } from './activity.js';
 
 const MONEY_KINDS = ['payment', 'refund', 'settled'];
+const MARK_IDENTITY_FIELDS = ['kind', 'currency', 'total', 'seenRefundCount'];
 
 export const listMoneyEntries = document =>
   listActiveEntries(document).filter(entry => MONEY_KINDS.includes(entry.kind));
 
+// A mark made without knowledge of a refund must not count as paying that refund back.
+const isDuplicateMark = (entry, earlierEntries) =>
+  entry.kind === 'settled' &&
+  earlierEntries.some(earlier =>
+    MARK_IDENTITY_FIELDS.every(name => earlier[name] === entry[name]),
+  );
+
 const getSignedAmount = (entry, paidBefore) => {
   if (entry.kind === 'settled') {
-    // Derived, so that a second mark for the same total adds nothing.
     return Math.max(entry.total - paidBefore, 0);
   }
   return entry.kind === 'refund' ? -entry.amount : entry.amount;
@@ -26,7 +33,10 @@ export const listPayments = (document, sourceEstimate) => {
   for (const source of hasSourceEstimate
     ? [sourceEstimate, document]
     : [document]) {
-    for (const entry of listMoneyEntries(source)) {
+    const entries = listMoneyEntries(source).filter(
+      (entry, index, all) => !isDuplicateMark(entry, all.slice(0, index)),
+    );
+    for (const entry of entries) {
       const {
         id,
         kind,

@@ -37,6 +37,8 @@ export const markReceived = (document, context) => {
     currency: document.currency,
     total,
     date: context.today,
+    seenRefundCount: document.activity.filter(entry => entry.kind === 'refund')
+      .length,
   };
   return appendEntry(document, createEntry(document, fields, context), context);
 };

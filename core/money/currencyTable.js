@@ -63,7 +63,7 @@ export const CURRENCY_ROWS = [
   ['HUF', 2, 'Hungarian Forint', 'Ft'],
   ['IDR', 2, 'Indonesian Rupiah', 'Rp'],
   ['ILS', 2, 'Israeli New Shekel', '₪'],
-  ['INR', 2, 'Indian Rupee', '₹', 'Rs'],
+  ['INR', 2, 'Indian Rupee', '₹', 'Rs', 'रु'],
   ['IQD', 3, 'Iraqi Dinar', 'دع'],
   ['IRR', 2, 'Iranian Rial', 'ریال'],
   ['ISK', 0, 'Icelandic Króna', 'kr'],

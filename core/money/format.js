@@ -19,6 +19,10 @@ export const getDecimalSeparator = memoizeFactory(locale =>
   new Intl.NumberFormat(locale).format(1.5).includes(',') ? ',' : '.',
 );
 
+export const isGroupingSeparator = memoizeFactory((separator, locale) =>
+  new Intl.NumberFormat(locale).format(1000000).includes(separator),
+);
+
 export const formatAmount = (amount, { currency, locale }) =>
   // Adding 0 turns negative zero, which Intl prints with a sign, into zero.
   getCurrencyFormatter(locale, currency).format(

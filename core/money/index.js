@@ -21,5 +21,5 @@ export {
   formatDecimal,
   getCurrencySymbol,
 } from './format.js';
-export { parseAmount, parseDecimal } from './parse.js';
+export { parseAmount, parseDecimal, parsePercentage } from './parse.js';
 export { computeDeposit, computeLineTotal, computeTotals } from './totals.js';

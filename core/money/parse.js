@@ -6,14 +6,19 @@ import {
 } from './arithmetic.js';
 import { getCurrency } from './currencies.js';
 import { normalizeDigits } from './digits.js';
-import { getCurrencySymbol, getDecimalSeparator } from './format.js';
+import {
+  getCurrencySymbol,
+  getDecimalSeparator,
+  isGroupingSeparator,
+} from './format.js';
 
 const MAX_INPUT_LENGTH = 64;
 // Leaves room for MAX_DECIMAL_DIGITS within a double's 15 exact digits.
 const DECIMAL_UPPER_BOUND = 1e11;
 
 // A leading separator belongs to the numeral (".5") unless it ends an abbreviation ("Rs.5").
-const INPUT_PATTERN = /^(\D*?(?:\p{L}\.)?)([.,]?\d(?:[\d.,' ]*\d)?)(\D*)$/u;
+const INPUT_PATTERN =
+  /^(\D*?(?:[\p{L}\p{M}]\.)?)([.,]?\d(?:[\d.,' ]*\d)?)(\D*)$/u;
 const AMBIGUOUS_NUMERAL = /^[1-9]\d{0,2}[.,]\d{3}$/;
 // Groups of three, or the Indian pattern 12,34,567, with one kind of separator.
 const GROUPED_INTEGER =
@@ -58,20 +63,21 @@ const splitInput = text => {
 };
 
 /** Returns the index of the decimal separator, or the length of an integer `numeral`. */
-const findDecimalIndex = (numeral, locale) => {
+const findDecimalIndex = (numeral, isAmbiguousDecimal) => {
   const index = Math.max(numeral.lastIndexOf('.'), numeral.lastIndexOf(','));
   if (index === -1) {
     return numeral.length;
   }
   const separator = numeral[index];
   const isDecimalSeparator = AMBIGUOUS_NUMERAL.test(numeral)
-    ? separator === getDecimalSeparator(locale)
+    ? isAmbiguousDecimal(separator)
     : numeral.indexOf(separator) === index;
   return isDecimalSeparator ? index : numeral.length;
 };
 
-const toDecimalString = (numeral, locale) => {
-  const decimalIndex = findDecimalIndex(numeral, locale);
+/** `isAmbiguousDecimal(separator)` decides whether a numeral such as "1,250" has decimals. */
+const toDecimalString = (numeral, isAmbiguousDecimal) => {
+  const decimalIndex = findDecimalIndex(numeral, isAmbiguousDecimal);
   const integer = numeral.slice(0, decimalIndex) || '0';
   const fraction = numeral.slice(decimalIndex + 1) || '0';
   const isIntegerValid = /^\d+$/.test(integer) || GROUPED_INTEGER.test(integer);
@@ -82,6 +88,25 @@ const toDecimalString = (numeral, locale) => {
   }
   return `${integer.replace(/\D/g, '')}.${fraction}`;
 };
+
+const readLocalNumeral = (numeral, { locale, maxDigits }) =>
+  toDecimalString(numeral, separator => {
+    const decimalSeparator = getDecimalSeparator(locale);
+    const isDecimal = separator === decimalSeparator;
+    // Both readings are possible, and the locale does not use this separator at all.
+    if (
+      maxDigits >= 3 &&
+      !isDecimal &&
+      !isGroupingSeparator(separator, locale)
+    ) {
+      const asInteger = numeral.replace(separator, '');
+      const asDecimal = numeral.replace(separator, decimalSeparator);
+      throw createNumberError(
+        `This can be read two ways. Enter ${asInteger} or ${asDecimal}.`,
+      );
+    }
+    return isDecimal;
+  });
 
 const normalizeSign = sign => sign.toLowerCase().replace(/[.\s]/g, '');
 
@@ -113,7 +138,7 @@ export const parseAmount = (text, { currency, locale }) => {
       `Enter the amount in ${currency} as a number, without “${unknownAffix}”.`,
     );
   }
-  const value = toDecimalString(numeral, locale);
+  const value = readLocalNumeral(numeral, { locale, maxDigits: digits });
   // Surplus zeros are harmless, except in "1.250", which may have meant 1250.
   const hasAmbiguousFraction =
     digits < 3 &&
@@ -129,13 +154,12 @@ export const parseAmount = (text, { currency, locale }) => {
   return toMinorUnits(value, currency);
 };
 
-/** Parses a typed quantity or percentage under the same rules as parseAmount. */
-export const parseDecimal = (text, { locale }) => {
+const parsePlainNumber = (text, readNumeral) => {
   const { numeral, affixes } = splitInput(text);
   if (affixes.length > 0) {
     throw createNumberError(`Enter just the number, without “${affixes[0]}”.`);
   }
-  const value = toDecimalString(numeral, locale);
+  const value = readNumeral(numeral);
   if (!fitsDecimalDigits(value, MAX_DECIMAL_DIGITS)) {
     throw createNumberError(`Use at most ${MAX_DECIMAL_DIGITS} decimals.`);
   }
@@ -144,3 +168,15 @@ export const parseDecimal = (text, { locale }) => {
   }
   return Number(value);
 };
+
+/** Parses a typed quantity under the same rules as parseAmount. */
+export const parseDecimal = (text, { locale }) =>
+  parsePlainNumber(text, numeral =>
+    readLocalNumeral(numeral, { locale, maxDigits: MAX_DECIMAL_DIGITS }),
+  );
+
+/** A percentage has no thousands, so "9.975" and "9,975" are the same in every locale. */
+export const parsePercentage = text =>
+  parsePlainNumber(text.trim().replace(/^[%٪％]|[%٪％]$/, ''), numeral =>
+    toDecimalString(numeral, () => true),
+  );

@@ -49,6 +49,7 @@ export const activityEntrySchema = z.discriminatedUnion('kind', [
     currency: currencySchema,
     total: amountSchema,
     date: dateSchema,
+    seenRefundCount: z.int().min(0).optional(),
   }),
   createEntrySchema('payment', paymentShape),
   createEntrySchema('refund', paymentShape),

@@ -3,8 +3,8 @@ import {
   createAmountField,
   createQuantityField,
   createRateField,
-  createTaxFields,
   createTextFields,
+  taxFields,
   toAmountText,
   toDecimalText,
   toTaxFormValues,
@@ -24,7 +24,7 @@ export const createLineFormSchema = ({ currency, locale }) =>
     ...createTextFields(lineSchema.shape, ['description', 'unit']),
     quantity: createQuantityField({ locale }),
     unitPrice: createAmountField({ currency, locale }),
-    taxRatePct: createRateField({ locale, emptyValue: null }),
+    taxRatePct: createRateField({ emptyValue: null }),
   });
 
 /** An unpriced `line` gets a blank price field; what the owner types there is a stated price. */
@@ -39,7 +39,7 @@ export const toLineFormValues = (line, { currency, locale }) => ({
 /** Fields for a discount or deposit, keyed by the type that the owner chose. */
 export const createAdjustmentFields = ({ currency, locale }) => ({
   amount: createAmountField({ currency, locale, emptyValue: 0 }),
-  percent: createRateField({ locale }),
+  percent: createRateField(),
 });
 
 export const toDiscountFields = (type, value) =>
@@ -76,7 +76,7 @@ export const createDocumentFormSchema = ({ currency, locale }) => {
     .object({
       ...pickFields(documentShape, DATE_FIELDS),
       ...createTextFields(documentShape, TEXT_FIELDS),
-      ...createTaxFields({ locale }),
+      ...taxFields,
       discount: z.string(),
       discountType: adjustmentTypeSchema,
       deposit: z.string(),

@@ -6,6 +6,7 @@ import {
   formatDecimal,
   parseAmount,
   parseDecimal,
+  parsePercentage,
 } from '../money/index.js';
 import {
   amountSchema,
@@ -54,37 +55,33 @@ export const createDecimalField = ({ locale, schema }) =>
 export const createQuantityField = ({ locale }) =>
   createDecimalField({ locale, schema: quantitySchema });
 
-export const createRateField = ({ locale, emptyValue = 0 }) =>
-  createNumericField(
-    text => parseDecimal(text.replace(/^[%٪％]|[%٪％]$/, ''), { locale }),
-    {
-      schema: ratePctSchema.nullable(),
-      emptyValue,
-    },
-  );
+export const createRateField = ({ emptyValue = 0 } = {}) =>
+  createNumericField(parsePercentage, {
+    schema: ratePctSchema.nullable(),
+    emptyValue,
+  });
 
-const createSecondTaxField = ({ locale }) =>
-  z
-    .object({
-      name: createTextField(shortTextSchema),
-      ratePct: createRateField({ locale, emptyValue: null }),
-    })
-    .refine(({ name, ratePct }) => name !== '' || !ratePct, {
-      path: ['name'],
-      message: 'Enter the name of this tax.',
-    })
-    .refine(({ name, ratePct }) => name === '' || ratePct !== null, {
-      path: ['ratePct'],
-      message: 'Enter the rate of this tax.',
-    })
-    .transform(tax => (tax.name === '' ? null : tax));
+const secondTaxField = z
+  .object({
+    name: createTextField(shortTextSchema),
+    ratePct: createRateField({ emptyValue: null }),
+  })
+  .refine(({ name, ratePct }) => name !== '' || !ratePct, {
+    path: ['name'],
+    message: 'Enter the name of this tax.',
+  })
+  .refine(({ name, ratePct }) => name === '' || ratePct !== null, {
+    path: ['ratePct'],
+    message: 'Enter the rate of this tax.',
+  })
+  .transform(tax => (tax.name === '' ? null : tax));
 
-export const createTaxFields = ({ locale }) => ({
-  taxRatePct: createRateField({ locale }),
+export const taxFields = {
+  taxRatePct: createRateField(),
   taxName: createTextField(shortTextSchema),
-  secondTax: createSecondTaxField({ locale }),
+  secondTax: secondTaxField,
   pricesIncludeTax: z.boolean(),
-});
+};
 
 export const toDecimalText = (value, { locale }) =>
   value === null ? '' : formatDecimal(value, { locale });

@@ -3,9 +3,9 @@ import { z } from 'zod';
 import { formatIban } from '../regions/index.js';
 import {
   createDecimalField,
-  createTaxFields,
   createTextField,
   createTextFields,
+  taxFields,
   toDecimalText,
   toTaxFormValues,
 } from './formFields.js';
@@ -81,7 +81,7 @@ export const createProfileFormSchema = ({ locale, profile }) =>
   z.object({
     ...createTextFields(shape, TEXT_FIELDS),
     ...pickFields(shape, PICKER_FIELDS),
-    ...createTaxFields({ locale }),
+    ...taxFields,
     businessIds: businessIdsField,
     paymentLink: paymentLinkField,
     iban: ibanField,
