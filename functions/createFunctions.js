@@ -7,6 +7,7 @@ import { createCallable } from './lib/callable.js';
 import { createPages } from './pages/index.js';
 import { requestCode } from './requestCode.js';
 import { sendDocument } from './sendDocument.js';
+import { sync } from './sync/index.js';
 import { transcribe } from './transcribe.js';
 import { verifyCode } from './verifyCode.js';
 
@@ -17,6 +18,7 @@ const CALLABLES = {
   deleteAccount,
   requestCode,
   sendDocument,
+  sync,
   transcribe,
   verifyCode,
 };

@@ -68,6 +68,7 @@ export const {
   pages,
   requestCode,
   sendDocument,
+  sync,
   transcribe,
   verifyCode,
 } = createFunctions(services, { secrets });

@@ -1,6 +1,7 @@
 import { getNumbering, mergeRecords } from './mergeRecords.js';
 
-const UNDELETING_KINDS = ['sent', 'settled', 'payment', 'refund'];
+// A conversion counts because the invoice's balance includes the estimate's deposit.
+const UNDELETING_KINDS = ['sent', 'settled', 'payment', 'refund', 'converted'];
 
 /**
  * Returns the unstamped tombstone of `record`. A document's tombstone keeps its
@@ -20,7 +21,7 @@ export const createTombstone = record => ({
   }),
 });
 
-const hasUnseenSendOrPayment = ({ activity = [], seenActivityIds }) =>
+const hasUnseenActivity = ({ activity = [], seenActivityIds }) =>
   activity.some(
     entry =>
       UNDELETING_KINDS.includes(entry.kind) &&
@@ -34,12 +35,12 @@ export const supersedeContent = (merged, preferred) =>
 
 /**
  * Merges two versions, then undeletes the document if the winning tombstone's
- * author had not seen one of its sends or payments.
+ * author had not seen a send, payment or conversion.
  */
 export const reconcileRecords = (left, right) => {
   const merged = mergeRecords(left, right);
   const liveVersion = [left, right].find(version => !version.deleted);
-  return merged.deleted && liveVersion && hasUnseenSendOrPayment(merged)
+  return merged.deleted && liveVersion && hasUnseenActivity(merged)
     ? supersedeContent(merged, liveVersion)
     : merged;
 };
