@@ -1,0 +1,68 @@
+import {
+  isLostEdit,
+  isSameVersion,
+  isUndeletion,
+  reconcileRecords,
+} from '@chalkbill/core';
+
+import { addNotice, getNoticeId, removeNotice } from './notices.js';
+
+const addConflictNotices = (transaction, collection, local, merged) => {
+  const { deviceId } = transaction.getClock();
+  const localChange = { collection, record: local };
+  if (isLostEdit(local, merged, deviceId)) {
+    addNotice(transaction, 'lostEdit', localChange, {
+      // One notice for each version: a second loss must not replace the first.
+      id: `${getNoticeId('lostEdit', collection, local.id)}:${local.updatedAt}`,
+      record: local,
+      wasDeleted: merged.deleted === true,
+    });
+  }
+  if (isUndeletion(local, merged, deviceId)) {
+    addNotice(transaction, 'undeleted', { collection, record: merged });
+  }
+  if (!merged.deleted && merged.number !== local.number) {
+    addNotice(transaction, 'renumbered', localChange, {
+      number: merged.number,
+    });
+  }
+};
+
+const isFlagged = document =>
+  Boolean(document?.hasDuplicateNumber) && !document.deleted;
+
+const updateDuplicateNotice = (transaction, local, merged) => {
+  if (!isFlagged(merged)) {
+    removeNotice(transaction, 'duplicateNumber', 'documents', merged.id);
+  } else if (!isFlagged(local)) {
+    addNotice(
+      transaction,
+      'duplicateNumber',
+      { collection: 'documents', record: merged },
+      { clientName: merged.clientSnapshot.name },
+    );
+  }
+};
+
+/**
+ * Merges one of the server's records into the phone's copy. Resolves to the
+ * live local version that it replaced, if any.
+ */
+export const applyChange = async (transaction, { collection, record }) => {
+  const local = await transaction.getReadableRecord(collection, record.id);
+  const merged = local ? reconcileRecords(local, record) : record;
+  if (local && isSameVersion(local, merged)) {
+    return null;
+  }
+  // Pictures are never edited, so they have no conflict to report.
+  if (local && collection !== 'media') {
+    addConflictNotices(transaction, collection, local, merged);
+  }
+  if (collection === 'documents') {
+    updateDuplicateNotice(transaction, local, merged);
+  }
+  // A local edit is already queued. An undeletion is the one change made here.
+  const shouldQueue = record.deleted === true && !merged.deleted;
+  await transaction.putRecord(collection, merged, { shouldQueue });
+  return local?.deleted ? null : local;
+};

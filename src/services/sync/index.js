@@ -1,0 +1,10 @@
+export { LOCAL_NAMES } from './localNames.js';
+export { dismissNotice, runNoticeAction } from './noticeActions.js';
+export { renumberDocument, syncNow } from './runSync.js';
+export { startSyncScheduler } from './scheduler.js';
+export {
+  selectRestoreProgress,
+  selectSyncNotices,
+  selectSyncStatus,
+} from './selectors.js';
+export { syncDocument } from './syncDocument.js';

@@ -1,0 +1,48 @@
+import { supersedeContent } from '@chalkbill/core';
+
+import {
+  getOpenAccount,
+  runTransaction,
+  selectLocalValue,
+} from '../../store/index.js';
+import { releaseLostDocument } from './attachments.js';
+import { renumberDocument, syncNow } from './runSync.js';
+
+export const dismissNotice = noticeId => async dispatch => {
+  const account = dispatch(getOpenAccount());
+  const notice = await account.runTransaction(transaction => {
+    const storedNotice = transaction.getLocal(noticeId);
+    transaction.setLocal(noticeId, null);
+    return storedNotice;
+  });
+  if (notice?.kind === 'lostEdit' && notice.collection === 'documents') {
+    await dispatch(releaseLostDocument(account, notice.record));
+  }
+};
+
+/** Saves the lost content as a new edit. Activity, number and counters stay. */
+const restoreLostEdit = ({ id, collection, record }) =>
+  runTransaction(async transaction => {
+    const current = await transaction.getRecord(collection, record.id);
+    await transaction.saveRecord(collection, supersedeContent(current, record));
+    transaction.setLocal(id, null);
+  });
+
+const retryRefusedRecord = notice => async dispatch => {
+  await dispatch(dismissNotice(notice.id));
+  await dispatch(syncNow());
+};
+
+const ACTIONS_BY_KIND = {
+  lostEdit: restoreLostEdit,
+  duplicateNumber: notice => renumberDocument(notice.recordId),
+  refused: retryRefusedRecord,
+};
+
+/** Does nothing if the notice has gone, as after a double tap. */
+export const runNoticeAction = noticeId => async (dispatch, getState) => {
+  const notice = selectLocalValue(getState(), noticeId);
+  if (notice) {
+    await dispatch(ACTIONS_BY_KIND[notice.kind](notice));
+  }
+};

@@ -1,0 +1,93 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import {
+  selectIsOnline,
+  selectIsSyncing,
+  selectLocalValue,
+  selectLocalValues,
+  selectQueuedCount,
+  selectSyncError,
+} from '../../store/index.js';
+import { describeNotice } from './describeNotice.js';
+import { LOCAL_NAMES } from './localNames.js';
+import { NOTICE_PREFIX } from './notices.js';
+
+const STATUS_LABELS = {
+  savedLocally: 'Saved on this phone',
+  syncing: 'Syncing',
+  upToDate: 'Up to date',
+  needsAttention: 'Needs attention',
+};
+
+// A weak signal is normal, and a retry is already scheduled.
+const CONNECTION_ERROR_CODES = ['offline', 'timeout'];
+
+const createLocalSelector = name => state => selectLocalValue(state, name);
+
+const selectLastSyncedAt = createLocalSelector(LOCAL_NAMES.lastSyncedAt);
+
+const selectStoredNotices = createSelector([selectLocalValues], values =>
+  Object.keys(values)
+    .filter(name => name.startsWith(NOTICE_PREFIX))
+    .map(name => values[name])
+    .sort((left, right) => right.createdAt - left.createdAt),
+);
+
+export const selectSyncNotices = createSelector(
+  [selectStoredNotices],
+  notices => notices.map(describeNotice),
+);
+
+export const selectLostDocuments = state =>
+  selectStoredNotices(state)
+    .filter(
+      ({ kind, collection }) =>
+        kind === 'lostEdit' && collection === 'documents',
+    )
+    .map(notice => notice.record);
+
+const selectStatus = state => {
+  const error = selectSyncError(state);
+  if (
+    (error && !CONNECTION_ERROR_CODES.includes(error.code)) ||
+    selectSyncNotices(state).some(notice => notice.actionLabel !== null)
+  ) {
+    return 'needsAttention';
+  }
+  if (selectIsSyncing(state)) {
+    return 'syncing';
+  }
+  const isUpToDate =
+    !error &&
+    selectIsOnline(state) &&
+    selectQueuedCount(state) === 0 &&
+    selectLastSyncedAt(state) !== null;
+  return isUpToDate ? 'upToDate' : 'savedLocally';
+};
+
+export const selectSyncStatus = createSelector(
+  [selectStatus, selectQueuedCount, selectLastSyncedAt, selectSyncError],
+  (status, pendingCount, lastSyncedAt, error) => ({
+    status,
+    label: STATUS_LABELS[status],
+    pendingCount,
+    lastSyncedAt,
+    error,
+  }),
+);
+
+/** While `isRestoring`, lists and totals cover only the records that have arrived. */
+export const selectRestoreProgress = createSelector(
+  [
+    createLocalSelector(LOCAL_NAMES.hasCheckedProfile),
+    createLocalSelector(LOCAL_NAMES.restoreProgress),
+    selectSyncError,
+  ],
+  (hasCheckedProfile, progress, error) => ({
+    isProfileKnown: hasCheckedProfile === true,
+    isRestoring: !hasCheckedProfile || progress !== null,
+    restoredCount: progress?.restoredCount ?? 0,
+    totalCount: progress?.totalCount ?? 0,
+    error,
+  }),
+);
