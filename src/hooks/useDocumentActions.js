@@ -1,0 +1,48 @@
+import {
+  buildDraft,
+  convertEstimate,
+  correctPayment,
+  deleteDocument,
+  duplicateDocument,
+  freezeSnapshots,
+  markAccepted,
+  markDeclined,
+  markReceived,
+  markReminded,
+  markSent,
+  readDocument,
+  recordPayment,
+  recordRefund,
+  saveDocument,
+  undoReceived,
+  undoVoid,
+  updateDocument,
+  voidInvoice,
+  withdrawPayment,
+} from '../services/documents/index.js';
+import { useAccountActions } from './useAccountActions.js';
+
+const ACTIONS = {
+  buildDraft,
+  convertEstimate,
+  correctPayment,
+  deleteDocument,
+  duplicateDocument,
+  freezeSnapshots,
+  markAccepted,
+  markDeclined,
+  markReceived,
+  markReminded,
+  markSent,
+  readDocument,
+  recordPayment,
+  recordRefund,
+  saveDocument,
+  undoReceived,
+  undoVoid,
+  updateDocument,
+  voidInvoice,
+  withdrawPayment,
+};
+
+export const useDocumentActions = () => useAccountActions(ACTIONS);

@@ -1,0 +1,45 @@
+import { createPrice, learnPrices } from '@chalkbill/core';
+
+import { isLiveRecord, sortInIndexOrder } from '../../repositories/index.js';
+import { getOpenAccount, runTransaction } from '../../store/index.js';
+import { loadSummaries, writeInBatches } from '../records/index.js';
+
+/** A price's id derives from its description, unit and currency, so an edit can change it. */
+const writePrice = async (transaction, fields) => {
+  const price = createPrice(fields, transaction.getClock().now);
+  const stored = await transaction.getRecord('prices', fields.id ?? price.id);
+  const previous = isLiveRecord(stored) ? stored : price;
+  if (previous.id !== price.id) {
+    await transaction.deleteRecord('prices', previous.id);
+  }
+  return transaction.saveRecord('prices', {
+    ...price,
+    aliases: price.aliases.length > 0 ? price.aliases : previous.aliases,
+    useCount: Math.max(fields.useCount ?? 0, previous.useCount),
+    lastUsedAt: fields.lastUsedAt ?? previous.lastUsedAt,
+  });
+};
+
+export const savePrice = fields =>
+  runTransaction(transaction => writePrice(transaction, fields));
+
+export const savePrices = (prices, options) => async dispatch =>
+  writeInBatches(
+    dispatch(getOpenAccount()),
+    sortInIndexOrder('prices', prices),
+    writePrice,
+    options,
+  );
+
+export const deletePrice = id =>
+  runTransaction(transaction => transaction.deleteRecord('prices', id));
+
+export const listPrices = () => loadSummaries('prices');
+
+/** Saves what `document` teaches, and resolves to the price changes that need the owner's word. */
+export const learnDocumentPrices = async (account, document, now) => {
+  const prices = await account.loadSummaries('prices');
+  const { learned, questions } = learnPrices(prices, document, now);
+  await writeInBatches(account, learned, writePrice);
+  return questions;
+};

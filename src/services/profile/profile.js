@@ -1,0 +1,48 @@
+import * as core from '@chalkbill/core';
+
+import { isLiveRecord } from '../../repositories/index.js';
+import { runTransaction, selectLocaleSettings } from '../../store/index.js';
+
+const COUNTER_FIELDS = ['nextEstimateNo', 'nextInvoiceNo'];
+
+const MAX_UNIX_SECONDS = 2 ** 32;
+
+// Below every real timestamp, and lower the later it is made. So a profile from
+// Onboarding loses the merge to any profile that the account already had.
+const getOnboardingStamp = now =>
+  Math.max(1, MAX_UNIX_SECONDS - Math.floor(now / 1000));
+
+export const createProfile = fields => (dispatch, getState) =>
+  dispatch(
+    runTransaction(async transaction => {
+      const existing = await transaction.getRecord('profile', core.PROFILE_ID);
+      if (isLiveRecord(existing)) {
+        return existing;
+      }
+      const clock = transaction.getClock();
+      const { region } = selectLocaleSettings(getState());
+      return transaction.saveStampedRecord('profile', {
+        ...core.createProfile(fields, {
+          ...clock,
+          userId: transaction.uid,
+          region,
+        }),
+        updatedAt: getOnboardingStamp(clock.now),
+      });
+    }),
+  );
+
+export const updateProfile = changes =>
+  runTransaction(async transaction => {
+    const profile = await transaction.getRecord('profile', core.PROFILE_ID);
+    const loweredField = COUNTER_FIELDS.find(
+      field => changes[field] < profile[field],
+    );
+    if (loweredField) {
+      throw new core.UserFacingError(
+        'number-used',
+        `The next number can't go back below ${profile[loweredField]}, because numbers are never reused.`,
+      );
+    }
+    return transaction.saveRecord('profile', { ...profile, ...changes });
+  });

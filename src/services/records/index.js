@@ -1,0 +1,3 @@
+export * from './problems.js';
+export * from './records.js';
+export * from './unsavedInput.js';

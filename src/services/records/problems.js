@@ -1,0 +1,28 @@
+import { UserFacingError } from '@chalkbill/core';
+
+import { problemReported } from '../../store/index.js';
+
+const PROBLEM_MESSAGES = {
+  record:
+    "Something saved on this phone is damaged and couldn't be read. It has been set aside, and syncing will bring back its last backup.",
+  index:
+    'A list on this phone was damaged and has been rebuilt from your records. Nothing was lost.',
+  local:
+    "A setting or some unsaved typing on this phone was damaged and has been set aside. Your documents aren't affected.",
+};
+
+export const describeError = error =>
+  error instanceof UserFacingError
+    ? error.message
+    : 'Something went wrong with the data on this phone. Try again.';
+
+export const reportUnreadableValue = problem =>
+  problemReported({ ...problem, message: PROBLEM_MESSAGES[problem.kind] });
+
+/** Surfaces the failure of work that no screen is waiting for. */
+export const reportBackgroundError = error => dispatch => {
+  if (error.code !== 'account-closed') {
+    const message = describeError(error);
+    dispatch(problemReported({ key: message, kind: 'failure', message }));
+  }
+};

@@ -1,0 +1,55 @@
+import {
+  MAX_TRANSACTION_RECORDS,
+  splitIntoBatches,
+  yieldToEventLoop,
+} from '../../repositories/index.js';
+import { getOpenAccount, runTransaction } from '../../store/index.js';
+
+const mapBatches = async (items, mapBatch, { onProgress } = {}) => {
+  const results = [];
+  let doneCount = 0;
+  for (const batch of splitIntoBatches(items, MAX_TRANSACTION_RECORDS)) {
+    if (doneCount > 0) {
+      await yieldToEventLoop();
+    }
+    results.push(...(await mapBatch(batch)));
+    doneCount += batch.length;
+    onProgress?.(doneCount, items.length);
+  }
+  return results;
+};
+
+/** Calls `writeItem(transaction, item)` for each item, in as few transactions as fit. */
+export const writeInBatches = (account, items, writeItem, options) =>
+  mapBatches(
+    items,
+    batch =>
+      account.runTransaction(async transaction => {
+        const results = [];
+        for (const item of batch) {
+          results.push(await writeItem(transaction, item));
+        }
+        return results;
+      }),
+    options,
+  );
+
+export const loadRecord = (collection, id) =>
+  runTransaction(transaction => transaction.loadRecord(collection, id));
+
+export const loadSummaries = collection => async dispatch =>
+  dispatch(getOpenAccount()).loadSummaries(collection);
+
+/** Every live client, document or price in full, without putting them in Redux. */
+export const readAllRecords = (collection, options) => async dispatch => {
+  const account = dispatch(getOpenAccount());
+  const summaries = await account.loadSummaries(collection);
+  return mapBatches(
+    summaries.map(({ id }) => id),
+    ids => account.readLiveRecords(collection, ids),
+    options,
+  );
+};
+
+export const setLocalValue = (name, value) =>
+  runTransaction(transaction => transaction.setLocal(name, value));

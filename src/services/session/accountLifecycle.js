@@ -1,0 +1,86 @@
+// Callers hold `runSessionChange`, so at most one of these runs at a time.
+
+import {
+  INDEXED_COLLECTIONS,
+  eraseAccountData,
+  openAccountRepository,
+} from '../../repositories/index.js';
+import {
+  accountChanged,
+  accountClosed,
+  accountOpened,
+  sessionClosed,
+  sessionFailed,
+  sessionOpened,
+} from '../../store/index.js';
+import {
+  describeError,
+  reportBackgroundError,
+  reportUnreadableValue,
+  setLocalValue,
+} from '../records/index.js';
+
+export const removeUid = (uids, uid) => uids.filter(other => other !== uid);
+
+export const addUid = (uids, uid) => [...removeUid(uids, uid), uid];
+
+export const closeAccount =
+  () =>
+  async (dispatch, getState, { accountRef }) => {
+    await accountRef.current?.close();
+    accountRef.current = null;
+    dispatch(sessionClosed());
+    dispatch(accountClosed());
+  };
+
+const loadRemainingPages = account => async dispatch => {
+  try {
+    for (const collection of INDEXED_COLLECTIONS) {
+      await account.loadSummaries(collection);
+    }
+  } catch (error) {
+    dispatch(reportBackgroundError(error));
+  }
+};
+
+/** Opens `user`'s data from this phone alone. A failure becomes the session's status. */
+export const openAccount =
+  (user, { isNewAccount = false, isPasswordOffered = false } = {}) =>
+  async (dispatch, getState, extra) => {
+    const { accountRef, deviceRepository, getTime, storage } = extra;
+    if (accountRef.current) {
+      await dispatch(closeAccount());
+    }
+    try {
+      const { deviceId } = await deviceRepository.updateState(() => ({
+        user,
+        signedOutUid: null,
+      }));
+      const { account, snapshot, profile } = await openAccountRepository({
+        storage,
+        identity: { uid: user.uid, deviceId, getTime },
+        onChange: change => dispatch(accountChanged(change)),
+        onProblem: problem => dispatch(reportUnreadableValue(problem)),
+      });
+      accountRef.current = account;
+      dispatch(accountOpened({ uid: user.uid, snapshot, profile }));
+      if (isNewAccount) {
+        await dispatch(setLocalValue('hasCheckedProfile', true));
+      }
+      dispatch(sessionOpened({ user, isPasswordOffered }));
+      dispatch(loadRemainingPages(account));
+    } catch (error) {
+      dispatch(sessionFailed({ user, errorMessage: describeError(error) }));
+    }
+  };
+
+/** `uid` stays in `erasingUids` until this ends, so a launch can resume it. */
+export const finishErasure =
+  uid =>
+  async (dispatch, getState, { deviceRepository, mediaStore, storage }) => {
+    await eraseAccountData(storage, uid);
+    await mediaStore.removeAll(uid);
+    await deviceRepository.updateState(({ erasingUids }) => ({
+      erasingUids: removeUid(erasingUids, uid),
+    }));
+  };

@@ -1,0 +1,10 @@
+export { MAX_TRANSACTION_RECORDS } from '../repositories/index.js';
+export * from './accountSlice.js';
+export * from './clientSelectors.js';
+export * from './createAppStore.js';
+export * from './deviceSlice.js';
+export * from './documentSelectors.js';
+export * from './listSelectors.js';
+export * from './openAccount.js';
+export * from './sessionSlice.js';
+export * from './syncSlice.js';
