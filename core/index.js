@@ -4,6 +4,7 @@ export * from './errors/index.js';
 export * from './ids/index.js';
 export * from './money/index.js';
 export * from './plans/index.js';
+export * from './pricing/index.js';
 export * from './regions/index.js';
 export * from './reports/index.js';
 export * from './requests/index.js';
