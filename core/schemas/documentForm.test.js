@@ -121,6 +121,13 @@ describe('live totals', () => {
     ).toBe(30000);
   });
 
+  test('follow a change of currency with the same text', () => {
+    const totals = ['USD', 'JPY'].map(
+      currency => computeFormTotals(values, { ...OPTIONS, currency }).total,
+    );
+    expect(totals).toEqual([100000, 1000]);
+  });
+
   test('ignore a discount above the subtotal', () => {
     expect(
       computeFormTotals({ ...values, discount: '5000' }, OPTIONS).total,

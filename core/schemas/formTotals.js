@@ -12,6 +12,28 @@ const getFields = memoizeFactory((currency, locale) => ({
   ...createAdjustmentFields({ currency, locale }),
 }));
 
+const parseField = (field, text, fallback = 0) =>
+  field.safeParse(text).data ?? fallback;
+
+/** Returns a parser that reuses its previous call's results, so a keystroke parses one line. */
+const getLinesParser = memoizeFactory((currency, locale) => {
+  const fields = getFields(currency, locale);
+  let previousLinesByText = new Map();
+  return lines => {
+    const entries = lines.map(({ quantity, unitPrice, taxRatePct }) => {
+      const text = [quantity, unitPrice, taxRatePct].join('\0');
+      const line = previousLinesByText.get(text) ?? {
+        quantity: parseField(fields.quantity, quantity),
+        unitPrice: parseField(fields.unitPrice, unitPrice),
+        taxRatePct: parseField(fields.taxRatePct, taxRatePct, null),
+      };
+      return [text, line];
+    });
+    previousLinesByText = new Map(entries);
+    return entries.map(([, line]) => line);
+  };
+});
+
 const computeAvailableTotals = document => {
   try {
     return computeTotals(document);
@@ -32,25 +54,20 @@ const computeAvailableTotals = document => {
  * invalid field counts as 0; the form schema reports it and blocks the save.
  */
 export const computeFormTotals = (values, { currency, locale }) => {
+  const { discountType, discount, secondTax } = values;
   const fields = getFields(currency, locale);
-  const parseField = (name, text, fallback = 0) =>
-    fields[name].safeParse(text).data ?? fallback;
   return computeAvailableTotals({
     ...toDiscountFields(
-      values.discountType,
-      parseField(values.discountType, values.discount),
+      discountType,
+      parseField(fields[discountType], discount),
     ),
-    taxRatePct: parseField('percent', values.taxRatePct),
+    taxRatePct: parseField(fields.percent, values.taxRatePct),
     taxName: values.taxName,
     secondTax: {
-      name: values.secondTax.name,
-      ratePct: parseField('percent', values.secondTax.ratePct),
+      name: secondTax.name,
+      ratePct: parseField(fields.percent, secondTax.ratePct),
     },
     pricesIncludeTax: values.pricesIncludeTax,
-    lines: values.lines.map(line => ({
-      quantity: parseField('quantity', line.quantity),
-      unitPrice: parseField('unitPrice', line.unitPrice),
-      taxRatePct: parseField('taxRatePct', line.taxRatePct, null),
-    })),
+    lines: getLinesParser(currency, locale)(values.lines),
   });
 };
