@@ -7,12 +7,14 @@ const ES_MODULE_PACKAGES = [
   '@reduxjs/toolkit',
   'immer',
   'react-redux',
+  'stemmer',
   'uuid',
 ];
 
 const nodeProject = {
   testEnvironment: 'node',
   modulePathIgnorePatterns: ['<rootDir>/dist/'],
+  transformIgnorePatterns: ['node_modules/(?!stemmer/)'],
   transform: {
     '\\.js$': [
       'babel-jest',
