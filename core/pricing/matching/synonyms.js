@@ -1,0 +1,42 @@
+/** Kinds of work. Two descriptions of one object differ if their actions do. */
+export const ACTION_SYNONYMS = {
+  install: `install, fit, add, hang, hung, mount, put, lay, laid, supply, build,
+    built, connect, hook up, pour, erect`,
+  replace: 'replace, swap, change, new, upgrade, renew, redo',
+  repair: 'repair, fix, mend, broken, adjust',
+  remove: 'remove, take out, rid',
+  clean: 'clean, wash, scrub',
+  paint: 'paint, repaint, decorate, redecorate, coat, recoat, freshen',
+  unclog: 'unclog, unblock, clog, blocked, blockage, clear, backed up',
+  move: 'move, relocate',
+};
+
+/** Regional and trade words for the same thing, and compounds read as one word. */
+export const SUBJECT_SYNONYMS = {
+  ac: 'ac, a c, aircon, air con, air conditioner, air conditioning',
+  apartment: 'apartment, apt, condo',
+  baseboard: 'baseboard, skirting, skirting board',
+  bedroom: 'bedroom, bed room, bdrm',
+  callout: 'callout, call out, service call',
+  checkin: 'check in',
+  cleanup: 'cleanup, clean up, tidy up',
+  color: 'color, colour',
+  drywall: 'drywall, dry wall, sheetrock, plasterboard, gyprock',
+  faucet: 'faucet, tap',
+  fertilize: 'fertilize, fertilise, fertiliser',
+  gutter: 'gutter, eavestrough',
+  labor: 'labor, labour',
+  leak: 'leak, leaky',
+  makeup: 'makeup, make up',
+  molding: 'molding, moulding',
+  moveout: 'moveout, move out, move in',
+  outlet: 'outlet, socket, receptacle, power point, powerpoint, gpo',
+  rubbish: 'rubbish, trash, debris',
+  setup: 'setup, set up',
+  shelf: 'shelf, shelves',
+  shutoff: 'shutoff, shut off',
+  toilet: 'toilet, loo, wc, commode',
+  touchup: 'touchup, touch up',
+  tub: 'tub, bathtub',
+  tuneup: 'tuneup, tune up',
+};

@@ -1,0 +1,173 @@
+import { isTimeUnit } from '../units.js';
+import { CONJUNCTIONS, createWordSet } from '../words.js';
+import { isPrice, isQuantity } from './clauses.js';
+import {
+  ATTRIBUTE_NOUNS,
+  CHARGE_NOUNS,
+  CREW_NOUNS,
+  SPECIFICATION_WORDS,
+  isSubjectWord,
+  isWorkVerb,
+} from './vocabulary.js';
+
+// Bounds the cost of joining, which rescans the clause that grows.
+const MAX_CLAUSE_TOKENS = 120;
+const CORRECTION_WORDS = createWordSet('actually make sorry no wait mean');
+const QUALIFIER_OPENINGS = createWordSet(
+  'with including incl inc includes which using',
+);
+// These qualify a price without naming new work: "45 each fitted", "call it 300".
+const PRICE_QUALIFIERS = createWordSet(`
+  installed fitted supplied laid delivered complete call flat run runs take
+  takes long high wide area job`);
+
+const namesWork = tokens =>
+  tokens.some(
+    (token, index) =>
+      isSubjectWord(token) &&
+      !PRICE_QUALIFIERS.has(token.word) &&
+      !SPECIFICATION_WORDS.has(token.word) &&
+      !CREW_NOUNS.has(token.word) &&
+      !(
+        ATTRIBUTE_NOUNS.has(token.word) &&
+        tokens[index - 1]?.type === 'reference'
+      ),
+  );
+
+const hasType = (clause, ...types) =>
+  clause.tokens.some(token => types.includes(token.type));
+
+const hasPrice = clause => hasType(clause, 'price');
+
+const findCount = clause =>
+  clause.tokens.find(
+    token => isQuantity(token) && !token.isSize && !token.isCrew,
+  );
+
+/** True if `clause` only adds a price, quantity or detail to `previous`. */
+const continuesClause = (clause, previous) => {
+  const [first] = clause.tokens;
+  if (previous.tokens.length > MAX_CLAUSE_TOKENS) {
+    return false;
+  }
+  if (namesWork(clause.tokens)) {
+    const isQualifier =
+      QUALIFIER_OPENINGS.has(first.word) &&
+      !(hasPrice(clause) && hasPrice(previous));
+    // "paint walls, ceiling and trim 900" is one list of objects.
+    const endsList =
+      !hasPrice(previous) &&
+      previous.tokens.some(isWorkVerb) &&
+      isSubjectWord(first) &&
+      !isWorkVerb(first) &&
+      !CHARGE_NOUNS.has(first.word) &&
+      clause.tokens.some(token => ['and', '&', 'only'].includes(token.word));
+    // "3 doors, both sides 85 each" has its count in the first part.
+    const suppliesUnitPrice =
+      !hasPrice(previous) &&
+      findCount(previous) &&
+      hasPrice(clause) &&
+      !findCount(clause) &&
+      clause.tokens.some(
+        token =>
+          token.type === 'rate' &&
+          ['each', findCount(previous).unit].includes(token.unit),
+      );
+    return (
+      !clause.startsSentence && (isQualifier || endsList || suppliesUnitPrice)
+    );
+  }
+  if (hasPrice(clause)) {
+    const isSeparateLabor =
+      isTimeUnit(findCount(clause)?.unit) && CONJUNCTIONS.has(first.word);
+    return !hasPrice(previous) && !isSeparateLabor;
+  }
+  if (!findCount(clause)) {
+    return !clause.tokens.some(token => token.isCrew) || !hasPrice(previous);
+  }
+  return (
+    !findCount(previous) && (!hasPrice(previous) || hasType(previous, 'rate'))
+  );
+};
+
+/** True for an amount on its own, as in "900 all in" or "make that 150". */
+const isLoneAmount = clause =>
+  hasPrice(clause) &&
+  !namesWork(clause.tokens) &&
+  !hasType(clause, 'quantity') &&
+  !clause.tokens.some(token => CREW_NOUNS.has(token.word));
+
+/** Handles a second amount for an item that is already priced. Returns false if it is neither a correction nor a sum. */
+const absorbSecondAmount = (clause, previous) => {
+  const price = clause.tokens.find(isPrice);
+  const previousIndex = previous.tokens.findIndex(isPrice);
+  const previousPrice = previous.tokens[previousIndex];
+
+  if (clause.tokens.some(token => CORRECTION_WORDS.has(token.word))) {
+    previous.tokens[previousIndex] = {
+      ...price,
+      start: previousPrice.start,
+      end: previousPrice.end,
+    };
+    return true;
+  }
+  const isSum =
+    hasType(clause, 'total', 'equals') ||
+    clause.tokens.some(token => ['so', 'thats'].includes(token.word)) ||
+    Math.abs(findCount(previous)?.value * previousPrice.value - price.value) <
+      0.01;
+  if (isSum) {
+    return true;
+  }
+  // In "Aqua 5000, $1200" and "windows 16, 8 each", the first number was no price.
+  const wasBareNumber =
+    !previousPrice.isMoney &&
+    previousIndex === previous.tokens.length - 1 &&
+    !hasType(previous, 'at');
+  if (wasBareNumber && !CONJUNCTIONS.has(clause.tokens[0].word)) {
+    const type =
+      hasType(clause, 'rate') && !findCount(previous)
+        ? 'quantity'
+        : 'reference';
+    previous.tokens[previousIndex] = { ...previousPrice, type };
+    previous.tokens.push(...clause.tokens);
+    return true;
+  }
+  return false;
+};
+
+/** Extends a lump sum over the unpriced work listed before it in its sentence. */
+const absorbCoveredWork = clauses => {
+  while (clauses.length > 1) {
+    const [previous, last] = clauses.slice(-2);
+    if (
+      last.startsSentence ||
+      hasPrice(previous) ||
+      last.tokens.length > MAX_CLAUSE_TOKENS
+    ) {
+      return;
+    }
+    previous.tokens.push(...clauses.pop().tokens);
+  }
+};
+
+/** Joins parts such as "mulch, 5 yards, 45 a yard" into one clause for each item. */
+export const joinFragments = fragments => {
+  const clauses = [];
+  for (const fragment of fragments) {
+    const previous = clauses.at(-1);
+    if (previous && continuesClause(fragment, previous)) {
+      previous.tokens.push(...fragment.tokens);
+      if (isLoneAmount(fragment) && !hasType(fragment, 'rate', 'at')) {
+        absorbCoveredWork(clauses);
+      }
+      continue;
+    }
+    const isSecondAmount =
+      previous && hasPrice(previous) && isLoneAmount(fragment);
+    if (!isSecondAmount || !absorbSecondAmount(fragment, previous)) {
+      clauses.push({ ...fragment, tokens: [...fragment.tokens] });
+    }
+  }
+  return clauses.map(clause => clause.tokens);
+};

@@ -1,0 +1,83 @@
+import { MAX_DECIMAL_DIGITS, normalizeDigits } from '../../money/index.js';
+import { LIMITS } from '../../schemas/limits.js';
+import { isPrice, splitClauses } from './clauses.js';
+import { createCurrencyRule } from './currencyMarks.js';
+import { buildDescription } from './description.js';
+import { joinFragments } from './fragments.js';
+import { readGrammarToken, readUnitWithFraction } from './markers.js';
+import { createNumberRule } from './numbers.js';
+import { WHOLE_JOB, selectSoleQuantity } from './quantities.js';
+import { readReference } from './references.js';
+import { rewriteTokens } from './rewrite.js';
+import { assignRole, readRange } from './roles.js';
+import { readStatedPrice, toExactAmount } from './statedPrice.js';
+import { tokenize } from './tokenize.js';
+
+// The description keeps every word, for the owner to complete the line.
+const UNREAD = { quantity: WHOLE_JOB, unitPrice: null, priceTokens: [] };
+
+const roundQuantity = value => Number(value.toFixed(MAX_DECIMAL_DIGITS));
+
+const readFigures = (tokens, currency) => {
+  const hasPrice = tokens.some(isPrice);
+  const figures = hasPrice
+    ? readStatedPrice(tokens, currency)
+    : { ...UNREAD, quantity: selectSoleQuantity(tokens) };
+  const quantity = roundQuantity(figures.quantity.value);
+  const isUsable =
+    quantity > 0 &&
+    quantity <= LIMITS.quantity &&
+    !(hasPrice && figures.unitPrice === null);
+  return isUsable ? figures : UNREAD;
+};
+
+const readItem = (tokens, { text, currency, locale }) => {
+  const { quantity, unitPrice, basis, priceTokens } = readFigures(
+    tokens,
+    currency,
+  );
+  const { unit } = quantity;
+  // A range such as "2-3 hours" stays in the description; the line takes its low end.
+  const quantityTokens = quantity.tokens.filter(token => !token.isUncertain);
+  const usedTokens = [...quantityTokens, ...priceTokens];
+  return {
+    description: buildDescription(tokens, { usedTokens, unit, text, locale }),
+    quantity: roundQuantity(quantity.value),
+    unit,
+    unitPrice,
+    basis,
+    numbers: tokens.flatMap(token => token.value ?? []),
+    amounts: tokens
+      .filter(isPrice)
+      .map(price => toExactAmount(price.value, currency)),
+  };
+};
+
+const isHeading = tokens => tokens.at(-1).word === ':' && !tokens.some(isPrice);
+
+/**
+ * Parses a note into items, in time linear in its length. Beside `description`
+ * and `quantity`, an item has:
+ * - `unit`: '' where the note gives no quantity;
+ * - `unitPrice`: null unless the note states a definite charge;
+ * - `basis`: whether that was given as a 'rate', a 'total', or 'unmarked';
+ * - `amounts`: the money that it mentions, whether a charge or not;
+ * - `numbers`: every number in it.
+ */
+export const parseNote = (note, { currency, locale }) => {
+  const text = normalizeDigits(note);
+  const tokens = [
+    readUnitWithFraction,
+    createNumberRule(locale),
+    createCurrencyRule(currency),
+    readGrammarToken,
+    readReference,
+    readRange,
+    assignRole,
+  ].reduce(rewriteTokens, tokenize(text));
+
+  return joinFragments(splitClauses(tokens))
+    .filter(clause => !isHeading(clause))
+    .map(clause => readItem(clause, { text, currency, locale }))
+    .filter(item => item.description !== '');
+};

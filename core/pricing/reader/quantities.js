@@ -1,0 +1,138 @@
+import { areUnitsCompatible, isMeasuredUnit, isTimeUnit } from '../units.js';
+import { isPrice, isQuantity } from './clauses.js';
+import { CREW_NOUNS } from './vocabulary.js';
+
+const AREA_UNITS = ['sq ft', 'm²'];
+// "200 sq ft at 3 a foot" abbreviates the unit of the quantity.
+const ABBREVIATED_UNITS = {
+  ft: ['sq ft'],
+  m: ['m²', 'm³'],
+  yd: ['sq yd'],
+  square: ['sq ft', 'm²'],
+};
+
+export const WHOLE_JOB = Object.freeze({ value: 1, unit: '', tokens: [] });
+
+const toSelection = (token, unit) => ({
+  value: token.value,
+  unit: token.unit ?? unit,
+  tokens: [token],
+});
+
+const listCounts = tokens =>
+  tokens.filter(token => isQuantity(token) && !token.isSize);
+
+/** Finds the quantity that a price per hour, foot or other measure multiplies. */
+const selectMeasure = (tokens, unit) => {
+  const quantities = tokens.filter(isQuantity);
+  const measures = quantities.filter(
+    token =>
+      token.unit &&
+      (areUnitsCompatible(token.unit, unit) ||
+        ABBREVIATED_UNITS[unit]?.includes(token.unit)),
+  );
+  if (measures.length > 1 && isTimeUnit(unit)) {
+    // "3 hrs Monday and 4 hrs Tuesday at 50 an hour"
+    const value = measures.reduce((sum, measure) => sum + measure.value, 0);
+    return { value, unit, tokens: [] };
+  }
+  if (measures.length > 0) {
+    // In "6 ft fence, 120 ft at 32 a foot", the smaller measure is a size.
+    return toSelection(measures.reduce((a, b) => (b.value > a.value ? b : a)));
+  }
+  const minutes = quantities.find(token => token.unit === 'min');
+  if (minutes && unit === 'hr') {
+    return { value: minutes.value / 60, unit, tokens: [minutes] };
+  }
+  const dimensions = tokens.find(token => token.area);
+  if (dimensions && AREA_UNITS.includes(unit)) {
+    return { value: dimensions.area, unit, tokens: [] };
+  }
+  const factor = quantities.find(token => token.nouns?.length === 0);
+  return factor ? toSelection(factor, unit) : { value: 1, unit, tokens: [] };
+};
+
+/** Finds the quantity that "each", "per door", "at" or "x" refers to. */
+const selectCount = (tokens, rate) => {
+  const counts = listCounts(tokens);
+  const priceIndex = tokens.findIndex(isPrice);
+  const isBesideOperator = token =>
+    token === tokens[priceIndex - 2] &&
+    ['at', 'times'].includes(tokens[priceIndex - 1].type);
+  const things = counts.filter(
+    token => !isMeasuredUnit(token.unit) && !token.isCrew,
+  );
+  const count =
+    counts.find(
+      token =>
+        rate?.noun &&
+        (token.unit === rate.unit || token.nouns?.includes(rate.noun)),
+    ) ??
+    (rate && things[0]) ??
+    counts.find(isBesideOperator) ??
+    counts.find(token => !token.isCrew) ??
+    counts[0];
+  const unit = rate?.unit ?? 'each';
+  return count
+    ? toSelection(count, unit)
+    : { value: 1, unit: rate?.unit ?? '', tokens: [] };
+};
+
+/** Finds a second factor: the crew in "2 men 4 hrs at 35 each", the weeks in "2 hrs a week for 4 weeks". */
+const findMultiplier = (tokens, selection, rates) => {
+  const [selected] = selection.tokens;
+  const others = listCounts(tokens).filter(token => token !== selected);
+  const index = tokens.indexOf(selected);
+  if (index === -1) {
+    return undefined;
+  }
+  const [before, after] = [tokens[index - 1], tokens[index + 1]];
+  if (before?.type === 'times' && others.length > 0) {
+    return others[0];
+  }
+  if (after?.type === 'times' && others.includes(tokens[index + 2])) {
+    return tokens[index + 2];
+  }
+  const otherRates = tokens.filter(
+    token => token.type === 'rate' && token.unit !== selection.unit,
+  );
+  const period = others.find(token =>
+    otherRates.some(rate => rate.unit === token.unit),
+  );
+  const isPerWorker = [...rates, after].some(
+    token =>
+      token?.type === 'rate' &&
+      (token.unit === 'each' ||
+        CREW_NOUNS.has(token.noun) ||
+        CREW_NOUNS.has(`${token.unit}s`)),
+  );
+  return (
+    period ??
+    (isTimeUnit(selection.unit) && isPerWorker
+      ? others.find(token => !isMeasuredUnit(token.unit))
+      : undefined)
+  );
+};
+
+/**
+ * Selects the quantity for a unit price, as `{value, unit, tokens}`. `tokens`
+ * are those that the description no longer needs.
+ */
+export const selectRateQuantity = (tokens, rates) => {
+  const measuredRate = rates.find(rate => isMeasuredUnit(rate.unit));
+  const selection = measuredRate
+    ? selectMeasure(tokens, measuredRate.unit)
+    : selectCount(tokens, rates[0]);
+  const multiplier = findMultiplier(tokens, selection, rates);
+  return multiplier
+    ? { ...selection, value: selection.value * multiplier.value, tokens: [] }
+    : selection;
+};
+
+/** Selects the clause's only quantity; with none or several, the line is one job. */
+export const selectSoleQuantity = tokens => {
+  const counts = listCounts(tokens).filter(token => !token.isCrew);
+  return counts.length === 1 && !counts[0].isUncertain
+    ? toSelection(counts[0], 'each')
+    : WHOLE_JOB;
+};

@@ -1,0 +1,65 @@
+import { createWordSet } from '../words.js';
+
+const NUMERAL = String.raw`\d+(?:[.,]\d+|['’]\d{3})*|(?<![\p{L}\d.])\.\d+`;
+const AREA_OR_VOLUME = String.raw`(?:m|ft|yd)[23²³](?![\p{L}\d])`;
+const WORD = String.raw`[\p{L}\p{M}]+(?:['’]\p{L}+)?`;
+const TOKEN_PATTERN = new RegExp(
+  `(${NUMERAL})|(${AREA_OR_VOLUME}|${WORD})|\\n|\\S`,
+  'giu',
+);
+
+// The period after a prefix never ends a sentence.
+const PREFIX_ABBREVIATIONS = createWordSet('mr mrs ms dr rs approx incl apt');
+const ABBREVIATIONS = createWordSet(`
+  sq cu lin ft yd yds hr hrs min mins gal lb lbs in ea no qty kr fr inc excl`);
+
+const isAbbreviationPeriod = (text, token, previous) => {
+  if (token.text !== '.' || !token.isJoined) {
+    return false;
+  }
+  const startsSentence = /^\s+\p{Lu}/u.test(
+    text.slice(token.end, token.end + 3),
+  );
+  return (
+    PREFIX_ABBREVIATIONS.has(previous.word) ||
+    (ABBREVIATIONS.has(previous.word) && !startsSentence)
+  );
+};
+
+const getType = ([, numeral, word]) => {
+  if (numeral) {
+    return 'numeral';
+  }
+  return word ? 'word' : 'symbol';
+};
+
+/**
+ * Splits `text` into numerals, words and symbols. `word` is the lowercase form,
+ * and `isJoined` means that no space precedes the token. The hyphen of a
+ * compound and the period of an abbreviation do not become tokens.
+ */
+export const tokenize = text => {
+  const tokens = [];
+  for (const match of text.matchAll(TOKEN_PATTERN)) {
+    const previous = tokens.at(-1);
+    const token = {
+      type: getType(match),
+      text: match[0],
+      word: match[0].toLowerCase().replace(/(?<=\p{L})['’]/u, ''),
+      start: match.index,
+      end: match.index + match[0].length,
+      isJoined: previous?.end === match.index && previous.text !== '\n',
+    };
+    const followsHyphen =
+      token.isJoined && previous.text === '-' && previous.isJoined;
+
+    if (isAbbreviationPeriod(text, token, previous)) {
+      previous.end = token.end;
+    } else if (token.type === 'word' && followsHyphen) {
+      tokens.splice(-1, 1, { ...token, isJoined: false, isHyphenated: true });
+    } else {
+      tokens.push(token);
+    }
+  }
+  return tokens;
+};

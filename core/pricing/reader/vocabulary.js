@@ -1,0 +1,74 @@
+import { stemmer } from 'stemmer';
+import { FILLER_WORDS, createWordSet } from '../words.js';
+
+const WORK_VERB_STEMS = new Set(
+  [
+    ...createWordSet(`
+      add adjust aerate apply assemble build built caulk change check clean
+      clear connect cut deliver demo demolish dig disconnect dispose edge edit
+      erect fertilize fill fit fix flush grind hang haul hung inspect install
+      lay laid mend mount move mow pack paint patch plant plaster polish pour
+      prep prime prune pull put rake rebuild recaulk recharge redo refinish
+      refit regrout rehang relocate remove renew repaint repair replace repoint
+      reseal reset rewire rip run sand seal service shoot skim snake spray
+      spread stain strip supply swap take tear test tidy trim unblock unclog
+      upgrade vacuum wash weed wire write`),
+  ].map(stemmer),
+);
+
+const IRREGULAR_PLURALS = createWordSet('men women people children feet staff');
+
+/** After a number, these words give a size or specification, never a quantity. */
+export const SPECIFICATION_WORDS = createWordSet(`
+  mm cm ml mil inch inches " ” ″ ' ’ ′ ° % percent pct amp amps volt volts watt
+  watts kw kva kwh btu btus seer hp psi cfm gpm gpf gauge awg grit oz gang
+  way pole phase core ply coat coats storey story seater speed stage tier
+  degree degrees year years yr yrs br bhk fps gb tb am pm oclock`);
+
+/** In the singular after a number above one, these give a size: "3 bed house". */
+export const ATTRIBUTE_NOUNS = createWordSet(`
+  bed bedroom bath bathroom car door drawer man person piece pack zone panel
+  light word page second sec slide space circuit part point`);
+
+/** A measure before these nouns is their size: "50 gal water heater". */
+export const SIZED_NOUNS = createWordSet(`
+  heater tank cylinder geyser unit condenser ac pump system furnace dumpster
+  skip bin truck van trailer ladder vanity tub door gate tree oak palm shed`);
+
+export const CREW_NOUNS = createWordSet(`
+  man men guy guys lads blokes people person crew movers cleaners painters
+  workers techs technicians laborers labourers helpers plumbers electricians
+  roofers carpenters packers staff us`);
+
+/** Charges that are named in the plural but never counted: "80 parts" is a price. */
+export const CHARGE_NOUNS = createWordSet(`
+  parts materials supplies sundries consumables fixings fees expenses extras
+  labor labour callout disposal delivery travel parking`);
+
+/** A number directly after one of these names a model. */
+export const BRANDS = createWordSet(`
+  baxi behr bosch carrier daikin delta dulux eaton ecotec fluidmaster gaf
+  goodman greenstar grohe honeywell ideal kohler lennox leviton logic lutron
+  mira moen navien nest pfister rheem rinnai ruud siemens trane triton vaillant
+  velux viessmann worcester badger insinkerator cat merv schedule sch`);
+
+const SINGULAR_MEASURES = createWordSet('foot gallon litre liter ton minute');
+
+export const isSizeWord = word =>
+  SPECIFICATION_WORDS.has(word) || SINGULAR_MEASURES.has(word);
+
+export const isPlural = ({ type, word }) =>
+  type === 'word' &&
+  !FILLER_WORDS.has(word) &&
+  (IRREGULAR_PLURALS.has(word) || /^.{2,}(?<![su]|^ga)s$/.test(word));
+
+export const isWorkVerb = token =>
+  token.type === 'word' &&
+  !isPlural(token) &&
+  WORK_VERB_STEMS.has(stemmer(token.word));
+
+/** True for a word that helps to name the work. */
+export const isSubjectWord = token =>
+  token.type === 'word' && !FILLER_WORDS.has(token.word);
+
+export const isCapitalized = token => /^\p{Lu}/u.test(token.text);
