@@ -3,9 +3,11 @@ import * as logger from 'firebase-functions/logger';
 import { confirmEmail } from './confirmEmail.js';
 import { deleteAccount } from './deleteAccount.js';
 import { createFinishAccountDeletions } from './finishAccountDeletions.js';
+import { generateDocument } from './generateDocument.js';
 import { createCallable } from './lib/callable.js';
 import { createPages } from './pages/index.js';
 import { requestCode } from './requestCode.js';
+import { reviseDocument } from './reviseDocument.js';
 import { sendDocument } from './sendDocument.js';
 import { sync } from './sync/index.js';
 import { transcribe } from './transcribe.js';
@@ -16,7 +18,9 @@ const REGION = 'us-central1';
 const CALLABLES = {
   confirmEmail,
   deleteAccount,
+  generateDocument,
   requestCode,
+  reviseDocument,
   sendDocument,
   sync,
   transcribe,

@@ -4,6 +4,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { defineSecret, defineString, select } from 'firebase-functions/params';
 
+import { createDraftingModel } from './clients/draftingModel.js';
 import { createMailer } from './clients/mailer.js';
 import { createOpenAiEndpoint } from './clients/openAiEndpoint.js';
 import { createTranscriber } from './clients/transcriber.js';
@@ -19,6 +20,12 @@ const smtp = {
   user: defineString('SMTP_USER'),
   password: defineSecret('SMTP_PASSWORD'),
   fromAddress: defineString('MAIL_FROM_ADDRESS'),
+};
+
+const drafting = {
+  baseUrl: defineString('DRAFTING_BASE_URL'),
+  model: defineString('DRAFTING_MODEL'),
+  apiKey: defineSecret('DRAFTING_API_KEY'),
 };
 
 const transcription = {
@@ -39,8 +46,10 @@ const codeHashKey = defineSecret('CODE_HASH_KEY');
 
 const secrets = {
   confirmEmail: [codeHashKey],
+  generateDocument: [drafting.apiKey],
   pages: [codeHashKey, smtp.password],
   requestCode: [codeHashKey, smtp.password],
+  reviseDocument: [drafting.apiKey],
   sendDocument: [smtp.password],
   transcribe: [transcription.apiKey],
   verifyCode: [codeHashKey],
@@ -52,6 +61,9 @@ const services = {
   firestore: getFirestore(app),
   auth: getAuth(app),
   mailer: createMailer(() => requireSettings(smtp)),
+  draftingModel: createDraftingModel(
+    createOpenAiEndpoint(() => requireSettings(drafting)),
+  ),
   transcriber: createTranscriber(
     createOpenAiEndpoint(() => requireSettings(transcription)),
   ),
@@ -65,8 +77,10 @@ export const {
   confirmEmail,
   deleteAccount,
   finishAccountDeletions,
+  generateDocument,
   pages,
   requestCode,
+  reviseDocument,
   sendDocument,
   sync,
   transcribe,

@@ -1,5 +1,6 @@
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import { createDraftingModel } from '../../functions/clients/draftingModel.js';
 import { createMailer } from '../../functions/clients/mailer.js';
 import { createOpenAiEndpoint } from '../../functions/clients/openAiEndpoint.js';
 import { createTranscriber } from '../../functions/clients/transcriber.js';
@@ -32,6 +33,7 @@ export const createDevServices = ({ portOffset, models = {} }) => {
       security: 'none',
       fromAddress: 'documents@chalkbill.test',
     })),
+    draftingModel: createDraftingModel(createEndpoint(models.drafting)),
     transcriber: createTranscriber(createEndpoint(models.transcription)),
     settings: {
       getOperator: () => OPERATOR,

@@ -1,7 +1,41 @@
+import { STAND_IN_TRANSCRIPT, answerDraft } from './answerDraft.js';
+import { answerRevision } from './answerRevision.js';
+
 export const MODEL_NAME = 'chalkbill-stand-in';
 
-export const STAND_IN_TRANSCRIPT =
-  'The stand-in model cannot hear. Type what you said here.';
+const answerPrompt = ({ messages, response_format: responseFormat }) => {
+  const [dataPart, ...photoParts] = messages.at(-1).content;
+  const job = JSON.parse(dataPart.text);
+  return responseFormat.json_schema.name === 'revision'
+    ? answerRevision(job)
+    : answerDraft(job, { photoCount: photoParts.length });
+};
+
+const buildMessage = (body, { refusal = null, content }) => {
+  if (refusal) {
+    return { role: 'assistant', content: null, refusal };
+  }
+  const answer = content ?? answerPrompt(body);
+  const text = typeof answer === 'string' ? answer : JSON.stringify(answer);
+  return { role: 'assistant', content: text, refusal };
+};
+
+// It has no tokenizer, so its completions report no usage.
+const chatRoute = {
+  parseRequest: rawBody => ({ body: JSON.parse(rawBody) }),
+
+  buildReply: ({ body }, script) => ({
+    object: 'chat.completion',
+    model: MODEL_NAME,
+    choices: [
+      {
+        index: 0,
+        message: buildMessage(body, script),
+        finish_reason: script.finishReason ?? 'stop',
+      },
+    ],
+  }),
+};
 
 const transcriptionRoute = {
   parseRequest: async (rawBody, headers) => {
@@ -19,5 +53,6 @@ const transcriptionRoute = {
 };
 
 export const ROUTES = new Map([
+  ['/v1/chat/completions', chatRoute],
   ['/v1/audio/transcriptions', transcriptionRoute],
 ]);

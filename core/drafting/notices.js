@@ -1,0 +1,70 @@
+import { formatAmount } from '../money/index.js';
+
+const MAX_QUOTED_LENGTH = 60;
+
+export const EMPTY_DRAFT_MESSAGE = "Couldn't build items — try adding detail.";
+
+export const EMPTY_REVISION_MESSAGE =
+  "Couldn't tell what to change — try naming the line.";
+
+const quote = description =>
+  description.length > MAX_QUOTED_LENGTH
+    ? `“${[...description].slice(0, MAX_QUOTED_LENGTH).join('')}…”`
+    : `“${description}”`;
+
+const formatCount = (count, noun) =>
+  `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+export const createInvalidLinesNotice = count => ({
+  code: 'lines-dropped',
+  count,
+  message: `Left out ${formatCount(count, 'line')} that the AI got wrong.`,
+});
+
+export const createInvalidChangesNotice = count => ({
+  code: 'changes-dropped',
+  count,
+  message: `Left out ${formatCount(count, 'change')} that couldn't be made.`,
+});
+
+export const createTruncatedNotice = count => ({
+  code: 'lines-truncated',
+  count,
+  message: `The AI wrote too much. Left out the last ${formatCount(
+    count,
+    'line',
+  )}.`,
+});
+
+export const createUndescribedLineNotice = line => ({
+  code: 'line-not-described',
+  message: `Left ${quote(
+    line.description,
+  )} off the invoice, because you didn't mention it.`,
+});
+
+export const createRestoredPriceNotice = line => ({
+  code: 'stated-price-restored',
+  message: `The AI changed your figures for ${quote(
+    line.description,
+  )}. We kept yours.`,
+});
+
+export const createUnknownEntryNotice = line => ({
+  code: 'unknown-price-entry',
+  message: `No saved price fits ${quote(line.description)}. Check its price.`,
+});
+
+export const createUnusedAmountNotice = (mention, { currency, locale }) => {
+  const [amount] = mention.amounts;
+  const subject =
+    mention.unitPrice === null
+      ? quote(mention.description)
+      : `${formatAmount(amount, { currency, locale })} for ${quote(
+          mention.description,
+        )}`;
+  return {
+    code: 'stated-amount-unused',
+    message: `You mentioned ${subject}, but no line uses it.`,
+  };
+};

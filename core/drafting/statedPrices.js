@@ -1,0 +1,108 @@
+import { computeLineTotal } from '../money/index.js';
+import { findPrice } from '../pricing/matching/priceMatcher.js';
+import { countShared, extractTerms } from '../pricing/matching/terms.js';
+import { areUnitsCompatible } from '../pricing/units.js';
+
+/** True if the unit price or the total of `line` is an amount of `mention`. */
+export const usesAmount = (line, mention) =>
+  line.unitPrice !== null &&
+  [line.unitPrice, computeLineTotal(line)].some(amount =>
+    mention.amounts.includes(amount),
+  );
+
+/** Scores the evidence that `line` is the work of each stated price. */
+const listPairings = (
+  line,
+  { statedPrices, trade, currency },
+  termsByStated,
+) => {
+  const terms = extractTerms(line.description);
+  const sameWork = findPrice(statedPrices, terms, {
+    trade,
+    currency,
+    acceptsUnit: () => true,
+  });
+  return statedPrices.map(stated => {
+    const { subjects } = termsByStated.get(stated);
+    const isCited = line.statedPriceRef === stated.ref;
+    const isRelated = isCited || countShared(terms.subjects, subjects) > 0;
+    const evidence = [
+      isCited,
+      stated === sameWork,
+      isRelated && usesAmount(line, stated),
+    ];
+    return { line, stated, score: evidence.filter(Boolean).length };
+  });
+};
+
+/** Pairs lines with stated prices one to one, by citation, wording and amount. */
+export const pairStatedPrices = (lines, context) => {
+  const termsByStated = new Map(
+    context.statedPrices.map(stated => [
+      stated,
+      extractTerms(stated.description),
+    ]),
+  );
+  const pairings = lines
+    .flatMap(line => listPairings(line, context, termsByStated))
+    .filter(({ score }) => score > 0)
+    .sort((first, second) => second.score - first.score);
+
+  const statedByLine = new Map();
+  const pairedPrices = new Set();
+  for (const { line, stated } of pairings) {
+    if (!statedByLine.has(line) && !pairedPrices.has(stated)) {
+      statedByLine.set(line, stated);
+      pairedPrices.add(stated);
+    }
+  }
+  return statedByLine;
+};
+
+/** True for a rate without a quantity, as in "labor at 90 an hour": the model estimates it. */
+export const hasOpenQuantity = ({ basis, quantity, unit, numbers }) =>
+  basis === 'rate' && unit !== '' && quantity === 1 && !numbers.includes(1);
+
+/** True if the figures of `line` are a fair reading of what the owner said. */
+const isFaithful = (line, stated) => {
+  if (line.unitPrice === null) {
+    return false;
+  }
+  if (stated.basis === 'rate') {
+    return (
+      line.unitPrice === stated.unitPrice &&
+      (line.quantity === stated.quantity ||
+        (hasOpenQuantity(stated) && areUnitsCompatible(line.unit, stated.unit)))
+    );
+  }
+  // "3 taps 45" may mean 45 each, as may words in a language that the reader lacks.
+  const isReadAsRate =
+    stated.basis === 'unmarked' &&
+    stated.amounts.includes(line.unitPrice) &&
+    stated.numbers.length > 1 &&
+    stated.numbers.includes(line.quantity);
+  return isReadAsRate || stated.amounts.includes(computeLineTotal(line));
+};
+
+/** Returns `line` with the owner's figures, and whether the model had altered them. */
+export const enforceStatedPrice = (line, stated) => {
+  if (isFaithful(line, stated)) {
+    return { line, wasAltered: false };
+  }
+  const { quantity, unit, unitPrice } = stated;
+  const repriced = { ...line, unitPrice };
+  return isFaithful(repriced, stated)
+    ? { line: repriced, wasAltered: line.unitPrice !== null }
+    : { line: { ...repriced, quantity, unit }, wasAltered: true };
+};
+
+/** Lists the owner's mentions of money that none of the grounded `results` accounts for. */
+export const listUnusedMentions = (results, { mentions }) =>
+  mentions.filter(
+    mention =>
+      !results.some(({ line, stated }) =>
+        mention.unitPrice === null
+          ? !stated && usesAmount(line, mention)
+          : stated === mention,
+      ),
+  );
