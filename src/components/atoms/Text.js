@@ -13,6 +13,7 @@ const Text = ({
 
   return (
     <NativeText
+      aria-level={textProps.role === 'heading' ? 1 : undefined}
       style={[
         styles[variant],
         { color: colors[color], textAlign: align },

@@ -8,6 +8,8 @@ import Touchable from '../atoms/Touchable.js';
 
 const ACTION_WIDTH = 84;
 
+const ignorePress = () => {};
+
 const SwipeAction = ({ action, onPress }) => {
   const { color, tint } = useTheme().tones[action.tone ?? 'primary'];
 
@@ -31,7 +33,7 @@ const SwipeAction = ({ action, onPress }) => {
 
 /**
  * Reveals `actions` on a left swipe. `children` is a function whose argument,
- * spread on the row's touchable, offers the same actions to screen readers.
+ * spread last on the row's touchable, offers the same actions to screen readers.
  */
 const SwipeRow = ({ actions, children, style }) => {
   const swipeableRef = useRef(null);
@@ -56,6 +58,14 @@ const SwipeRow = ({ actions, children, style }) => {
     </View>
   );
 
+  const rowProps = {
+    accessibilityActions: actions.map(({ label }) => ({ name: label, label })),
+    onAccessibilityAction: ({ nativeEvent }) =>
+      runAction(actions.find(({ label }) => label === nativeEvent.actionName)),
+    // Ending a swipe, or tapping to close it, must not also open the row.
+    ...(isRevealed && { onPress: ignorePress, onLongPress: ignorePress }),
+  };
+
   return (
     <Swipeable
       ref={swipeableRef}
@@ -67,18 +77,7 @@ const SwipeRow = ({ actions, children, style }) => {
       onSwipeableClose={() => setIsRevealed(false)}
       containerStyle={style}
     >
-      <View style={isRevealed && styles.inert}>
-        {children({
-          accessibilityActions: actions.map(({ label }) => ({
-            name: label,
-            label,
-          })),
-          onAccessibilityAction: ({ nativeEvent }) =>
-            runAction(
-              actions.find(({ label }) => label === nativeEvent.actionName),
-            ),
-        })}
-      </View>
+      {children(rowProps)}
     </Swipeable>
   );
 };
@@ -92,7 +91,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     borderRadius: radii.card,
   },
-  inert: { pointerEvents: 'box-only' },
 });
 
 export default SwipeRow;

@@ -39,8 +39,6 @@ const SwitchRow = ({
     <SettingRow
       role="switch"
       aria-checked={value}
-      accessibilityLabel={label}
-      accessibilityHint={description}
       icon={icon}
       label={label}
       subtitle={description}

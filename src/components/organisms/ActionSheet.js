@@ -17,8 +17,6 @@ const ActionSheet = ({ actions, onClose, ...sheetProps }) => {
         {actions.map(action => (
           <ListRow
             key={action.label}
-            accessibilityLabel={action.label}
-            accessibilityHint={action.description}
             title={action.label}
             subtitle={action.description}
             icon={action.icon}

@@ -25,7 +25,6 @@ const LogoField = ({
       <Card padded={false} style={styles.card}>
         <ListRow
           title={title}
-          accessibilityLabel={title}
           subtitle={uri ? 'Shown on your documents' : 'Optional'}
           leading={
             uri ? (

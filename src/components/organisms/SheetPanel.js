@@ -70,6 +70,8 @@ const SheetPanel = ({
               accessibilityLabel={null}
               animationConfigs={ANIMATION_CONFIG}
               enablePanDownToClose
+              enableOverDrag={false}
+              overDragResistanceFactor={0}
               enableDynamicSizing={scroll}
               snapPoints={scroll ? undefined : FULL_HEIGHT_SNAP_POINTS}
               topInset={insets.top + spacing.xxl}
