@@ -15,11 +15,18 @@ const post = async (url, body, headers = {}) => {
 
 /** Signs in to the Auth emulator and calls functions, as any number of users. */
 export const createEmulatorClient = urls => {
-  const authenticate = async (method, { email, password }) => {
-    const { error, localId, idToken } = await post(
+  const callAuth = (method, body) =>
+    post(
       `${urls.auth}/identitytoolkit.googleapis.com/v1/accounts:${method}?key=${FIREBASE_OPTIONS.apiKey}`,
-      { email, password, returnSecureToken: true },
+      body,
     );
+
+  const authenticate = async (method, { email, password }) => {
+    const { error, localId, idToken } = await callAuth(method, {
+      email,
+      password,
+      returnSecureToken: true,
+    });
     if (error) {
       throw Object.assign(
         new Error(`${method} failed for ${email}: ${error.message}`),
@@ -48,6 +55,7 @@ export const createEmulatorClient = urls => {
   return {
     signUpUser: credentials => authenticate('signUp', credentials),
     signInUser: credentials => authenticate('signInWithPassword', credentials),
+    deleteUser: ({ idToken }) => callAuth('delete', { idToken }),
     callFunction,
   };
 };

@@ -1,32 +1,30 @@
-import { build, createServer, preview } from 'vite';
-import { createViteConfig } from './viteConfig.js';
-
-const serveSource = async config => {
-  const server = await createServer(config);
-  await server.listen();
-  // Waits for the dependency bundle, so that the first page load is quick.
-  await server.warmupRequest('/main.js');
-  await server.waitForRequestsIdle();
-  const { depsOptimizer } = server.environments.client;
-  await depsOptimizer.scanProcessing;
-  await Promise.all(
-    depsOptimizer.metadata.depInfoList.map(({ processing }) => processing),
-  );
-  return server;
-};
-
-const serveBuild = async config => {
-  // Vite takes React's build from NODE_ENV, not from `mode`.
-  process.env.NODE_ENV = config.mode;
-  await build(config);
-  return preview(config);
-};
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import StartupError from './StartupError.js';
 
 /**
- * @param appMode 'source' serves the files on disk; 'development' and
- *   'production' serve a build, which loads faster and ignores later edits
+ * Runs Vite in a child process, because it exits the process on SIGTERM.
+ * @param options `{portOffset, modelName, appMode}`. An appMode of 'source' serves
+ *   the files on disk; 'development' and 'production' serve a build, which loads
+ *   faster and ignores later edits.
  */
-export const startAppServer = ({ portOffset, appMode, modelName }) =>
-  appMode === 'source'
-    ? serveSource(createViteConfig({ portOffset, modelName }))
-    : serveBuild(createViteConfig({ portOffset, modelName, mode: appMode }));
+export const startAppServer = async options => {
+  const child = fork(new URL('viteProcess.js', import.meta.url), [
+    JSON.stringify(options),
+  ]);
+  const exited = once(child, 'exit');
+
+  const isReady = await Promise.race([
+    once(child, 'message').then(() => true),
+    exited.then(() => false),
+  ]);
+  if (!isReady) {
+    throw new StartupError('Vite exited before the app was ready.');
+  }
+  return {
+    close: async () => {
+      child.kill();
+      await exited;
+    },
+  };
+};

@@ -17,7 +17,7 @@ import StartupError from './StartupError.js';
 const READY_LINE = /All emulators ready/;
 const FUNCTIONS_LOADED_LINE = /Loaded functions definitions/;
 const FAILURE_LINE = /Failed to load function definition|^Error:/;
-const PROBLEM_LINE = /"severity":"(WARNING|ERROR)"|^⬢/;
+const PROBLEM_LINE = /"severity":"(WARNING|ERROR)"|^⬢ +functions/;
 
 const getCliArguments = dataDirectory => [
   'emulators:start',
@@ -56,6 +56,9 @@ export const spawnEmulators = ({ portOffset, dataDirectory, models }) => {
     detached: true,
     stdio: ['ignore', 'pipe', logFile],
   });
+  const interruptCli = () => cli.kill('SIGINT');
+  // Covers a crash of this process, which skips close().
+  process.on('exit', interruptCli);
   const exited = once(cli, 'exit');
   const output = readline.createInterface({ input: cli.stdout });
   output.on('line', line => {
@@ -101,7 +104,8 @@ export const spawnEmulators = ({ portOffset, dataDirectory, models }) => {
       return lastLoad;
     },
     close: async () => {
-      cli.kill('SIGINT');
+      process.off('exit', interruptCli);
+      interruptCli();
       await exited;
       fs.rmSync(temporaryDirectory, { recursive: true, force: true });
     },

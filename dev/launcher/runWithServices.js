@@ -6,12 +6,9 @@ import { withStack } from './withStack.js';
 
 const needsApp = process.argv[2] === '--app';
 const [command, ...commandArguments] = process.argv.slice(needsApp ? 3 : 2);
-// Copied before Vite sets NODE_ENV.
-const env = { ...process.env };
 
 const runCommand = async ({ signal }) => {
   const child = spawn(command, commandArguments, {
-    env,
     signal,
     killSignal: 'SIGINT',
     stdio: 'inherit',

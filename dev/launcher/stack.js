@@ -5,18 +5,13 @@ import { findChromium } from '../chromium.js';
 import { startJsonServer } from '../http/jsonServer.js';
 import { startModelServer } from '../model/modelServer.js';
 import { startPrinterServer } from '../printer/printerServer.js';
+import { startAppServer } from './appServer.js';
 import { spawnEmulators } from './emulators.js';
 import { startInbox } from './inbox.js';
 import { ROOT_DIRECTORY } from './paths.js';
 import { checkCommands, checkPortsAreFree } from './prerequisites.js';
 
 const STAND_IN_MODELS = { drafting: null, transcription: null };
-
-const startApp = async options => {
-  // Imported on demand: server tests should not pay for loading Vite.
-  const { startAppServer } = await import('./appServer.js');
-  return startAppServer(options);
-};
 
 /**
  * Starts every dev service. If one fails, stops the others and rejects.
@@ -53,7 +48,7 @@ export const startStack = async ({
       port: ports.printer,
       allowedOrigin: getUrls(portOffset).app,
     }),
-    appMode && startApp({ portOffset, appMode, modelName }),
+    appMode && startAppServer({ portOffset, appMode, modelName }),
     startJsonServer({
       port: ports.control,
       routes: {
