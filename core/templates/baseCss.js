@@ -8,12 +8,14 @@ body { color: var(--ink); font-size: 9.5pt; line-height: 1.4; text-align: left; 
 h1, h2 { font: inherit; }
 h2 { margin-bottom: 3pt; page-break-after: avoid; }
 a { display: block; color: var(--accent); text-decoration: none; }
+img { object-fit: contain; }
 .text { white-space: pre-wrap; unicode-bidi: plaintext; }
 .prose { text-align: start; }
 .keep, .line { page-break-inside: avoid; }
 .line.breakable { page-break-inside: auto; }
 .row { display: flex; justify-content: space-between; gap: 24pt; }
 .logo { display: block; max-width: min(100%, 190pt); max-height: 52pt; }
+.business-name { text-wrap: balance; }
 .business-details, .caption, .calculation, .line .unit, .currency-note, .legal { color: var(--muted); }
 .mark { display: inline-block; margin-left: 4pt; padding: 0 6pt; border: 1.5pt solid; border-radius: 2pt; font-size: 11pt; letter-spacing: .08em; text-transform: uppercase; }
 
@@ -43,8 +45,8 @@ a { display: block; color: var(--accent); text-decoration: none; }
 .remarks { display: flex; flex-wrap: wrap; gap: 0 24pt; }
 .remarks .section { flex: 1 1 140pt; }
 .photos { display: flex; align-items: flex-start; gap: 8pt; padding-top: 2pt; }
-.photos img { max-width: 32%; max-height: 170pt; }
-.struck .headline .figure, .struck .total-row .figure { text-decoration: line-through; }
+.photos img { max-height: 160pt; }
+.struck .headline .figure, .struck .primary .figure { text-decoration: line-through; }
 `;
 
 /**

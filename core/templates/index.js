@@ -1,5 +1,6 @@
 export { getTemplate, templates } from './catalog.js';
 export { composeMessage } from './composeMessage.js';
+export { fitPageSize } from './fitPageSize.js';
 export { buildDocumentName, buildFileName } from './naming.js';
 export { getPageMargin, pageSize } from './pageFormats.js';
 export { renderDocument } from './renderDocument.js';

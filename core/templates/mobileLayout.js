@@ -1,3 +1,5 @@
+import { FONT_STACKS } from './fontStacks.js';
+
 export const MOBILE_LAYOUT = `
 <header>
   <div class="identity">{{>logo}}{{>businessName}}</div>
@@ -15,11 +17,14 @@ export const MOBILE_LAYOUT = `
   {{>businessDetails}}
 </div>`;
 
-// One font face and no kerning: each face embeds a subset, and each kerned
-// pair adds a positioning operator. Hierarchy comes from size and color.
+// Tuned for file size. Every font face embeds a subset, so text has one face and
+// takes its hierarchy from size and color. Unkerned text at a whole pixel size
+// is written as one run; otherwise Chromium positions each glyph.
 export const MOBILE_CSS = `
-body { font-size: 11.5pt; line-height: 1.4; font-kerning: none; }
-h2 { color: var(--accent); font-size: 10.5pt; }
+body { font-family: ${FONT_STACKS.sans}; font-size: 15px; font-kerning: none; }
+h2, .calculation, .caption, .currency-note, .legal { font-size: 14px; }
+h2 { color: var(--accent); }
+.description { white-space: break-spaces; }
 .identity { display: flex; flex-wrap: wrap; align-items: center; gap: 6pt 9pt; }
 .logo { max-height: 32pt; }
 .business-name { flex: 1 1 55%; font-size: 14pt; line-height: 1.2; }

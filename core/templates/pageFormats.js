@@ -1,13 +1,12 @@
 const PRINT_MARGIN = { top: 38, right: 44, bottom: 46, left: 44 };
 
-// Whole points, which Android requires. Mobile pages are tall because a page
-// costs bytes and a reader scrolls anyway.
+// Whole points, which Android requires. fitPageSize adjusts the mobile height.
 const PAGE_FORMATS = {
   a4: { width: 595, height: 842, margin: PRINT_MARGIN },
   letter: { width: 612, height: 792, margin: PRINT_MARGIN },
   mobile: {
     width: 300,
-    height: 1200,
+    height: 2000,
     margin: { top: 18, right: 18, bottom: 34, left: 18 },
   },
 };

@@ -57,7 +57,7 @@ const lineTable = `
     <div class="quantity">Qty</div>
     {{#hasUnits}}<div class="unit">Unit</div>{{/hasUnits}}
     <div class="unit-price">Price</div>
-    {{#hasLineTaxRates}}<div class="tax-rate text">{{taxName}}</div>{{/hasLineTaxRates}}
+    {{#taxColumn}}<div class="tax-rate text">{{.}}</div>{{/taxColumn}}
     <div class="amount">Amount</div>
   </div>
   {{#lines}}
@@ -69,14 +69,12 @@ const lineTable = `
       <div class="quantity">{{quantity}}</div>
       {{#hasUnits}}<div class="unit text">{{unit}}</div>{{/hasUnits}}
       <div class="unit-price">{{unitPrice}}</div>
-      {{#hasLineTaxRates}}<div class="tax-rate">{{taxRate}}</div>{{/hasLineTaxRates}}
+      {{#taxColumn}}<div class="tax-rate">{{taxRate}}</div>{{/taxColumn}}
       <div class="amount">{{amount}}</div>
     </div>
   </div>
   {{/lines}}
 </div>`;
-
-const calculation = `<div class="calculation">{{quantity}}{{#unit}} <bdi>{{.}}</bdi>{{/unit}} × <bdi>{{unitPrice}}</bdi>{{#hasLineTaxRates}} · <bdi>{{taxName}}</bdi> {{taxRate}}{{/hasLineTaxRates}}</div>`;
 
 const lineList = `
 <div class="lines line-list">
@@ -88,15 +86,17 @@ const lineList = `
   <div class="line{{#isLong}} breakable{{/isLong}}">
     {{#isLong}}
     <div class="prose text">{{description}}</div>
-    <div class="cells">{{>calculation}}<div class="amount">{{amount}}</div></div>
+    <div class="cells"><div class="calculation">{{calculation}}</div><div class="amount">{{amount}}</div></div>
     {{/isLong}}
     {{^isLong}}
     <div class="cells"><div class="description text">{{description}}</div><div class="amount">{{amount}}</div></div>
-    {{>calculation}}
+    <div class="calculation">{{calculation}}</div>
     {{/isLong}}
   </div>
   {{/lines}}
 </div>`;
+
+const lines = `{{#fitsTable}}{{>lineTable}}{{/fitsTable}}{{^fitsTable}}{{>lineList}}{{/fitsTable}}`;
 
 const totals = `
 <div class="totals">
@@ -162,8 +162,8 @@ export const PARTIALS = {
   facts,
   headline,
   lineTable,
-  calculation,
   lineList,
+  lines,
   totals,
   payment,
   paymentSection,

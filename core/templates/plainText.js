@@ -13,6 +13,9 @@ export const toSingleLine = text =>
 export const joinNonEmpty = (parts, separator) =>
   parts.filter(Boolean).join(separator);
 
+export const getMaxLength = (texts, minLength) =>
+  Math.max(minLength, ...texts.map(text => text.length));
+
 /** Returns the longest prefix of `text` within `maxBytes` of UTF-8. */
 export function truncateToBytes(text, maxBytes) {
   let prefix = '';

@@ -6,7 +6,7 @@ import { buildDocumentName } from './naming.js';
 import { getPageMargin, pageSize } from './pageFormats.js';
 import { buildPalette } from './palette.js';
 import { PARTIALS } from './partials.js';
-import { measureColumns } from './view/linesView.js';
+import { getMaxLength } from './plainText.js';
 import { buildViewModel } from './view/viewModel.js';
 
 const BODY_LAYOUT = `<main{{#isVoid}} class="struck"{{/isVoid}}>{{>layout}}</main>`;
@@ -17,6 +17,13 @@ function selectDesign(templateId, format) {
     ? { layout: MOBILE_LAYOUT, css: MOBILE_CSS + template.mobileCss }
     : { layout: template.htmlLayout, css: template.css };
 }
+
+// Designs scale their largest type by these character counts.
+const measureDisplayText = ({ title, headline, business }) => ({
+  titleLength: title.length,
+  headlineLength: headline.amount.length,
+  nameWordLength: getMaxLength(business.name.split(/\s/), 1),
+});
 
 /**
  * Renders `document` in its template as self-contained HTML, for print and screen.
@@ -32,9 +39,8 @@ export function renderDocument(document, options) {
   const view = buildViewModel(document, options);
   const variablesCss = buildVariablesCss({
     ...buildPalette(document.businessSnapshot.brandColor),
-    ...measureColumns(view.lines),
-    titleLength: view.title.length,
-    headlineLength: view.headline.amount.length,
+    ...view.columnLengths,
+    ...measureDisplayText(view),
   });
   const screenCss = buildScreenCss({ width, margin: getPageMargin(format) });
 

@@ -16,7 +16,7 @@ export const banner = {
   {{>client}}
   <div><h2>From</h2><div class="sender-name text">{{business.name}}</div>{{>businessDetails}}</div>
 </div>
-{{>lineTable}}
+{{>lines}}
 {{>summary}}
 {{>closing}}`,
 
@@ -38,12 +38,13 @@ h1, .headline .figure { font-size: 28pt; font-weight: 700; line-height: 1.2; let
 .fact .value, .client-name, .sender-name, .total-row.strong, .line .amount { font-weight: 700; }
 h2, .columns { color: var(--accent); font-size: 8.5pt; font-weight: 700; }
 .parties { padding: 14pt 20pt 0; }
-.parties > div { flex: 1; }
+.parties > div { flex: 5; }
+.parties > .job-address { flex: 3; }
 .client-name, .sender-name { font-size: 10.5pt; }
 .business-details { color: inherit; }
 .lines { margin-top: 10pt; }
-.columns, .line { padding: 4.5pt 20pt; }
-.line:nth-child(even) { border-radius: 6pt; background: var(--tint); }
+.columns, .line { padding: 3.75pt 20pt; }
+.line:nth-child(even) { background: var(--tint); }
 .summary, .section { padding-left: 20pt; }
 .section, .total-row, .currency-note { padding-right: 20pt; }
 .summary-row .totals { min-width: 46%; }
@@ -52,7 +53,6 @@ h2, .columns { color: var(--accent); font-size: 8.5pt; font-weight: 700; }
 `,
 
   mobileCss: `
-body { font-family: ${FONT_STACKS.humanist}; font-size: 11pt; }
 header { padding: 16pt; border-radius: 12pt; background: var(--brand); color: var(--onBrand); }
 .logo { max-height: 36pt; padding: 3pt; background: var(--paper); }
 .headline { margin-top: 20pt; }

@@ -14,16 +14,16 @@ export const boutique = {
   </div>
   <div class="arch">{{>logo}}{{>businessName}}{{>businessDetails}}</div>
 </header>
-{{>lineTable}}
+{{>lines}}
 {{>summary}}
 {{>closing}}`,
 
   css: `
 body { font-family: ${FONT_STACKS.humanist}; font-size: 9pt; }
-h1, h2, .business-name, .columns, .total-row.primary { font-family: ${FONT_STACKS.displaySerif}; }
-h1, h2, .columns, .total-row.primary .name { color: var(--accent); font-style: italic; }
+h1, h2, .business-name, .total-row.primary { font-family: ${FONT_STACKS.displaySerif}; }
+h1, h2, .total-row.primary .name { color: var(--accent); font-style: italic; }
 h1 { font-size: clamp(26pt, calc(560pt / var(--titleLength)), 54pt); line-height: 1.1; letter-spacing: -.02em; }
-h2, .columns { font-size: 12.5pt; line-height: 1.25; }
+h2 { font-size: 13pt; line-height: 1.25; }
 .introduction { display: flex; flex: 1; flex-direction: column; justify-content: space-between; gap: 20pt; padding: 8pt 0 16pt; }
 .reference { margin-top: 2pt; font-size: 10pt; letter-spacing: .06em; }
 .parties { gap: 16pt; }
@@ -34,10 +34,10 @@ h2, .columns { font-size: 12.5pt; line-height: 1.25; }
 .arch { display: flex; flex: none; flex-direction: column; justify-content: center; align-items: center; width: 184pt; min-height: 190pt; padding: 30pt 14pt 14pt; border-radius: 92pt 92pt 0 0; background: var(--tint); text-align: center; }
 .arch > div { width: 100%; }
 .logo { max-width: 124pt; margin-bottom: 9pt; }
-.business-name { margin-bottom: 7pt; color: var(--accent); font-size: 18pt; line-height: 1.15; }
+.business-name { margin-bottom: 7pt; color: var(--accent); font-size: clamp(11pt, calc(270pt / var(--nameWordLength)), 18pt); line-height: 1.15; }
 .business-details { font-size: 8pt; }
 header { border-bottom: .75pt solid var(--accent); }
-.columns { padding: 16pt 0 4pt; }
+.columns { padding: 18pt 0 5pt; color: var(--accent); font-size: 7.5pt; letter-spacing: .08em; text-transform: uppercase; }
 .line { padding: 4.5pt 0; }
 .line .description { display: flex; align-items: baseline; gap: 7pt; overflow-wrap: anywhere; }
 .line .description::after { content: ""; flex: 1; border-bottom: .75pt solid var(--rule); }
@@ -50,7 +50,6 @@ header { border-bottom: .75pt solid var(--accent); }
 `,
 
   mobileCss: `
-body { font-family: ${FONT_STACKS.serif}; font-size: 11pt; }
 header { padding: 34pt 18pt 16pt; border-radius: 132pt 132pt 0 0; background: var(--tint); text-align: center; }
 .identity { justify-content: center; padding: 0 36pt; }
 .business-name { flex-basis: 100%; font-size: 16pt; }

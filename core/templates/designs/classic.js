@@ -12,7 +12,7 @@ export const classic = {
   <div class="masthead">{{>heading}}{{>headline}}</div>
 </header>
 <div class="row parties">{{>client}}{{>facts}}</div>
-{{>lineTable}}
+{{>lines}}
 {{>summary}}
 {{>closing}}`,
 
@@ -29,7 +29,7 @@ h1 { color: var(--accent); font-size: 32pt; font-weight: 300; line-height: 1; le
 .headline .figure { font-size: 19pt; font-weight: 700; line-height: 1.2; }
 .headline .caption { display: none; }
 .parties { margin-top: 16pt; padding-top: 16pt; border-top: 1.5pt solid var(--brand); }
-.client, .job-address { flex: 1; }
+.client, .job-address { flex: auto; }
 .client-name { font-size: 11pt; font-weight: 700; }
 .facts { flex: none; width: 42%; margin-left: auto; }
 .fact { display: flex; justify-content: space-between; gap: 12pt; padding-bottom: 2pt; }
@@ -44,7 +44,6 @@ h1 { color: var(--accent); font-size: 32pt; font-weight: 300; line-height: 1; le
 `,
 
   mobileCss: `
-body { font-family: ${FONT_STACKS.sans}; }
 .headline { padding: 12pt 14pt; background: var(--tint); }
 .headline .figure { color: var(--accent); }
 `,

@@ -15,7 +15,7 @@ export const docket = {
   <div class="boxes"><div><h2>From</h2><div class="text">{{business.name}}</div>{{>businessDetails}}</div>{{>client}}</div>
   {{>facts}}
 </div>
-{{>lineTable}}
+{{>lines}}
 {{>summary}}
 {{>closing}}`,
 
@@ -40,7 +40,8 @@ h1 { padding: 3pt 14pt; background: var(--brand); color: var(--onBrand); font-si
 .lines { margin-top: 12pt; }
 .cells { align-items: stretch; gap: 0; }
 .cells > div, .line .prose { box-sizing: content-box; padding: 4.5pt 5.25pt; }
-.cells > div + div { border-left: .75pt solid var(--accent); }
+.calculation { padding: 0 5.25pt 4.5pt; }
+.line-table .cells > div + div { border-left: .75pt solid var(--accent); }
 .columns { border: solid var(--accent); border-width: 1.5pt 1.5pt .75pt; background: var(--tint); }
 .position { display: block; flex: none; width: 16pt; color: var(--accent); text-align: right; }
 .line { border: solid var(--accent); border-width: 0 1.5pt .75pt; }
@@ -52,8 +53,8 @@ h1 { padding: 3pt 14pt; background: var(--brand); color: var(--onBrand); font-si
 `,
 
   mobileCss: `
-body { font-family: ${FONT_STACKS.monospace}; font-size: 10.5pt; }
-.business-name, .heading, .total-row.primary { font-size: 13pt; }
+body { font-family: ${FONT_STACKS.condensed}; font-size: 16px; line-height: 1.3; }
+.business-name { font-size: 18pt; }
 .headline { padding: 10pt 12pt; border: 1.5pt solid var(--accent); }
 .headline .label { color: var(--accent); }
 .lines, .totals { border-top: 1.5pt solid var(--accent); }

@@ -14,7 +14,7 @@ export const letterhead = {
 </header>
 {{>heading}}
 <div class="row parties">{{>client}}{{>facts}}</div>
-{{>lineTable}}
+{{>lines}}
 {{>summary}}
 {{>closing}}`,
 
@@ -28,7 +28,7 @@ header { padding-bottom: 12pt; border-bottom: 3pt double var(--accent); text-ali
 h1 { font-size: 19pt; font-style: italic; }
 .reference { font-size: 11pt; letter-spacing: .04em; }
 h2, .columns { color: var(--accent); font-size: 7.5pt; font-weight: 700; letter-spacing: .08em; text-transform: uppercase; }
-.client, .job-address { flex: 1; }
+.client, .job-address { flex: auto; }
 .client-name { font-size: 11.5pt; }
 .facts { flex: none; width: 42%; margin-left: auto; }
 .fact { display: flex; align-items: baseline; gap: 5pt; padding-bottom: 2pt; }
@@ -46,10 +46,9 @@ h2, .columns { color: var(--accent); font-size: 7.5pt; font-weight: 700; letter-
 `,
 
   mobileCss: `
-body { font-family: ${FONT_STACKS.serif}; font-size: 11pt; }
 header { text-align: center; }
 .identity { justify-content: center; }
-.business-name { flex-basis: 100%; color: var(--accent); font-size: 17pt; }
+.business-name { flex-basis: 100%; color: var(--accent); font-size: 15pt; letter-spacing: .06em; }
 .headline { padding: 11pt 0; border: double var(--accent); border-width: 3pt 0; }
 `,
 

@@ -14,7 +14,7 @@ export const minimal = {
 {{>facts}}
 <div class="sender"><h2>From</h2>{{>businessDetails}}</div>
 {{>client}}
-{{>lineTable}}
+{{>lines}}
 {{>summary}}
 {{>closing}}`,
 
@@ -53,7 +53,6 @@ h2 { float: left; width: 100pt; margin: 0 0 0 -112pt; color: var(--accent); }
 `,
 
   mobileCss: `
-body { font-family: ${FONT_STACKS.sans}; }
 .headline { margin-top: 26pt; }
 .headline .label, .headline .caption { color: var(--muted); }
 .heading { margin-top: 16pt; padding-top: 10pt; border-top: .75pt solid var(--ink); }

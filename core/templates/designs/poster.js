@@ -13,7 +13,7 @@ export const poster = {
 </header>
 <div class="row strip">{{>facts}}{{>headline}}</div>
 <div class="row parties">{{>client}}<div><h2>From</h2><div class="sender-name text">{{business.name}}</div>{{>businessDetails}}</div></div>
-{{>lineTable}}
+{{>lines}}
 {{>summary}}
 {{>closing}}`,
 
@@ -25,7 +25,7 @@ h2, .label { font-size: 8.5pt; letter-spacing: .05em; text-transform: uppercase;
 .business-name { font-size: 19pt; line-height: 1.15; }
 .logo { flex: none; max-height: 40pt; }
 .heading { display: flex; flex-wrap: wrap; justify-content: space-between; align-items: baseline; gap: 0 20pt; padding-bottom: 3pt; }
-h1 { font-size: clamp(30pt, calc(700pt / var(--titleLength)), 76pt); line-height: 1.05; letter-spacing: -.03em; }
+h1 { font-size: clamp(30pt, calc(700pt / var(--titleLength)), 70pt); line-height: 1.05; letter-spacing: -.03em; }
 .reference { font-size: 19pt; }
 .mark { border-width: 2.25pt; font-size: 16pt; }
 .strip { align-items: center; padding: 8pt 14pt; background: var(--brand); color: var(--onBrand); }
@@ -35,11 +35,12 @@ h1 { font-size: clamp(30pt, calc(700pt / var(--titleLength)), 76pt); line-height
 .headline .figure { font-size: 27pt; line-height: 1.05; }
 .headline .caption { display: none; }
 .parties { padding-top: 13pt; }
-.parties > div { flex: 1; }
+.parties > div { flex: 5; }
+.parties > .job-address { flex: 3; }
 h2 { margin-bottom: 1pt; color: var(--accent); }
 .client-name, .sender-name { font-size: 13pt; line-height: 1.3; }
 .business-details { color: inherit; }
-.lines { margin-top: 12pt; }
+.lines { margin-top: 10pt; }
 .columns { padding-bottom: 4pt; border-bottom: 3pt solid var(--ink); }
 .position { display: block; flex: none; width: 18pt; }
 .line { padding: 3.75pt 0; border-bottom: .75pt solid var(--ink); }
@@ -49,7 +50,7 @@ h2 { margin-bottom: 1pt; color: var(--accent); }
 `,
 
   mobileCss: `
-body { font-family: ${FONT_STACKS.condensed}; font-size: 12.5pt; line-height: 1.3; }
+body { font-family: ${FONT_STACKS.condensed}; font-size: 16px; line-height: 1.3; }
 header { padding-top: 9pt; border-top: 6pt solid var(--ink); }
 .business-name { font-size: 18pt; }
 .headline { padding: 11pt 14pt; background: var(--brand); color: var(--onBrand); }

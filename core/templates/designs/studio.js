@@ -17,13 +17,13 @@ export const studio = {
 
   css: `
 body { font-family: ${FONT_STACKS.sans}; font-size: 9pt; }
-aside { float: left; width: 162pt; min-height: 630pt; padding: 18pt 15pt; background: var(--brand); color: var(--onBrand); font-size: 8.5pt; line-height: 1.5; }
+aside { float: left; width: 162pt; min-height: 650pt; padding: 18pt 15pt; background: var(--brand); color: var(--onBrand); font-size: 8.5pt; line-height: 1.5; }
 .content { margin-left: 186pt; }
 h1, .business-name, .client-name, .headline .figure, .total-row.primary { font-family: ${FONT_STACKS.serif}; }
 h2, .label { font-size: 7pt; font-weight: 700; letter-spacing: .08em; text-transform: uppercase; }
 .content h2, .content .label { color: var(--accent); }
 .logo { max-height: 60pt; margin-bottom: 13pt; padding: 6pt; background: var(--paper); }
-.business-name { margin-bottom: 8pt; font-size: 16pt; line-height: 1.2; }
+.business-name { margin-bottom: 8pt; font-size: clamp(10pt, calc(215pt / var(--nameWordLength)), 16pt); line-height: 1.2; }
 .business-details { color: inherit; }
 .client, .facts { margin-top: 20pt; padding-top: 11pt; border-top: .75pt solid; }
 .client-name { margin-bottom: 3pt; font-size: 12pt; line-height: 1.25; }
@@ -45,7 +45,6 @@ h1 { font-size: 36pt; line-height: 1.1; letter-spacing: -.025em; }
 `,
 
   mobileCss: `
-body { font-family: ${FONT_STACKS.sans}; }
 header { padding: 4pt 0 4pt 14pt; border-left: 20pt solid var(--brand); }
 .headline { margin-top: 22pt; }
 .headline .figure { color: var(--accent); }

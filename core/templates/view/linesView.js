@@ -1,35 +1,67 @@
-import { isLongText, trimText } from './formatters.js';
+import { getMaxLength, joinNonEmpty } from '../plainText.js';
+import { isLongText, isolateDirection, trimText } from './formatters.js';
 
-const getMaxLength = (texts, minLength) =>
-  Math.max(minLength, ...texts.map(text => text.length));
-
-// Only the listed fields reach a template, so priceSource and basePrice cannot print.
-export function buildLines(document, { lineTotals }, formatters) {
-  return document.lines.map((line, index) => {
-    const description = trimText(line.description);
-    return {
-      position: index + 1,
-      description,
-      isLong: isLongText(description),
-      quantity: formatters.formatDecimal(line.quantity),
-      unit: trimText(line.unit),
-      unitPrice: formatters.formatAmount(line.unitPrice),
-      taxRate: formatters.formatPercent(
-        line.taxRatePct ?? document.taxRatePct ?? 0,
-      ),
-      amount: formatters.formatAmount(lineTotals[index]),
-    };
-  });
-}
+// Past this many characters of figures, a table leaves no room for descriptions.
+const MAX_FIGURES_LENGTH = 37;
 
 /** Rows are separate blocks, so columns are sized from their longest text, in characters. */
-export function measureColumns(lines) {
+function measureColumns(lines, taxColumn) {
   const listValues = field => lines.map(line => line[field]);
   return {
     quantityLength: getMaxLength(listValues('quantity'), 4),
     unitLength: getMaxLength(listValues('unit'), 4) + 1,
     unitPriceLength: getMaxLength(listValues('unitPrice'), 7) + 1,
-    taxRateLength: getMaxLength(listValues('taxRate'), 5) + 1,
+    taxRateLength: taxColumn ? getMaxLength(listValues('taxRate'), 5) + 1 : 0,
     amountLength: getMaxLength(listValues('amount'), 9) + 1,
+  };
+}
+
+function describeCalculation(
+  { quantity, unit, unitPrice, taxRate },
+  taxColumn,
+) {
+  const parts = [quantity, unit, '×', unitPrice];
+  const taxParts = taxColumn ? ['·', taxColumn, taxRate] : [];
+  return joinNonEmpty([...parts, ...taxParts].map(isolateDirection), ' ');
+}
+
+/** `taxColumn` is the heading of the rate column, or null if all lines share a rate. */
+export function buildLineTable(document, { lineTotals }, formatters) {
+  const ratesPct = document.lines.map(
+    line => line.taxRatePct ?? document.taxRatePct,
+  );
+  const taxColumn =
+    new Set(ratesPct).size > 1 ? document.taxName || 'Tax' : null;
+
+  // Only these fields reach a template, so priceSource and basePrice cannot print.
+  const lines = document.lines.map((line, index) => {
+    const cells = {
+      position: index + 1,
+      description: trimText(line.description),
+      quantity: formatters.formatDecimal(line.quantity),
+      unit: trimText(line.unit),
+      unitPrice: formatters.formatAmount(line.unitPrice),
+      taxRate: formatters.formatPercent(ratesPct[index]),
+      amount: formatters.formatAmount(lineTotals[index]),
+    };
+    return {
+      ...cells,
+      calculation: describeCalculation(cells, taxColumn),
+      isLong: isLongText(cells.description),
+    };
+  });
+  const columnLengths = measureColumns(lines, taxColumn);
+  const figuresLength =
+    columnLengths.quantityLength +
+    columnLengths.unitPriceLength +
+    columnLengths.taxRateLength +
+    columnLengths.amountLength;
+
+  return {
+    lines,
+    taxColumn,
+    columnLengths,
+    hasUnits: lines.some(line => line.unit),
+    fitsTable: figuresLength <= MAX_FIGURES_LENGTH,
   };
 }

@@ -1,35 +1,34 @@
 import { joinNonEmpty } from '../plainText.js';
 import { trimText } from './formatters.js';
 
-const buildParty = (snapshot, identifiers) => ({
-  name: trimText(snapshot.name),
-  address: trimText(snapshot.address),
-  contacts: [snapshot.phone, snapshot.email].map(trimText).filter(Boolean),
-  identifiers: identifiers
+function buildParty(snapshot, labeledIds) {
+  const address = trimText(snapshot.address);
+  const contacts = [snapshot.phone, snapshot.email]
+    .map(trimText)
+    .filter(Boolean);
+  const identifiers = labeledIds
     .filter(({ value }) => trimText(value))
-    .map(({ label, value }) => joinNonEmpty([label, value], ' ')),
-});
-
-export function buildBusiness({ businessSnapshot }) {
-  const party = buildParty(
-    businessSnapshot,
-    businessSnapshot.businessIds ?? [],
-  );
-  const detailLines = [
-    ...party.address.split('\n'),
-    ...party.contacts,
-    ...party.identifiers,
-  ].filter(Boolean);
-  return { ...party, detailLines };
+    .map(({ label, value }) => joinNonEmpty([label, value], ' '));
+  const addressLines = address.split('\n').filter(Boolean);
+  return {
+    name: trimText(snapshot.name),
+    address,
+    contacts,
+    identifiers,
+    detailLines: [...addressLines, ...contacts, ...identifiers],
+  };
 }
+
+export const buildBusiness = ({ businessSnapshot }) =>
+  buildParty(businessSnapshot, businessSnapshot.businessIds ?? []);
 
 export function buildClient({ clientSnapshot, type }) {
   if (!clientSnapshot?.name) {
     return null;
   }
-  const identifiers = [{ label: 'Tax ID', value: clientSnapshot.taxId }];
+  const labeledIds = [{ label: 'Tax ID', value: clientSnapshot.taxId }];
   return {
-    ...buildParty(clientSnapshot, identifiers),
+    ...buildParty(clientSnapshot, labeledIds),
     label: type === 'invoice' ? 'Bill to' : 'Prepared for',
   };
 }

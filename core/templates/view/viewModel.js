@@ -3,7 +3,7 @@ import { getPrintedTitle } from '../naming.js';
 import { joinNonEmpty } from '../plainText.js';
 import { createFormatters, isLongText, trimText } from './formatters.js';
 import { selectLogoUrl, selectPhotoUrls } from './imagesView.js';
-import { buildLines } from './linesView.js';
+import { buildLineTable } from './linesView.js';
 import { buildBusiness, buildClient } from './partiesView.js';
 import { buildPayment } from './paymentView.js';
 import { derivePrintedState } from './printedState.js';
@@ -60,7 +60,6 @@ export function buildViewModel(document, options) {
   const { format, locale, sourceEstimate, purpose } = options;
   const formatters = createFormatters({ currency: document.currency, locale });
   const state = derivePrintedState(document, sourceEstimate);
-  const lines = buildLines(document, state.totals, formatters);
   const payment = buildPayment(document, state);
   const remarks = buildRemarks(document, state, formatters);
 
@@ -75,10 +74,7 @@ export function buildViewModel(document, options) {
     jobAddress: trimText(document.jobAddress),
     facts: buildFacts(document, state, formatters),
     headline: buildHeadline(document, state, formatters),
-    lines,
-    hasUnits: lines.some(line => line.unit),
-    taxName: document.taxName || 'Tax',
-    hasLineTaxRates: new Set(lines.map(line => line.taxRate)).size > 1,
+    ...buildLineTable(document, state.totals, formatters),
     totalRows: buildTotalRows(document, state, formatters),
     currencyNote: `Amounts in ${document.currency}`,
     payment,

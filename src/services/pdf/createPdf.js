@@ -2,16 +2,18 @@ import {
   UserFacingError,
   buildDocumentName,
   buildFileName,
+  fitPageSize,
   getPageMargin,
-  pageSize,
+  renderDocument,
 } from '@chalkbill/core';
-import { renderHtml } from './renderHtml.js';
+import { attachImages } from './renderHtml.js';
 
-async function printPdf(pdfPrinter, request) {
-  const { document, format, purpose } = request;
+async function printPdf(pdfPrinter, { document, media, ...options }) {
+  const { format, purpose } = options;
+  const printableDocument = attachImages(document, media);
   const printedBase64 = await pdfPrinter.printHtml({
-    html: renderHtml(request),
-    ...pageSize(format),
+    html: renderDocument(printableDocument, options),
+    ...fitPageSize(printableDocument, options),
     margin: getPageMargin(format),
   });
   try {

@@ -7,7 +7,8 @@ const toDataUri = image =>
 export const listMediaIds = ({ businessSnapshot, printedPhotoIds }) =>
   [businessSnapshot.logoId, ...printedPhotoIds].filter(Boolean);
 
-function attachImages(document, media) {
+/** Embeds the logo and photos as data URIs. An image missing from `media` is omitted. */
+export function attachImages(document, media) {
   const findRecord = id => media.find(record => record?.id === id);
   const logo = findRecord(document.businessSnapshot.logoId);
   const photos = document.printedPhotoIds.map(findRecord).filter(Boolean);
@@ -25,6 +26,6 @@ function attachImages(document, media) {
   };
 }
 
-/** Renders the HTML for preview and print. An image missing from `media` is omitted. */
+/** Renders the HTML that `createPdf` prints, for the preview. */
 export const renderHtml = ({ document, media, ...options }) =>
   renderDocument(attachImages(document, media), options);
