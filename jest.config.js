@@ -8,7 +8,6 @@ const ES_MODULE_PACKAGES = [
   'immer',
   'react-redux',
   'stemmer',
-  'uuid',
 ];
 
 const nodeProject = {
@@ -34,7 +33,7 @@ module.exports = {
       displayName: 'node',
       testMatch: [
         '<rootDir>/{core,functions,dev,scripts}/**/*.test.js',
-        '<rootDir>/test/{eval,native,soak}/**/*.test.js',
+        '<rootDir>/test/{eval,native,soak,sync}/**/*.test.js',
       ],
     },
     {

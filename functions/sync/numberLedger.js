@@ -99,6 +99,6 @@ export const settleNumber = async (transaction, document, stored) => {
   }
   // A tombstone is settled again if its document is undeleted.
   return document.deleted
-    ? document
+    ? reviseNumber(document, number, false)
     : assignUnusedNumber(transaction, document);
 };

@@ -34,10 +34,10 @@ const acknowledgeChanges = (transaction, { request, entries, reply }) =>
 
 const repairServerRecord = async (transaction, { collection, id }) => {
   const record = await transaction.getReadableRecord(collection, id);
-  if (record) {
-    await transaction.putRecord(collection, record, { shouldQueue: true });
-  } else {
+  if (!record) {
     addUnreadableNotice(transaction, collection);
+  } else if (!transaction.getQueueEntry(collection, id)) {
+    await transaction.putRecord(collection, record, { shouldQueue: true });
   }
 };
 

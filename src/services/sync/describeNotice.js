@@ -41,7 +41,7 @@ const DESCRIBERS = {
   unreadable: ({ collection }) => ({
     title: `${UNREADABLE_SUBJECTS[collection]} couldn't be restored`,
     message:
-      'The copy in your account is damaged. Open Chalkbill on a phone that still has it to repair it.',
+      'The copy in your account is damaged. To repair it, edit it on a phone that still has it.',
   }),
 };
 

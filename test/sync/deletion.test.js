@@ -1,0 +1,170 @@
+import { createSentEntry } from '@chalkbill/core';
+
+import { appendActivity } from '../../functions/sync/index.js';
+import {
+  deleteDocument,
+  markSent,
+  readDocument,
+  recordPayment,
+  updateDocument,
+} from '../../src/services/documents/index.js';
+import { runNoticeAction } from '../../src/services/sync/index.js';
+import { runTransaction } from '../../src/store/index.js';
+import { createTestPayment } from '../support/bookkeeping.js';
+import { listServerRecords } from '../support/syncServer.js';
+import {
+  createSharedDocument,
+  installAdvancingClock,
+  listNotices,
+  readRecord,
+  syncInOrder,
+} from './phones.js';
+
+const PHOTO = {
+  id: 'photo',
+  mimeType: 'image/png',
+  base64: 'AAAA',
+  width: 1,
+  height: 1,
+  thumbnail: null,
+};
+const JOB_INPUT = {
+  text: 'Two coats',
+  transcript: '',
+  audioId: 'note.m4a',
+  photoIds: [],
+};
+
+beforeEach(installAdvancingClock);
+
+test('a deletion leaves no lines, client or job input on the server', async () => {
+  const { server, phoneA, id } = await createSharedDocument({
+    jobInput: JOB_INPUT,
+  });
+
+  await phoneA.dispatch(deleteDocument(id));
+  await syncInOrder(phoneA);
+
+  const documents = await listServerRecords(server, 'documents');
+  expect(documents).toMatchObject([{ id, deleted: true }]);
+  expect(JSON.stringify(documents)).not.toMatch(
+    /Paint hallway|Ann Lee|Two coats/,
+  );
+});
+
+test("a deletion removes the job's files from the other phone", async () => {
+  const { phoneA, phoneB, id } = await createSharedDocument({
+    jobInput: JOB_INPUT,
+  });
+
+  await phoneB.dispatch(deleteDocument(id));
+  await syncInOrder(phoneB, phoneA);
+
+  expect(phoneA.mediaStore.removedIds).toEqual(['note.m4a']);
+});
+
+test("an edit keeps the job's files on the other phone", async () => {
+  const { phoneA, phoneB, id } = await createSharedDocument({
+    jobInput: JOB_INPUT,
+  });
+
+  await phoneB.dispatch(updateDocument(id, { notes: 'Edited' }));
+  await syncInOrder(phoneB, phoneA);
+
+  expect(phoneA.mediaStore.removedIds).toEqual([]);
+});
+
+test('a document stays deleted when its deleter saw every payment', async () => {
+  const { phoneA, phoneB, id } = await createSharedDocument();
+  await phoneB.dispatch(recordPayment(id, createTestPayment(800)));
+  await syncInOrder(phoneB, phoneA);
+
+  await phoneA.dispatch(deleteDocument(id));
+  await syncInOrder(phoneA, phoneB);
+
+  expect((await readRecord(phoneB, 'documents', id)).deleted).toBe(true);
+});
+
+describe.each([
+  ['deletion', ({ phoneA, phoneB }) => [phoneA, phoneB, phoneA]],
+  ['unseen payment', ({ phoneA, phoneB }) => [phoneB, phoneA, phoneB]],
+])('when the %s syncs first', (_, listSyncOrder) => {
+  let shared;
+
+  beforeEach(async () => {
+    shared = await createSharedDocument();
+    await shared.phoneB.dispatch(
+      recordPayment(shared.id, createTestPayment(800)),
+    );
+    await shared.phoneA.dispatch(
+      recordPayment(shared.id, createTestPayment(1200)),
+    );
+    await shared.phoneA.dispatch(deleteDocument(shared.id));
+    await syncInOrder(...listSyncOrder(shared));
+  });
+
+  test('the document is undeleted with the payments of both phones', async () => {
+    const { state } = await shared.phoneA.dispatch(readDocument(shared.id));
+
+    expect(state).toMatchObject({ total: 10000, paid: 2000 });
+  });
+
+  test('both phones get a notice', () => {
+    const expected = [{ title: 'Invoice INV-0007 was put back' }];
+
+    expect(listNotices(shared.phoneA)).toMatchObject(expected);
+    expect(listNotices(shared.phoneB)).toMatchObject(expected);
+  });
+});
+
+test('a document deleted while its email went out is undeleted by the sender', async () => {
+  const { server, phoneA, phoneB, id } = await createSharedDocument();
+  const entry = createSentEntry(await readRecord(phoneB, 'documents', id), {
+    id: 'email',
+    channel: 'email',
+    now: Date.now(),
+    deviceId: 'server',
+  });
+  await phoneA.dispatch(deleteDocument(id));
+  await syncInOrder(phoneA);
+
+  await appendActivity(server.services, server.uid, id, entry);
+  await syncInOrder(phoneB, phoneA);
+
+  expect((await phoneA.dispatch(readDocument(id))).state.status).toBe(
+    'Outstanding',
+  );
+});
+
+test('an undeleted document keeps its printed photo', async () => {
+  const { phoneA, phoneB, id } = await createSharedDocument({
+    printedPhotoIds: [PHOTO.id],
+  });
+  await phoneA.dispatch(
+    runTransaction(transaction => transaction.saveRecord('media', PHOTO)),
+  );
+  await syncInOrder(phoneA, phoneB);
+  await phoneB.dispatch(markSent(id, { channel: 'share' }));
+  await phoneA.dispatch(deleteDocument(id));
+
+  await syncInOrder(phoneA, phoneB, phoneB, phoneA);
+
+  expect(await readRecord(phoneA, 'media', PHOTO.id)).toMatchObject(PHOTO);
+});
+
+test('an edit that lost to a deletion can be restored', async () => {
+  const { phoneA, phoneB, id } = await createSharedDocument();
+  await phoneB.dispatch(updateDocument(id, { notes: 'Edited' }));
+  await phoneA.dispatch(deleteDocument(id));
+  await syncInOrder(phoneA, phoneB);
+  const [notice] = listNotices(phoneB);
+
+  await phoneB.dispatch(runNoticeAction(notice.id));
+  await syncInOrder(phoneB, phoneA);
+
+  expect(notice.title).toBe('Invoice INV-0007 was deleted on another phone');
+  expect(await readRecord(phoneA, 'documents', id)).toMatchObject({
+    notes: 'Edited',
+    number: 'INV-0007',
+  });
+});
