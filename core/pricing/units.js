@@ -10,7 +10,7 @@ const TIME_UNITS = {
 };
 
 const PHYSICAL_UNITS = {
-  ft: `ft, foot, feet, lf, lft, lin ft, ln ft, linear ft, linear foot,
+  ft: `ft, ', ’, ′, foot, feet, lf, lft, lin ft, ln ft, linear ft, linear foot,
     linear feet, lineal foot, lineal feet, running foot, running feet, rft`,
   'sq ft': `sq ft, sqft, sf, sft, ft2, ft², sq foot, sq feet, square ft,
     square foot, square feet`,
@@ -27,6 +27,7 @@ const PHYSICAL_UNITS = {
   mile: 'mi, mile, miles',
   km: 'km, kms, kilometer, kilometers, kilometre, kilometres',
   gal: 'gal, gals, gallon, gallons',
+  qt: 'qt, qts, quart, quarts',
   L: 'l, ltr, ltrs, liter, liters, litre, litres',
   lb: 'lb, lbs, pound, pounds',
   kg: 'kg, kgs, kilo, kilos',

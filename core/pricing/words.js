@@ -29,7 +29,7 @@ export const FILLER_WORDS = new Set([
     can could do does did done has have had get got go goes going gonna come
     comes came need needs needed want wants like reckon think say says said so
     ok okay um uh er yeah well right just only maybe probably roughly approx
-    approximately ish please thanks but or as if lets looking price priced cost
+    approximately ish please thanks but or as if when lets looking price priced cost
     costs costing charge charged charging bill billed quote quoted rate agreed
-    took spent used worked usual normal make actually sorry no wait mean ones`),
+    told tell went took spent used worked usual normal make actually sorry no wait mean ones`),
 ]);

@@ -12,6 +12,8 @@ import {
 const PART_SEPARATOR = / (?:and|with|including|plus|&) |, /i;
 const WORK_REQUEST =
   /\b(install|fit|fix|repair|replace|remove|build|clean|paint|move|make|design|set up|sort|help|service|write|edit|hang|put)/i;
+const SENTENCE = /\w (a|an|the|for|of|in|and) \w/i;
+const PLURAL = /[^\Ws]s\b/;
 
 const toMajorUnitsOrNull = (amount, currency) =>
   amount === null ? null : toMajorUnits(amount, currency);
@@ -52,27 +54,28 @@ const toReplyLine = ({ description, quantity, unit, unitPrice }, job) => ({
 });
 
 const listPresetLines = (line, job) => {
-  let roomCount = 1;
-  return line.description.split(PART_SEPARATOR).flatMap((part, partIndex) => {
-    const [measure] = partIndex === 0 ? [line] : readLines(part, job);
+  // A room's price already covers its walls.
+  const parts = line.description
+    .split(PART_SEPARATOR)
+    .filter((part, index) => index === 0 || part !== 'walls');
+  const countedPart = parts.find(part => PLURAL.test(part)) ?? parts[0];
+  const [countedItem] = listMentionedItems(countedPart, job.trade);
+
+  return parts.flatMap(part => {
     const [item] = listMentionedItems(part, job.trade);
     if (!item) {
       return [];
     }
-    const presetLine = createPresetLine(item, job, measure);
     // In "2 bedrooms with ceilings", the ceilings number two as well.
-    if (item.unit === 'room' && partIndex === 0) {
-      roomCount = presetLine.quantity;
-    } else if (
-      item.unit === 'room' &&
-      presetLine.quantity === 1 &&
-      part.endsWith('s')
-    ) {
-      return /^walls$/i.test(part)
-        ? []
-        : { ...presetLine, quantity: roomCount };
-    }
-    return /^walls$/i.test(part) && partIndex > 0 ? [] : presetLine;
+    const isPerRoom =
+      countedItem?.unit === 'room' && item.unit === 'room' && PLURAL.test(part);
+    const sharesCount =
+      line.quantity !== 1 && (part === countedPart || isPerRoom);
+    return createPresetLine(
+      item,
+      job,
+      sharesCount ? line : readLines(part, job)[0],
+    );
   });
 };
 
@@ -89,7 +92,7 @@ const createHourlyLine = (line, job) => {
   };
 };
 
-const expandLine = (line, job) => {
+const expandLine = (line, job, { isOnlyLine }) => {
   if (line.priceSource === 'stated') {
     return [toReplyLine(line, job)];
   }
@@ -100,9 +103,10 @@ const expandLine = (line, job) => {
   if (presetLines.length > 0) {
     return presetLines;
   }
-  return WORK_REQUEST.test(line.description)
-    ? [createHourlyLine(line, job)]
-    : [];
+  const asksForWork =
+    WORK_REQUEST.test(line.description) ||
+    (isOnlyLine && SENTENCE.test(line.description));
+  return asksForWork ? [createHourlyLine(line, job)] : [];
 };
 
 /** Itemizes `text` with readLines and the presets. `job` is the prompt's data. */
@@ -116,17 +120,19 @@ export const itemizeJob = (text, job) => {
   const seenDescriptions = new Set();
 
   return noteLines.flatMap(noteLine =>
-    expandLine(noteLine, job).flatMap(line => {
-      if (noteLine.priceSource === 'stated') {
-        const index = unusedRefs.findIndex(
-          stated => stated.unitPrice === line.unitPrice,
-        );
-        const [stated] = index === -1 ? [] : unusedRefs.splice(index, 1);
-        return { ...line, statedPriceRef: stated?.ref ?? null };
-      }
-      const isRepeated = seenDescriptions.has(line.description);
-      seenDescriptions.add(line.description);
-      return isRepeated ? [] : line;
-    }),
+    expandLine(noteLine, job, { isOnlyLine: noteLines.length === 1 }).flatMap(
+      line => {
+        if (noteLine.priceSource === 'stated') {
+          const index = unusedRefs.findIndex(
+            stated => stated.unitPrice === line.unitPrice,
+          );
+          const [stated] = index === -1 ? [] : unusedRefs.splice(index, 1);
+          return { ...line, statedPriceRef: stated?.ref ?? null };
+        }
+        const isRepeated = seenDescriptions.has(line.description);
+        seenDescriptions.add(line.description);
+        return isRepeated ? [] : line;
+      },
+    ),
   );
 };

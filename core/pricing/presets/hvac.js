@@ -16,6 +16,10 @@ export const hvac = {
         'diagnostic',
         'not cooling',
         'no heat',
+        'blowing warm air',
+        'repair ac',
+        'repair furnace',
+        'furnace not heating',
       ],
     },
     {

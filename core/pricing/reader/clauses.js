@@ -1,12 +1,23 @@
-import { CONJUNCTIONS, DETERMINERS, PREPOSITIONS } from '../words.js';
+import {
+  CONJUNCTIONS,
+  DETERMINERS,
+  PREPOSITIONS,
+  createWordSet,
+} from '../words.js';
 import { BOUNDARY } from './rewrite.js';
-import { isSubjectWord, isWorkVerb } from './vocabulary.js';
+import { isPrice, isQuantity } from './tokenTypes.js';
+import {
+  isCapitalized,
+  isObjectWord,
+  isSubjectWord,
+  isWorkVerb,
+} from './vocabulary.js';
 
+const TITLES = createWordSet('mr mrs ms miss dr');
+const CONTACT_WORDS = createWordSet(
+  'address call cell client contact customer job mobile number ph phone ring site tel text',
+);
 const PRICE_SUFFIX_TYPES = ['rate', 'total', 'tax'];
-
-export const isPrice = token => token.type === 'price';
-
-export const isQuantity = token => token.type === 'quantity';
 
 const isConjunction = token =>
   CONJUNCTIONS.has(token.word) && token.type !== 'tax' && !token.isHyphenated;
@@ -37,6 +48,41 @@ const countSuffixTokens = tokens => {
   }
 };
 
+/** After a segment's last price, finds where unpriced work starts, if it does. */
+const findUnpricedItem = (rest, { continues, isRate }) => {
+  const [first = BOUNDARY, second] = rest.filter(
+    token => token.type !== 'link',
+  );
+  const isCommand = isWorkVerb(first) && !first.word.endsWith('ed');
+  if (!continues && second && (isCommand || (isQuantity(first) && !isRate))) {
+    return 0;
+  }
+  const index = rest.findIndex(
+    (token, position) =>
+      isConjunction(token) &&
+      (position === 0 ||
+        token.word !== 'and' ||
+        isQuantity(rest[position + 1] ?? BOUNDARY)),
+  );
+  return index === -1 ? rest.length : index;
+};
+
+/** Between two prices, finds where the second one's item starts. */
+const findPricedItem = (rest, { continues, hasSubject }) => {
+  if (!continues) {
+    // "75 first hour then 55": only "and" can also occur inside the next item.
+    const index = rest.findIndex(token =>
+      /^(then|plus|also)$/.test(token.word),
+    );
+    return index > 0 && !isWorkVerb(rest[0]) ? index : 0;
+  }
+  return [
+    rest.findLastIndex(isConjunction),
+    rest.findLastIndex((token, index) => isQuantity(token) && index > 1),
+    hasSubject ? 0 : rest.length,
+  ].find(index => index !== -1);
+};
+
 /**
  * Counts how many of the tokens after a price stay in its clause. `following`
  * runs to the next price, or to the end of the segment if `isLast`.
@@ -48,36 +94,9 @@ const countTrailingTokens = (following, { hasSubject, isLast }) => {
   const rest = following.slice(suffixCount);
   const continues =
     !hasSubject || PREPOSITIONS.has(rest[0]?.word) || rest[0]?.word === '(';
-
-  if (isLast) {
-    const conjunctionIndex = rest.findIndex(
-      (token, index) =>
-        isConjunction(token) &&
-        (index === 0 ||
-          token.word !== 'and' ||
-          isQuantity(rest[index + 1] ?? BOUNDARY)),
-    );
-    const startsItem =
-      !continues &&
-      rest.length > 1 &&
-      isWorkVerb(rest[0]) &&
-      !rest[0].word.endsWith('ed');
-    if (startsItem) {
-      return suffixCount;
-    }
-    return (
-      suffixCount + (conjunctionIndex === -1 ? rest.length : conjunctionIndex)
-    );
-  }
-  if (!continues) {
-    return suffixCount;
-  }
-  const boundaries = [
-    rest.findLastIndex(isConjunction),
-    rest.findLastIndex((token, index) => isQuantity(token) && index > 1),
-    hasSubject ? 0 : rest.length,
-  ];
-  return suffixCount + boundaries.find(index => index !== -1);
+  const isRate = following[0]?.type === 'rate';
+  const findItem = isLast ? findUnpricedItem : findPricedItem;
+  return suffixCount + findItem(rest, { continues, hasSubject, isRate });
 };
 
 /** Splits a segment so that each part holds at most one price. */
@@ -118,11 +137,7 @@ const splitAtConjunctions = tokens => {
     const next = tokens[index + 1] ?? BOUNDARY;
     const distance = lastQuantityIndex - index;
     const startsJob = hasPrice
-      ? isUnitPrice &&
-        (distance === 1 ||
-          (distance === 2 &&
-            isWorkVerb(next) &&
-            !tokens[lastQuantityIndex].unit))
+      ? isUnitPrice && (distance === 1 || (distance === 2 && isWorkVerb(next)))
       : isQuantity(next) ||
         DETERMINERS.has(next.word) ||
         token.word === 'plus' ||
@@ -130,24 +145,34 @@ const splitAtConjunctions = tokens => {
     if (isConjunction(token) && hasObject && startsJob) {
       boundaries.push(index);
       hasObject = false;
-    } else if (
-      isSubjectWord(token) &&
-      !isWorkVerb(token) &&
-      !/^(off|out|up)$/.test(token.word)
-    ) {
+    } else if (isObjectWord(token)) {
       hasObject = true;
     }
   });
   return splitAt(tokens, boundaries);
 };
 
+/** True for the words of "call Dan" or "Mrs Lee", but not the "Leak" of "Leak at 4 Mill Lane". */
+const isNameOrLabel = (token, previous, next) =>
+  CONTACT_WORDS.has(token.word) ||
+  TITLES.has(token.word) ||
+  TITLES.has(previous?.word) ||
+  (isCapitalized(token) && (previous !== undefined || next?.word !== 'at'));
+
 /** Removes an opening such as "Mrs Lee, 4 Mill Lane:" that says where the job is. */
 const dropLeadingContact = tokens => {
-  const contactIndex = tokens.findLastIndex(token => token.isContact);
+  const contactIndex = tokens.findLastIndex(
+    (token, index) => token.isContact || TITLES.has(tokens[index - 1]?.word),
+  );
   const opening = tokens.slice(0, contactIndex + 1);
   const rest = tokens.slice(contactIndex + 1);
   const namesWork = opening.some(
-    token => isWorkVerb(token) || isPrice(token) || isQuantity(token),
+    (token, index) =>
+      isWorkVerb(token) ||
+      isPrice(token) ||
+      isQuantity(token) ||
+      (isSubjectWord(token) &&
+        !isNameOrLabel(token, opening[index - 1], opening[index + 1])),
   );
   const pricesOpening = rest.some(isPrice) && !rest.some(isSubjectWord);
   return namesWork || pricesOpening ? tokens : rest;

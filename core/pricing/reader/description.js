@@ -4,7 +4,9 @@ import { isSubjectWord } from './vocabulary.js';
 
 const OPERATOR_TYPES = ['at', 'times', 'equals', 'link'];
 // Filler words that can end or start a name: "trip charge", "no heat".
-const TRAILING_NAME_WORDS = createWordSet('charge rate cost costs only');
+const TRAILING_NAME_WORDS = createWordSet(
+  'charge rate cost costs only ones on in',
+);
 const LEADING_NAME_WORDS = createWordSet('no after under over well');
 
 const isEdgeNoise = (token, nameWords) =>

@@ -1,11 +1,14 @@
-import { isTimeUnit } from '../units.js';
+import { stemmer } from 'stemmer';
+import { isMeasuredUnit } from '../units.js';
 import { CONJUNCTIONS, createWordSet } from '../words.js';
-import { isPrice, isQuantity } from './clauses.js';
+import { isPrice, isQuantity } from './tokenTypes.js';
 import {
   ATTRIBUTE_NOUNS,
   CHARGE_NOUNS,
   CREW_NOUNS,
+  SCHEDULE_WORDS,
   SPECIFICATION_WORDS,
+  UNIT_NOUNS,
   isSubjectWord,
   isWorkVerb,
 } from './vocabulary.js';
@@ -19,7 +22,7 @@ const QUALIFIER_OPENINGS = createWordSet(
 // These qualify a price without naming new work: "45 each fitted", "call it 300".
 const PRICE_QUALIFIERS = createWordSet(`
   installed fitted supplied laid delivered complete call flat run runs take
-  takes long high wide area job`);
+  takes long high wide area job sides`);
 
 const namesWork = tokens =>
   tokens.some(
@@ -28,6 +31,8 @@ const namesWork = tokens =>
       !PRICE_QUALIFIERS.has(token.word) &&
       !SPECIFICATION_WORDS.has(token.word) &&
       !CREW_NOUNS.has(token.word) &&
+      !SCHEDULE_WORDS.has(token.word) &&
+      !(UNIT_NOUNS.has(token.word) && tokens[index - 1]?.type === 'quantity') &&
       !(
         ATTRIBUTE_NOUNS.has(token.word) &&
         tokens[index - 1]?.type === 'reference'
@@ -44,49 +49,72 @@ const findCount = clause =>
     token => isQuantity(token) && !token.isSize && !token.isCrew,
   );
 
+const findRate = clause => clause.tokens.find(token => token.type === 'rate');
+
+/** True if one clause has a unit price with no count, and the other has that count. */
+const arePriceAndCount = (priced, counted) => {
+  const [rate, count] = [findRate(priced), findCount(counted)];
+  if (
+    !rate ||
+    !count ||
+    !hasPrice(priced) ||
+    findCount(priced) ||
+    hasPrice(counted)
+  ) {
+    return false;
+  }
+  const pricedNouns = priced.tokens.map(token => stemmer(token.word));
+  return (
+    rate.unit === count.unit ||
+    (rate.unit === 'each' && count.start < rate.start) ||
+    (count.nouns ?? []).some(noun => pricedNouns.includes(noun))
+  );
+};
+
+/** True for the second half of "paint walls, ceiling and trim 900". */
+const endsObjectList = ({ tokens }, previous) =>
+  !hasPrice(previous) &&
+  previous.tokens.some(isWorkVerb) &&
+  isSubjectWord(tokens[0]) &&
+  !isWorkVerb(tokens[0]) &&
+  !CHARGE_NOUNS.has(tokens[0].word) &&
+  tokens.some(token => ['and', '&', 'only'].includes(token.word));
+
+const isQualifier = (clause, previous) =>
+  QUALIFIER_OPENINGS.has(clause.tokens[0].word) &&
+  !(hasPrice(clause) && hasPrice(previous));
+
+/** True if `figures`, which names no work, belongs to `previous`. */
+const completesFigures = (figures, previous) => {
+  const count = findCount(figures);
+  if (hasPrice(figures)) {
+    const standsAlone = isMeasuredUnit(count?.unit)
+      ? CONJUNCTIONS.has(figures.tokens[0].word)
+      : count?.unit && figures.startsSentence;
+    return !hasPrice(previous) && !standsAlone;
+  }
+  if (count) {
+    return (
+      !findCount(previous) && (!hasPrice(previous) || hasType(previous, 'rate'))
+    );
+  }
+  return !hasPrice(previous) || !figures.tokens.some(token => token.isCrew);
+};
+
 /** True if `clause` only adds a price, quantity or detail to `previous`. */
 const continuesClause = (clause, previous) => {
-  const [first] = clause.tokens;
   if (previous.tokens.length > MAX_CLAUSE_TOKENS) {
     return false;
   }
-  if (namesWork(clause.tokens)) {
-    const isQualifier =
-      QUALIFIER_OPENINGS.has(first.word) &&
-      !(hasPrice(clause) && hasPrice(previous));
-    // "paint walls, ceiling and trim 900" is one list of objects.
-    const endsList =
-      !hasPrice(previous) &&
-      previous.tokens.some(isWorkVerb) &&
-      isSubjectWord(first) &&
-      !isWorkVerb(first) &&
-      !CHARGE_NOUNS.has(first.word) &&
-      clause.tokens.some(token => ['and', '&', 'only'].includes(token.word));
-    // "3 doors, both sides 85 each" has its count in the first part.
-    const suppliesUnitPrice =
-      !hasPrice(previous) &&
-      findCount(previous) &&
-      hasPrice(clause) &&
-      !findCount(clause) &&
-      clause.tokens.some(
-        token =>
-          token.type === 'rate' &&
-          ['each', findCount(previous).unit].includes(token.unit),
-      );
-    return (
-      !clause.startsSentence && (isQualifier || endsList || suppliesUnitPrice)
-    );
-  }
-  if (hasPrice(clause)) {
-    const isSeparateLabor =
-      isTimeUnit(findCount(clause)?.unit) && CONJUNCTIONS.has(first.word);
-    return !hasPrice(previous) && !isSeparateLabor;
-  }
-  if (!findCount(clause)) {
-    return !clause.tokens.some(token => token.isCrew) || !hasPrice(previous);
+  if (!namesWork(clause.tokens)) {
+    return completesFigures(clause, previous);
   }
   return (
-    !findCount(previous) && (!hasPrice(previous) || hasType(previous, 'rate'))
+    !clause.startsSentence &&
+    (isQualifier(clause, previous) ||
+      endsObjectList(clause, previous) ||
+      arePriceAndCount(clause, previous) ||
+      arePriceAndCount(previous, clause))
   );
 };
 
@@ -169,5 +197,10 @@ export const joinFragments = fragments => {
       clauses.push({ ...fragment, tokens: [...fragment.tokens] });
     }
   }
-  return clauses.map(clause => clause.tokens);
+  return clauses
+    .filter(
+      clause =>
+        namesWork(clause.tokens) || hasType(clause, 'price', 'quantity'),
+    )
+    .map(clause => clause.tokens);
 };

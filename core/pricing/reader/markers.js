@@ -18,7 +18,7 @@ const matchMarker = createPhraseMatcher({
   equals: '=, equals, comes to, came to, works out at, works out to',
   link: '-, –, —, :, ->, →, =>, ~, …, . . .',
   total: `total, in total, totaling, totalling, grand total, subtotal, all in,
-    all up, all together, altogether, in all, the lot, the pair, for both,
+    all up, all together, altogether, in all, the lot, the pair, for both, for the two,
     the whole job, the whole thing, the whole lot, for everything, for the job,
     flat rate, flat fee, fixed price, lump sum, combined`,
   tax: `plus vat, + vat, ex vat, excl vat, inc vat, incl vat, including vat,
@@ -30,17 +30,16 @@ const matchMarker = createPhraseMatcher({
 const matchRateWord = createPhraseMatcher({
   each: 'each, ea, apiece, a piece, a pop, a go, a time, each one, per each, /ea, /each, each way',
   person: 'pp, a head, per head',
-  hr: 'ph, p/h, p/hr, phr',
+  hr: 'ph, p/h, p/hr, phr, hourly, hourly rate',
+  day: 'day rate, daily rate',
   month: 'pcm',
   'sq ft': 'psf',
   'm²': 'psm, p/m2',
 });
 
-const matchRateName = createPhraseMatcher({
-  hr: 'hourly rate, hourly',
-  day: 'day rate, daily rate',
-});
-
+// "2 more hours" is a measure; in "call-out 80 extra hours 45", 80 is a price.
+const UNIT_MODIFIERS = createWordSet('more extra additional full billable');
+const MAX_MODIFIED_COUNT = 24;
 const RATE_PREPOSITIONS = createWordSet('per / a an');
 const SENTENCE_SEPARATORS = new Set(['\n', '.', ';', '!', '•', '·', '|']);
 
@@ -73,23 +72,27 @@ const readMeasure = peek => {
   if (number.type !== 'number' || number.isMoney) {
     return null;
   }
-  const match = matchUnit(peek, 1);
+  const offset =
+    UNIT_MODIFIERS.has(peek(1).word) && number.value <= MAX_MODIFIED_COUNT
+      ? 2
+      : 1;
+  const match = matchUnit(peek, offset);
   if (!match) {
     return null;
   }
   const unit = match.value;
   // In "capacitor 180 trip charge 60", "trip" starts the next item.
-  if (!isMeasuredUnit(unit) && number.value > 1 && !isPlural(peek(1))) {
+  if (!isMeasuredUnit(unit) && number.value > 1 && !isPlural(peek(offset))) {
     return null;
   }
-  const length = 1 + match.length;
+  const length = offset + match.length;
   const minutes = unit === 'hr' ? readMinutes(peek, length) : null;
   return {
     type: 'quantity',
     value: number.value + (minutes?.value ?? 0),
     length: length + (minutes?.length ?? 0),
     unit,
-    unitText: peek(match.length).text,
+    unitText: peek(length - 1).text,
     isSize: isMeasuredUnit(unit) && isSize(peek, { unit, length }),
   };
 };
@@ -99,14 +102,15 @@ const readRate = peek => {
   const followsNumber = ['number', 'quantity', 'rate', 'tax'].includes(
     peek(-1).type,
   );
-  const rateWord =
-    matchRateWord(peek) ?? (followsNumber && matchRateName(peek));
+  const rateWord = matchRateWord(peek);
   if (rateWord) {
     return { type: 'rate', unit: rateWord.value, length: rateWord.length };
   }
-  const { type, word } = peek(0);
+  const { type, word, isJoined } = peek(0);
+  const isAmperes = word === 'a' && isJoined;
   if (
     type === 'number' ||
+    isAmperes ||
     !RATE_PREPOSITIONS.has(word) ||
     !(followsNumber || word === 'per')
   ) {
@@ -135,6 +139,9 @@ const readSeparator = peek => {
   const { word, isJoined } = peek(0);
   if (word === ',' || (word === '/' && !isJoined)) {
     return { type: 'separator', length: 1 };
+  }
+  if (/^[a-z]\)$/.test(word + peek(1).word) && peek(-1).type === 'separator') {
+    return { type: 'separator', length: 2, endsSentence: true };
   }
   return SENTENCE_SEPARATORS.has(word)
     ? { type: 'separator', length: 1, endsSentence: true }
@@ -177,7 +184,8 @@ export const readUnitWithFraction = peek => {
   const offset = ['a', 'an', 'one', '1'].includes(peek(0).word) ? 1 : 0;
   const unit = matchUnit(peek, offset);
   const fraction = unit && matchAddedFraction(peek, offset + unit.length);
-  if (!fraction || isPlural(peek(offset))) {
+  const isRate = ['/', 'per'].includes(peek(-1).word);
+  if (!fraction || isRate || isPlural(peek(offset))) {
     return null;
   }
   const length = offset + unit.length + fraction.length;

@@ -68,7 +68,10 @@ export const createNumberRule = locale => {
 
   return peek => {
     const { type, word } = peek(0);
-    if (word === 'one' && WORDS_BEFORE_PRONOUN_ONE.has(peek(-1).word)) {
+    const isPronoun =
+      word === 'one' && WORDS_BEFORE_PRONOUN_ONE.has(peek(-1).word);
+    const isCountedHalf = word === 'half' && peek(1).word === 'days';
+    if (isPronoun || isCountedHalf) {
       return null;
     }
     if (isVideoResolution(peek)) {

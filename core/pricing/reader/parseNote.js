@@ -1,17 +1,19 @@
 import { MAX_DECIMAL_DIGITS, normalizeDigits } from '../../money/index.js';
 import { LIMITS } from '../../schemas/limits.js';
-import { isPrice, splitClauses } from './clauses.js';
+import { splitClauses } from './clauses.js';
 import { createCurrencyRule } from './currencyMarks.js';
 import { buildDescription } from './description.js';
 import { joinFragments } from './fragments.js';
 import { readGrammarToken, readUnitWithFraction } from './markers.js';
 import { createNumberRule } from './numbers.js';
-import { WHOLE_JOB, selectSoleQuantity } from './quantities.js';
+import { WHOLE_JOB, adoptUnitNoun, selectSoleQuantity } from './quantities.js';
+import { readRange } from './ranges.js';
 import { readReference } from './references.js';
 import { rewriteTokens } from './rewrite.js';
-import { assignRole, readRange } from './roles.js';
+import { assignRole } from './roles.js';
 import { readStatedPrice, toExactAmount } from './statedPrice.js';
 import { tokenize } from './tokenize.js';
+import { isPrice } from './tokenTypes.js';
 
 // The description keeps every word, for the owner to complete the line.
 const UNREAD = { quantity: WHOLE_JOB, unitPrice: null, priceTokens: [] };
@@ -28,7 +30,9 @@ const readFigures = (tokens, currency) => {
     quantity > 0 &&
     quantity <= LIMITS.quantity &&
     !(hasPrice && figures.unitPrice === null);
-  return isUsable ? figures : UNREAD;
+  return isUsable
+    ? { ...figures, quantity: adoptUnitNoun(tokens, figures.quantity) }
+    : UNREAD;
 };
 
 const readItem = (tokens, { text, currency, locale }) => {

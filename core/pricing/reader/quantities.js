@@ -1,6 +1,11 @@
-import { areUnitsCompatible, isMeasuredUnit, isTimeUnit } from '../units.js';
-import { isPrice, isQuantity } from './clauses.js';
-import { CREW_NOUNS } from './vocabulary.js';
+import {
+  areUnitsCompatible,
+  isMeasuredUnit,
+  isPhysicalUnit,
+  isTimeUnit,
+} from '../units.js';
+import { isPrice, isQuantity } from './tokenTypes.js';
+import { CREW_NOUNS, UNIT_NOUNS, isObjectWord } from './vocabulary.js';
 
 const AREA_UNITS = ['sq ft', 'm²'];
 // "200 sq ft at 3 a foot" abbreviates the unit of the quantity.
@@ -87,11 +92,11 @@ const findMultiplier = (tokens, selection, rates) => {
     return undefined;
   }
   const [before, after] = [tokens[index - 1], tokens[index + 1]];
-  if (before?.type === 'times' && others.length > 0) {
-    return others[0];
-  }
-  if (after?.type === 'times' && others.includes(tokens[index + 2])) {
-    return tokens[index + 2];
+  const factor = others.find(
+    token => (token.start < selected.start ? before : after)?.type === 'times',
+  );
+  if (factor && !isPhysicalUnit(factor.unit)) {
+    return factor;
   }
   const otherRates = tokens.filter(
     token => token.type === 'rate' && token.unit !== selection.unit,
@@ -135,4 +140,25 @@ export const selectSoleQuantity = tokens => {
   return counts.length === 1 && !counts[0].isUncertain
     ? toSelection(counts[0], 'each')
     : WHOLE_JOB;
+};
+
+/** True for a count that follows the item's name, as in "website, 5 pages". */
+export const isTrailingCount = (tokens, { tokens: [count] }) =>
+  count !== undefined &&
+  !count.unit &&
+  tokens.slice(0, tokens.indexOf(count)).some(isObjectWord);
+
+/** Makes the noun of "carpets, 3 rooms" the unit, so that the description is "Carpets". */
+export const adoptUnitNoun = (tokens, selection) => {
+  if (!isTrailingCount(tokens, selection)) {
+    return selection;
+  }
+  const noun = tokens[tokens.indexOf(selection.tokens[0]) + 1];
+  return UNIT_NOUNS.has(noun?.word)
+    ? {
+        ...selection,
+        unit: noun.word.replace(/s$/, ''),
+        tokens: [...selection.tokens, noun],
+      }
+    : selection;
 };

@@ -1,21 +1,17 @@
 import { PREPOSITIONS, createWordSet } from '../words.js';
-import { peekWhile } from './rewrite.js';
+import { countContactTokens } from './contacts.js';
+import { readDimensions } from './dimensions.js';
+import { isBareNumber, isNumeric } from './tokenTypes.js';
 import {
   ATTRIBUTE_NOUNS,
   BRANDS,
+  SCHEDULE_WORDS,
   SPECIFICATION_WORDS,
   isCapitalized,
   isPlural,
   isSubjectWord,
-  isWorkVerb,
 } from './vocabulary.js';
 
-const STREET_TYPES = createWordSet(`
-  st street rd road ave avenue ln lane blvd boulevard dr ct cres crescent hwy
-  highway pkwy parkway pl tce mews parade`);
-// These are also things that get built, cleaned or planted.
-const AMBIGUOUS_STREET_TYPES = createWordSet(`
-  drive way close court place terrace grove gardens circle trail row hill park`);
 const IDENTIFIER_LABELS = createWordSet(`
   # no number model serial sku ref code order po apt suite size grade type zip
   postcode ext version ral sw`);
@@ -25,65 +21,7 @@ const LOCATION_LABELS = createWordSet(`
 const MONTHS = createWordSet(`
   jan january feb february mar march apr april may jun june jul july aug august
   sep sept september oct october nov november dec december`);
-const SCHEDULE_WORDS = createWordSet(`
-  mon monday tue tues tuesday wed wednesday thu thurs thursday fri friday sat
-  saturday sun sunday today tomorrow tonight start starting arrive arrived
-  arriving there`);
 const JOINED_SUFFIXES = createWordSet('st nd rd th a v w in p d s g t');
-const PHONE_PUNCTUATION = createWordSet('- ( ) +');
-const MIN_PHONE_DIGITS = 7;
-
-const isBareNumber = token => token.type === 'number' && !token.isMoney;
-
-const isNumeric = token => isBareNumber(token) || token.type === 'quantity';
-
-const countPhoneTokens = peek => {
-  const isDigitGroup = token => isBareNumber(token) && /^\d+$/.test(token.text);
-  const tokens = peekWhile(
-    peek,
-    { offset: 0, maxCount: 9 },
-    token =>
-      isDigitGroup(token) ||
-      (PHONE_PUNCTUATION.has(token.word) &&
-        (token.isJoined || token.word === '(')),
-  );
-  const groups = tokens.filter(isDigitGroup).map(token => token.text);
-  const isPhoneNumber =
-    groups.join('').length >= MIN_PHONE_DIGITS &&
-    ((peek(-1).word === '+' && peek(0).isJoined) ||
-      /^0|\b\d{3} \d{4}$|\d{7}(?<!000)$/.test(groups.join(' ')));
-  return isPhoneNumber ? tokens.findLastIndex(isDigitGroup) + 1 : 0;
-};
-
-const countSpokenPhoneTokens = peek => {
-  const digits = peekWhile(
-    peek,
-    { offset: 0, maxCount: 12 },
-    token => (isBareNumber(token) && token.value < 10) || token.word === 'oh',
-  );
-  return digits.length >= MIN_PHONE_DIGITS ? digits.length : 0;
-};
-
-const countAddressTokens = peek => {
-  const offset = peek(1).isJoined && /^[a-z]$/.test(peek(1).word) ? 2 : 1;
-  const words = peekWhile(
-    peek,
-    { offset, maxCount: 4 },
-    token => isSubjectWord(token) && !isWorkVerb(token),
-  );
-  const typeIndex = words.findLastIndex(
-    token =>
-      STREET_TYPES.has(token.word) ||
-      (AMBIGUOUS_STREET_TYPES.has(token.word) &&
-        (isCapitalized(token) || !isSubjectWord(peek(-1)))),
-  );
-  if (typeIndex > 0) {
-    return offset + typeIndex + 1;
-  }
-  // "at 42 Elm" omits the street type.
-  const isStreetName = /^\p{Lu}\p{Ll}/u.test(words[0]?.text ?? '');
-  return peek(-1).word === 'at' && isStreetName ? offset + 1 : 0;
-};
 
 /** Matches "10:30", "3/14/27", "12/2" (a cable), "March 3" and "Friday at 9". */
 const countDateOrTimeTokens = peek => {
@@ -114,13 +52,20 @@ const countDateOrTimeTokens = peek => {
     /^(19|20)\d\d$/.test(text) &&
     (/^(in|built|since|circa)$/.test(peek(-1).word) ||
       (value % 50 !== 0 &&
-        [-1, -2, -3].some(offset => MONTHS.has(peek(offset).word))));
+        (peek(-1).type === 'reference' ||
+          [-1, -2, -3].some(offset => MONTHS.has(peek(offset).word)))));
   const isHour =
     value <= 12.59 &&
     peek(-1).type === 'at' &&
     peek(1).type !== 'rate' &&
     (SCHEDULE_WORDS.has(peek(-2).word) || SCHEDULE_WORDS.has(peek(1).word));
-  return isDay || isYear || isHour ? 1 : 0;
+  const continuesDays =
+    value <= 31 &&
+    peek(-2).isDate &&
+    [',', 'and', '&'].includes(peek(-1).word) &&
+    !isSubjectWord(peek(1)) &&
+    !['at', 'times', 'rate'].includes(peek(1).type);
+  return isDay || continuesDays || isYear || isHour ? 1 : 0;
 };
 
 const isSpecification = peek => {
@@ -153,12 +98,15 @@ const isIdentifier = peek => {
     (isCode(next) || (peek(2).isJoined && isNumeric(peek(2))));
   const startsPhrase =
     ['separator', 'reference', 'link'].includes(peek(-2).type) ||
-    PREPOSITIONS.has(peek(-2).word);
+    PREPOSITIONS.has(peek(-2).word) ||
+    peek(-2).word === 'storage';
   const isLocation =
     startsPhrase &&
     (LOCATION_LABELS.has(previous.word) ||
       (previous.word === 'flat' && number.value < 100));
+  const isZipCode = isCapitalized(previous) && /^\d{4}[1-9]$/.test(number.text);
   return (
+    isZipCode ||
     isInsideCode ||
     startsCode ||
     /^0\d/.test(number.text) ||
@@ -168,48 +116,6 @@ const isIdentifier = peek => {
         IDENTIFIER_LABELS.has(previous.word) ||
         (BRANDS.has(previous.word) && next.type !== 'separator')))
   );
-};
-
-/** Tells the dimensions "12x14" and "10 by 12 ft" from the product "3 x 45". */
-const readDimensions = peek => {
-  const offset = /^['’"”]$/.test(peek(1).word) ? 2 : 1;
-  const [first, operator] = [peek(0), peek(offset)];
-  const [second, next] = [peek(offset + 1), peek(offset + 2)];
-  if (!/^(x|×|by)$/.test(operator.word) || !isNumeric(second)) {
-    return null;
-  }
-  const isCompact = operator.isJoined && second.isJoined;
-  const isRoomShaped =
-    first.value >= 6 &&
-    Number.isInteger(second.value) &&
-    Math.max(first.value / second.value, second.value / first.value) <= 2;
-  const endsItem = ['separator', 'rate', 'equals', 'tax'].includes(next.type);
-
-  let isDimensions;
-  if (operator.word === 'by' || offset === 2) {
-    isDimensions = true;
-  } else if (first.unit) {
-    isDimensions = first.unit === second.unit;
-  } else if (second.unit) {
-    isDimensions =
-      ['ft', 'm'].includes(second.unit) &&
-      (isCompact || isRoomShaped || !isSubjectWord(next));
-  } else if (endsItem) {
-    isDimensions =
-      next.type === 'separator' && isRoomShaped && !isPlural(peek(-1));
-  } else {
-    isDimensions =
-      second.value <= 16 ||
-      isRoomShaped ||
-      (SPECIFICATION_WORDS.has(next.word) && isCompact);
-    isDimensions &&=
-      isCompact ||
-      first.value === second.value ||
-      !SPECIFICATION_WORDS.has(next.word);
-  }
-  return isDimensions
-    ? { length: offset + 2, area: first.value * second.value }
-    : null;
 };
 
 /** Matches the "1." or "2)" that numbers a list. */
@@ -228,7 +134,7 @@ const isListNumber = peek =>
  * model numbers, dates, addresses, phone numbers) into `reference` tokens.
  */
 export const readReference = peek => {
-  const dimensions = isNumeric(peek(0)) && readDimensions(peek);
+  const dimensions = readDimensions(peek);
   if (dimensions) {
     return { ...dimensions, type: 'reference' };
   }
@@ -238,15 +144,15 @@ export const readReference = peek => {
   if (isListNumber(peek)) {
     return { type: 'separator', endsSentence: true, length: 2 };
   }
-  const contactLength =
-    countPhoneTokens(peek) ||
-    countSpokenPhoneTokens(peek) ||
-    countAddressTokens(peek);
+  const contactLength = countContactTokens(peek);
   if (contactLength > 0) {
     return { type: 'reference', isContact: true, length: contactLength };
   }
-  const length =
-    countDateOrTimeTokens(peek) ||
-    (isSpecification(peek) || isIdentifier(peek) ? 1 : 0);
-  return length > 0 ? { type: 'reference', length } : null;
+  const dateLength = countDateOrTimeTokens(peek);
+  if (dateLength > 0) {
+    return { type: 'reference', isDate: true, length: dateLength };
+  }
+  return isSpecification(peek) || isIdentifier(peek)
+    ? { type: 'reference', length: 1 }
+    : null;
 };

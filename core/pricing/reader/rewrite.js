@@ -35,11 +35,14 @@ export const rewriteTokens = (tokens, rule) => {
 
 export const shiftPeek = (peek, distance) => offset => peek(distance + offset);
 
-/** Lists up to `maxCount` consecutive tokens from `offset` that satisfy `predicate`. */
+/** Lists up to `maxCount` consecutive tokens from `offset` that satisfy `predicate(token, nextToken)`. */
 export const peekWhile = (peek, { offset, maxCount }, predicate) => {
   const tokens = [];
-  while (tokens.length < maxCount && predicate(peek(offset + tokens.length))) {
-    tokens.push(peek(offset + tokens.length));
+  for (let index = offset; index < offset + maxCount; index += 1) {
+    if (!predicate(peek(index), peek(index + 1))) {
+      break;
+    }
+    tokens.push(peek(index));
   }
   return tokens;
 };

@@ -4,6 +4,7 @@ import { peekWhile } from './rewrite.js';
 import {
   CHARGE_NOUNS,
   CREW_NOUNS,
+  PARTICLES,
   isCapitalized,
   isPlural,
   isSubjectWord,
@@ -14,7 +15,12 @@ import {
 const MAX_LOOKAHEAD = 12;
 // Without other evidence, a smaller whole number is a count and a larger one a price.
 const MIN_BARE_PRICE = 15;
-const PARTICLES = createWordSet('up out off down away extra additional new');
+
+const MIN_PRICE = 5;
+const MIN_MODEL_NUMBER = 100;
+const PRICE_CUES = createWordSet(
+  'for is was were are be of about around cost costs',
+);
 
 const isSmallCount = ({ value }) =>
   value < 1 || (Number.isInteger(value) && value < MIN_BARE_PRICE);
@@ -28,8 +34,9 @@ const listNounPhrase = peek =>
       isSubjectWord(token) ||
       token.isSize ||
       token.isHyphenated ||
+      token.word === 'can' ||
       token.type === 'reference' ||
-      /^["”'’]$/.test(token.word),
+      /^["”]$/.test(token.word),
   );
 
 /** Describes the next number before a separator, or returns null. */
@@ -46,11 +53,16 @@ const findNextNumber = peek => {
   const hasOwnQuantity = between.some(
     token => token.type === 'quantity' && !token.isSize,
   );
+  const [before, after] = [peek(offset - 1), peek(offset + 1)];
   const isUnitPrice =
-    peek(offset + 1).type === 'rate' ||
-    ['at', 'times'].includes(peek(offset - 1).type);
+    after.type === 'rate' ||
+    before.type === 'at' ||
+    (before.type === 'times' && !['at', 'number'].includes(after.type));
   return {
+    value: peek(offset).value,
     isMoney: peek(offset).isMoney,
+    precedesSubject:
+      isSubjectWord(peek(offset + 1)) || peek(offset + 1).word === 'for',
     needsQuantity: isUnitPrice && !hasOwnQuantity,
     hasOwnSubject: between.some(isSubjectWord),
     followsConjunction: between.some(token => CONJUNCTIONS.has(token.word)),
@@ -83,61 +95,75 @@ const getRoleBeforeTimes = peek => {
     (factor.type === 'number' &&
       !factor.isMoney &&
       Number.isInteger(factor.value) &&
-      factor.value < 5 &&
+      factor.value < MIN_PRICE &&
       peek(3).type !== 'rate');
   return isFactorQuantity && !isSmallCount(number) ? 'price' : 'quantity';
 };
 
+/** True after "install" or "put up", but not after the noun in "toilet install". */
+const followsVerb = peek =>
+  PARTICLES.has(peek(-1).word)
+    ? isWorkVerb(peek(-2))
+    : isWorkVerb(peek(-1)) && !isSubjectWord(peek(-2));
+
+/** True where the words before the number already name an item: "call-out fee 65", "the sink is 260". */
+const followsItem = peek => {
+  const previous = peek(-1);
+  if (previous.type === 'link' || PRICE_CUES.has(previous.word)) {
+    return hasRecentToken(peek, isSubjectWord) && !isPlural(peek(1));
+  }
+  if (['quantity', 'reference'].includes(previous.type)) {
+    return !previous.isContact;
+  }
+  return isSubjectWord(previous) && !followsVerb(peek);
+};
+
 /** Decides between "3 taps", "tap 120 toilet 85" and "Aqua 200 pump $90". */
 const getRoleBeforeNoun = peek => {
-  const [previous, number] = [peek(-1), peek(0)];
-  const nouns = listNounPhrase(peek);
+  const [previous, number, next] = [peek(-1), peek(0), peek(1)];
   const nextNumber = findNextNumber(peek);
-  const hasPlural = nouns.some(isPlural);
-  const followsVerb = isWorkVerb(previous) && !isSubjectWord(peek(-2));
-  const followsSubject = ['quantity', 'reference'].includes(previous.type)
-    ? !previous.isContact
-    : isSubjectWord(previous) &&
-      !followsVerb &&
-      !(PARTICLES.has(previous.word) && isWorkVerb(peek(-2)));
+  const hasPlural = listNounPhrase(peek).some(isPlural);
+  const endsItem = followsItem(peek);
+  const startsItem = isWorkVerb(next) || CHARGE_NOUNS.has(next.word);
 
   if (isSmallCount(number)) {
-    return 'quantity';
+    const isPrice =
+      endsItem &&
+      number.value >= MIN_PRICE &&
+      !nextNumber?.needsQuantity &&
+      (CHARGE_NOUNS.has(next.word) ||
+        (!hasPlural && !isCapitalized(next) && isSubjectWord(previous)));
+    return isPrice ? 'price' : 'quantity';
   }
   if (
     nextNumber?.needsQuantity &&
-    !isWorkVerb(peek(1)) &&
-    (hasPlural || !followsSubject)
+    (hasPlural ? !(endsItem && startsItem) : !endsItem)
   ) {
     return 'quantity';
   }
-  if (
-    CHARGE_NOUNS.has(peek(1).word) ||
-    (previous.type === 'at' && !hasPlural)
-  ) {
+  // "mow 40 hedges 60" lists two prices: 60 would not pay for 40 of anything.
+  const pricesVerb =
+    followsVerb(peek) &&
+    (isWorkVerb(next) || nextNumber?.value < number.value * MIN_PRICE);
+  if (pricesVerb || CHARGE_NOUNS.has(next.word) || previous.type === 'at') {
     return 'price';
   }
-  if (
-    hasPlural &&
-    !followsSubject &&
-    previous.type !== 'at' &&
-    !(followsVerb && isWorkVerb(peek(1)))
-  ) {
+  if (hasPlural && !endsItem) {
     return 'quantity';
+  }
+  if (!nextNumber || nextNumber.followsConjunction) {
+    return 'price';
   }
   const followsName =
     isCapitalized(previous) &&
-    isSubjectWord(peek(-2)) &&
-    !isCapitalized(peek(1));
-  const isModelNumber =
-    nextNumber &&
-    !nextNumber.followsConjunction &&
-    !isWorkVerb(peek(1)) &&
-    (nextNumber.isMoney || followsName);
-  if (isModelNumber) {
-    return hasPlural ? 'quantity' : 'reference';
-  }
-  return 'price';
+    !isCapitalized(next) &&
+    !startsItem &&
+    number.value >= MIN_MODEL_NUMBER &&
+    (nextNumber.isMoney || isSubjectWord(peek(-2)));
+  // In "a 360 review for 600", the second number would have no item of its own.
+  const describesNoun =
+    !endsItem && !followsVerb(peek) && !nextNumber.precedesSubject;
+  return followsName || describesNoun ? 'reference' : 'price';
 };
 
 const getRole = peek => {
@@ -179,7 +205,7 @@ const getRole = peek => {
   }
   const isParenthesized = previous.word === '(' && next.word === ')';
   const isCount =
-    isParenthesized || (number.value < 5 && !/[.,]/.test(number.text));
+    isParenthesized || (number.value < MIN_PRICE && !/[.,]/.test(number.text));
   return isCount && isSmallCount(number) ? 'quantity' : 'price';
 };
 
@@ -199,30 +225,4 @@ export const assignRole = peek => {
     nouns: listNounPhrase(peek).map(token => stemmer(token.word)),
     isCrew: CREW_NOUNS.has(noun.word),
   };
-};
-
-/** Rewrite rule: merges "200-300", "2 to 3 hours" and "200 or 250" into one uncertain token. */
-export const readRange = peek => {
-  const [low, link, high] = [peek(0), peek(1), peek(2)];
-  const isRangeLink =
-    ['to', 'or'].includes(link.word) ||
-    (link.word === 'and' && peek(-1).word === 'between') ||
-    (['-', '–'].includes(link.word) &&
-      link.isJoined === high.isJoined &&
-      (link.isJoined || !isSubjectWord(peek(3))));
-  const isRange =
-    low.type === 'number' &&
-    ['number', 'quantity'].includes(high.type) &&
-    isRangeLink &&
-    low.value < high.value &&
-    high.value <= low.value * 3;
-  return isRange
-    ? {
-        type: high.type,
-        unit: high.unit,
-        isMoney: low.isMoney || high.isMoney,
-        isUncertain: true,
-        length: 3,
-      }
-    : null;
 };

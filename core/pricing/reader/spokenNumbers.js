@@ -27,7 +27,7 @@ const matchIdiom = createPhraseMatcher({
   0.25: 'a quarter of an, quarter of an, a quarter of a, quarter of a',
   0.5: 'half a, half an, a half, half',
   0.75: 'three quarters of an, three quarters of a',
-  2: 'a couple of, a couple, couple of',
+  2: 'a couple of, a couple, couple of, couple',
 });
 
 export const matchAddedFraction = createPhraseMatcher({
@@ -37,6 +37,15 @@ export const matchAddedFraction = createPhraseMatcher({
 });
 
 const getWordValue = token => NUMBER_WORDS.get(token.word);
+
+/** Returns the multiplier of a scale word, except in "K2", "Grand Ave" or "grand piano". */
+const getScale = (token, next) => {
+  const startsCode = next.type === 'numeral' && next.isJoined;
+  const isAdjective =
+    token.text === 'Grand' ||
+    (token.word === 'grand' && /^pianos?$/.test(next.word));
+  return startsCode || isAdjective ? undefined : SCALE_WORDS.get(token.word);
+};
 
 /** Reads "seven", "forty" or "forty five". */
 const readBelowHundred = peek => {
@@ -67,11 +76,19 @@ const appendDecimals = (peek, number) => {
 
 /** Extends `number` with "and a half", then with scales such as "thousand two hundred and ten". */
 export const appendScales = (peek, number, maxScale = Infinity) => {
-  const fraction = matchAddedFraction(peek, number.length);
+  // In "180 and half an hour at 80", the half starts the next item.
+  const startsMeasure =
+    peek(number.length + 1).word === 'half' &&
+    /^an?$/.test(peek(number.length + 2).word);
+  const fraction = startsMeasure
+    ? undefined
+    : matchAddedFraction(peek, number.length);
   const value = number.value + Number(fraction?.value ?? 0);
   const length = number.length + (fraction?.length ?? 0);
-  const scale = SCALE_WORDS.get(peek(length).word);
-  if (!(scale < maxScale)) {
+  const scale = getScale(peek(length), peek(length + 1));
+  // "3 grand total" is 3,000, but "450 grand total" is 450.
+  const isGrandTotal = value >= 100 && peek(length).word === 'grand';
+  if (!(scale < maxScale) || isGrandTotal) {
     return { value, length };
   }
 
@@ -91,13 +108,15 @@ export const appendScales = (peek, number, maxScale = Infinity) => {
 
 /** Reads "two fifty", which is 250, or 2.50 (`centsValue`) as a small rate. */
 const readPricePair = (peek, first) => {
-  const second = readBelowHundred(shiftPeek(peek, first.length));
-  if (!(second?.value >= 10)) {
+  const hasZero = peek(first.length).word === 'oh';
+  const offset = first.length + (hasZero ? 1 : 0);
+  const second = readBelowHundred(shiftPeek(peek, offset));
+  if (!second || (second.value < 10 && !hasZero)) {
     return null;
   }
-  const length = first.length + second.length;
+  const length = offset + second.length;
   // "two twenty amp breakers" is a count and a size.
-  if (isSizeWord(peek(length).word)) {
+  if (isSizeWord(peek(length).word) || peek(-1).word === 'by') {
     return null;
   }
   const value = first.value * 100 + second.value;
@@ -111,9 +130,11 @@ export const readSpokenNumber = peek => {
     const { value, length } = idiom;
     return appendScales(peek, { value: Number(value), length });
   }
-  if (peek(0).word === 'a' && SCALE_WORDS.has(peek(1).word)) {
-    const isGrandPiano = peek(2).word === 'piano';
-    return isGrandPiano ? null : appendScales(peek, { value: 1, length: 1 });
+  if (peek(0).word === 'a' && getScale(peek(1), peek(2))) {
+    return appendScales(peek, { value: 1, length: 1 });
+  }
+  if (peek(0).word === 'quarter' && /^(hr|hour|day)$/.test(peek(1).word)) {
+    return { value: 0.25, length: 1 };
   }
   if (['hundred', 'thousand', 'dozen'].includes(peek(0).word)) {
     return appendScales(peek, { value: 1, length: 0 });

@@ -4,13 +4,14 @@ import {
   fitsDecimalDigits,
   toMinorUnits,
 } from '../../money/index.js';
-import { isPhysicalUnit, isTimeUnit } from '../units.js';
+import { isPhysicalUnit } from '../units.js';
 import { scalePresetPrice } from '../priceLevels.js';
 import { createWordSet } from '../words.js';
-import { isPrice, isQuantity } from './clauses.js';
+import { isPrice, isQuantity } from './tokenTypes.js';
 import { parseOrNull } from './parseOrNull.js';
 import {
   WHOLE_JOB,
+  isTrailingCount,
   selectRateQuantity,
   selectSoleQuantity,
 } from './quantities.js';
@@ -20,6 +21,9 @@ const NON_CHARGE_WORDS = createWordSet(`
   deposit discount paid prepaid budget refund credit minus deduct knock owes
   upfront worth competitor tbc tbd ?`);
 const SMALL_RATE_UNITS = ['sq ft', 'ft', 'mile', 'km', 'bag', 'box', 'word'];
+const LARGE_RATE_UNITS = ['', 'day', 'week', 'month', 'square'];
+const MIN_BULK_COUNT = 20;
+const MAX_IMPLICIT_RATE = 15;
 // No trade bills less than this for an hour, in US dollars.
 const MIN_HOURLY_USD = 20;
 
@@ -31,6 +35,9 @@ export const toExactAmount = (value, currency) =>
 
 const isCharge = (tokens, priceIndex) => {
   const [price, before] = [tokens[priceIndex], tokens[priceIndex - 1]];
+  // "paid 240 for lumber" is a cost to pass on.
+  const isExpense =
+    before?.word === 'paid' && tokens[priceIndex + 1]?.word === 'for';
   const isNegative =
     before?.word === 'less' ||
     tokens[priceIndex + 1]?.word === 'off' ||
@@ -41,7 +48,7 @@ const isCharge = (tokens, priceIndex) => {
   return (
     !isNegative &&
     !price.isUncertain &&
-    !tokens.some(token => NON_CHARGE_WORDS.has(token.word))
+    (isExpense || !tokens.some(token => NON_CHARGE_WORDS.has(token.word)))
   );
 };
 
@@ -55,21 +62,19 @@ const listPriceRates = (tokens, priceIndex) => {
         (token, index) =>
           isRate(token) &&
           !(index > 0 && isQuantity(tokens[index - 1])) &&
-          (token.unit !== 'each' || priceIndex - index <= 2),
+          (token.unit !== 'each' || priceIndex - index <= 3),
       );
 };
 
 /** Chooses between 250 and 2.50 for a unit price spoken as "two fifty". */
-const resolveSpokenRate = ({ value, centsValue }, quantity) => {
+const resolveSpokenRate = ({ value, centsValue }, { unit, value: count }) => {
+  if (centsValue === undefined || LARGE_RATE_UNITS.includes(unit)) {
+    return value;
+  }
+  const isBulk = count >= MIN_BULK_COUNT && unit !== 'hr';
+  // "twelve fifty each" is more often 12.50 than 1,250.
   const meansCents =
-    centsValue !== undefined &&
-    (SMALL_RATE_UNITS.includes(quantity.unit) ||
-      (quantity.value >= 20 &&
-        !isTimeUnit(quantity.unit) &&
-        quantity.unit !== 'square') ||
-      (centsValue >= 10 &&
-        quantity.unit !== '' &&
-        !['day', 'week', 'month'].includes(quantity.unit)));
+    SMALL_RATE_UNITS.includes(unit) || isBulk || centsValue >= 10;
   return meansCents ? centsValue : value;
 };
 
@@ -80,7 +85,7 @@ const isImplicitRate = (price, quantity, currency) => {
     return toExactAmount(price.value, currency) / quantity.value < minRate;
   }
   return isPhysicalUnit(quantity.unit)
-    ? price.value < quantity.value && price.value < 15
+    ? price.value < quantity.value && price.value < MAX_IMPLICIT_RATE
     : price.value < quantity.value && !Number.isInteger(price.value);
 };
 
@@ -127,7 +132,10 @@ export const readStatedPrice = (tokens, currency) => {
   if (!isRate) {
     const total = toExactAmount(price.value, currency);
     const basis = isMarkedTotal ? 'total' : 'unmarked';
-    return { ...divideTotal(total, soleQuantity), basis, priceTokens };
+    const divisor = isTrailingCount(tokens, soleQuantity)
+      ? WHOLE_JOB
+      : soleQuantity;
+    return { ...divideTotal(total, divisor), basis, priceTokens };
   }
   const quantity = selectRateQuantity(tokens, rates);
   const unitPrice = toExactAmount(resolveSpokenRate(price, quantity), currency);

@@ -9,15 +9,17 @@ const TOKEN_PATTERN = new RegExp(
 );
 
 // The period after a prefix never ends a sentence.
-const PREFIX_ABBREVIATIONS = createWordSet('mr mrs ms dr rs approx incl apt');
+const PREFIX_ABBREVIATIONS = createWordSet(
+  'mr mrs ms dr rs kr fr no qty approx incl apt',
+);
 const ABBREVIATIONS = createWordSet(`
-  sq cu lin ft yd yds hr hrs min mins gal lb lbs in ea no qty kr fr inc excl`);
+  sq cu lin ft yd yds hr hrs min mins gal lb lbs in ea inc excl`);
 
 const isAbbreviationPeriod = (text, token, previous) => {
   if (token.text !== '.' || !token.isJoined) {
     return false;
   }
-  const startsSentence = /^\s+\p{Lu}/u.test(
+  const startsSentence = /^\s+[\p{Lu}\d]/u.test(
     text.slice(token.end, token.end + 3),
   );
   return (

@@ -16,6 +16,11 @@ const WORK_VERB_STEMS = new Set(
   ].map(stemmer),
 );
 
+/** Words between a verb and its object: "put up 3 shelves". */
+export const PARTICLES = createWordSet(
+  'up out off down away extra additional new',
+);
+
 const IRREGULAR_PLURALS = createWordSet('men women people children feet staff');
 
 /** After a number, these words give a size or specification, never a quantity. */
@@ -23,12 +28,12 @@ export const SPECIFICATION_WORDS = createWordSet(`
   mm cm ml mil inch inches " ” ″ ' ’ ′ ° % percent pct amp amps volt volts watt
   watts kw kva kwh btu btus seer hp psi cfm gpm gpf gauge awg grit oz gang
   way pole phase core ply coat coats storey story seater speed stage tier
-  degree degrees year years yr yrs br bhk fps gb tb am pm oclock`);
+  degree degrees year years yr yrs br bhk fps gb tb am pm oclock rpm mfd uf hz bar lumen lumens port layer layers acre acres followers subscribers sec secs seconds space px mp`);
 
 /** In the singular after a number above one, these give a size: "3 bed house". */
 export const ATTRIBUTE_NOUNS = createWordSet(`
   bed bedroom bath bathroom car door drawer man person piece pack zone panel
-  light word page second sec slide space circuit part point`);
+  light word page second slide circuit part point`);
 
 /** A measure before these nouns is their size: "50 gal water heater". */
 export const SIZED_NOUNS = createWordSet(`
@@ -40,6 +45,17 @@ export const CREW_NOUNS = createWordSet(`
   workers techs technicians laborers labourers helpers plumbers electricians
   roofers carpenters packers staff us`);
 
+/** Counted nouns that give a unit without naming the work: "carpets, 3 rooms". */
+export const UNIT_NOUNS = createWordSet(`
+  rooms units items pieces packs buckets sticks cans bottles sets sections
+  areas spots people guests episodes pages systems words zones nights
+  seats`);
+
+export const SCHEDULE_WORDS = createWordSet(`
+  mon monday tue tues tuesday wed wednesday thu thurs thursday fri friday sat
+  saturday sun sunday today tomorrow tonight start starting arrive arrived
+  arriving there`);
+
 /** Charges that are named in the plural but never counted: "80 parts" is a price. */
 export const CHARGE_NOUNS = createWordSet(`
   parts materials supplies sundries consumables fixings fees expenses extras
@@ -50,7 +66,7 @@ export const BRANDS = createWordSet(`
   baxi behr bosch carrier daikin delta dulux eaton ecotec fluidmaster gaf
   goodman greenstar grohe honeywell ideal kohler lennox leviton logic lutron
   mira moen navien nest pfister rheem rinnai ruud siemens trane triton vaillant
-  velux viessmann worcester badger insinkerator cat merv schedule sch`);
+  velux viessmann worcester badger insinkerator cat merv schedule sch iphone ipad galaxy pixel kwikset schlage`);
 
 const SINGULAR_MEASURES = createWordSet('foot gallon litre liter ton minute');
 
@@ -70,5 +86,12 @@ export const isWorkVerb = token =>
 /** True for a word that helps to name the work. */
 export const isSubjectWord = token =>
   token.type === 'word' && !FILLER_WORDS.has(token.word);
+
+/** True for a word that names what is worked on, as opposed to the action or the crew. */
+export const isObjectWord = token =>
+  isSubjectWord(token) &&
+  !isWorkVerb(token) &&
+  !PARTICLES.has(token.word) &&
+  !CREW_NOUNS.has(token.word);
 
 export const isCapitalized = token => /^\p{Lu}/u.test(token.text);
