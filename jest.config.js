@@ -8,6 +8,7 @@ const ES_MODULE_PACKAGES = [
   'immer',
   'react-redux',
   'stemmer',
+  'uuid',
 ];
 
 const nodeProject = {
