@@ -4,6 +4,7 @@ import {
   createSentEntry,
   getBase64Length,
   getTemplate,
+  isDraft,
   isPro,
   LIMITS,
   listSendProblems,
@@ -52,6 +53,12 @@ const readSendableDocument = async ({ data, uid, services }) => {
   const [problem] = listSendProblems(document);
   if (problem) {
     throw new UserFacingError('invalid-argument', problem.message);
+  }
+  if (data.purpose === 'reminder' && isDraft(document)) {
+    throw new UserFacingError(
+      'invalid-argument',
+      'Send this document before sending a reminder.',
+    );
   }
 
   const { number } = document;
