@@ -28,6 +28,8 @@ export const LIMITS = Object.freeze({
   termDays: 3650,
   versionVectorSize: 32,
   documentCount: 100000,
+  clientCount: 50000,
+  priceCount: 50000,
   recordBytes: 450000,
   mediaRecordBytes: 300000,
 });

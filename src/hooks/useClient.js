@@ -8,7 +8,6 @@ const loadClient = id => loadRecord('clients', id);
 
 export const useClient = id => {
   const client = useSelector(state => selectRecord(state, 'clients', id));
-  const isMissing = client === undefined;
-  const error = useLoader(loadClient, id, isMissing);
-  return { client: client ?? null, isLoading: isMissing && !error, error };
+  const status = useLoader(loadClient, id, client === undefined);
+  return { client: client ?? null, ...status };
 };

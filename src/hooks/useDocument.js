@@ -7,6 +7,6 @@ import { useLoader } from './useLoader.js';
 export const useDocument = id => {
   const view = useSelector(state => selectDocumentView(state, id));
   const isLoaded = useSelector(state => selectIsDocumentLoaded(state, id));
-  const error = useLoader(loadDocument, id, !isLoaded);
-  return { ...view, isLoading: !isLoaded && !view.document && !error, error };
+  const { isLoading, error } = useLoader(loadDocument, id, !isLoaded);
+  return { ...view, isLoading: isLoading && !view.document, error };
 };

@@ -1,16 +1,23 @@
 import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
-/** Dispatches `load(id)` whenever `isMissing` turns true, and returns its error or null. */
+/** Dispatches `load(id)` whenever `isMissing` turns true. */
 export const useLoader = (load, id, isMissing) => {
   const dispatch = useDispatch();
-  const [failure, setFailure] = useState(null);
+  const [outcome, setOutcome] = useState(null);
 
   useEffect(() => {
     if (isMissing) {
-      dispatch(load(id)).catch(error => setFailure({ id, error }));
+      dispatch(load(id)).then(
+        () => setOutcome({ id, error: null }),
+        error => setOutcome({ id, error }),
+      );
     }
   }, [dispatch, id, isMissing, load]);
 
-  return isMissing && failure?.id === id ? failure.error : null;
+  const isSettled = outcome?.id === id;
+  return {
+    isLoading: isMissing && !isSettled,
+    error: isMissing && isSettled ? outcome.error : null,
+  };
 };

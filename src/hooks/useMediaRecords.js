@@ -14,7 +14,7 @@ export const useMediaRecords = ids => {
     shallowEqual,
   );
   const isMissing = records.includes(undefined);
-  const error = useLoader(loadMedia, JSON.stringify(ids), isMissing);
+  const { isLoading } = useLoader(loadMedia, JSON.stringify(ids), isMissing);
   const mediaById = useMemo(
     () =>
       Object.fromEntries(
@@ -22,5 +22,5 @@ export const useMediaRecords = ids => {
       ),
     [records],
   );
-  return { mediaById, isLoading: isMissing && !error };
+  return { mediaById, isLoading };
 };

@@ -14,7 +14,7 @@ import {
   recoverByRebuild,
 } from './snapshot.js';
 import { createStorageError } from './storageErrors.js';
-import { createValueStore } from './valueStore.js';
+import { UNREADABLE, createValueStore } from './valueStore.js';
 
 // Few enough that a save waiting behind one step is not noticeably delayed.
 const PAGES_PER_LOAD_STEP = 4;
@@ -132,7 +132,12 @@ export const openAccountRepository = async ({
         isOpen = false;
       }),
   };
-  return { account, snapshot, profile: isLiveRecord(profile) ? profile : null };
+  return {
+    account,
+    snapshot,
+    profile: isLiveRecord(profile) ? profile : null,
+    isProfileUnreadable: profile === UNREADABLE,
+  };
 };
 
 export const eraseAccountData = async (storage, uid) => {

@@ -39,11 +39,11 @@ export const INDEX_DEFINITIONS = {
       `${issueDate} ${String(createdAt).padStart(TIMESTAMP_DIGITS, '0')} ${id}`,
     summarizeRecord: (document, sourceEstimate) => {
       const summary = summarizeDocument(document, { sourceEstimate });
-      return {
-        ...summary,
+      // Not a spread: frozen spread copies share no hidden class, which slows search.
+      return Object.assign(summary, {
         searchText: createSearchText(summary.clientName, summary.number),
         attachmentIds: listAttachmentIds(document),
-      };
+      });
     },
   },
   // Completion and drafting read the whole price book, so nothing is left out.

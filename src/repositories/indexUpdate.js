@@ -1,9 +1,10 @@
-import { deriveInvoiceId, updateRollup } from '@chalkbill/core';
+import { deriveInvoiceId } from '@chalkbill/core';
 
 import { INDEXED_COLLECTIONS, INDEX_DEFINITIONS } from './indexDefinitions.js';
 import { findPage, updateIndex } from './pagedIndex.js';
 import { isLiveRecord } from './records.js';
 import { RebuildRequiredError, loadIndexPages } from './snapshot.js';
+import { updateStoredRollup } from './storedRollup.js';
 import { UNREADABLE } from './valueStore.js';
 
 export const buildSummary = async (collection, record, readDocument) => {
@@ -91,25 +92,29 @@ const updateCollectionIndex = async (
   };
 };
 
-/** The indexes and rollup after a transaction, and the page writes to match. */
+/** The indexes and rollup after a transaction, and the writes that store them. */
 export const updateIndexes = async (database, snapshot, recordCache) => {
+  const { keys } = database;
+  const updates = {};
   const indexes = {};
-  const writes = [];
-  let { rollup } = snapshot;
+  const pageWrites = [];
   for (const collection of INDEXED_COLLECTIONS) {
-    const { index, pageWrites, removed, added } = await updateCollectionIndex(
+    const update = await updateCollectionIndex(
       database,
       snapshot,
       recordCache,
       collection,
     );
-    indexes[collection] = index;
-    for (const [pageId, summaries] of pageWrites) {
-      writes.push([database.keys.getIndexKey(collection, pageId), summaries]);
-    }
-    if (collection === 'documents' && pageWrites.length > 0) {
-      rollup = updateRollup(rollup, { removed, added });
+    updates[collection] = update;
+    indexes[collection] = update.index;
+    for (const [pageId, summaries] of update.pageWrites) {
+      pageWrites.push([keys.getIndexKey(collection, pageId), summaries]);
     }
   }
-  return { indexes, rollup, writes };
+  const { rollup, writes } = updateStoredRollup(
+    keys,
+    snapshot.rollup,
+    updates.documents,
+  );
+  return { indexes, rollup, writes: [...pageWrites, ...writes] };
 };

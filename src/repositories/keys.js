@@ -10,6 +10,7 @@ export const createAccountKeys = uid => {
     getRecordKey: (collection, id) => `${prefix}record/${collection}/${id}`,
     getIndexKey: (collection, pageId) =>
       `${prefix}index/${collection}/${pageId}`,
+    getRollupKey: currency => `${prefix}index/rollup/${currency}`,
     getQueueKey: pageId => `${prefix}queue/${pageId}`,
     getLocalKey: name => `${prefix}local/${name}`,
   };

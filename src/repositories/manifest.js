@@ -1,4 +1,5 @@
 import { INDEXED_COLLECTIONS } from './indexDefinitions.js';
+import { listRollupCurrencies } from './storedRollup.js';
 
 export const isManifest = value =>
   INDEXED_COLLECTIONS.every(collection =>
@@ -6,9 +7,10 @@ export const isManifest = value =>
   ) &&
   Array.isArray(value.queue.pageIds) &&
   Array.isArray(value.localNames) &&
+  Array.isArray(value.currencyCodes) &&
   typeof value.rollup === 'object';
 
-/** A snapshot without its summaries and local values, which have their own keys. */
+/** A snapshot without the summaries, sums and local values that have their own keys. */
 export const toManifest = ({ indexes, rollup, queue, local }) => ({
   indexes: Object.fromEntries(
     Object.entries(indexes).map(([collection, { count, pages }]) => [
@@ -16,7 +18,8 @@ export const toManifest = ({ indexes, rollup, queue, local }) => ({
       { count, pages: pages.map(({ id, startKey }) => ({ id, startKey })) },
     ]),
   ),
-  rollup,
+  rollup: { ...rollup, currencies: {} },
+  currencyCodes: listRollupCurrencies(rollup),
   queue,
   localNames: Object.keys(local),
 });

@@ -13,6 +13,7 @@ import {
   readQueuePages,
   recoverByRebuild,
 } from './snapshot.js';
+import { listRollupCurrencies, listRollupWrites } from './storedRollup.js';
 import { MAX_BATCH_KEYS } from './valueStore.js';
 
 const PAGES_PER_WRITE = 20;
@@ -103,11 +104,12 @@ export const rebuildSnapshot = async (database, minimumRevision) => {
     allKeys,
     listRecordIds,
   );
+  const rollup = createRollup(
+    indexes.documents.pages.flatMap(page => page.summaries),
+  );
   const snapshot = {
     indexes,
-    rollup: createRollup(
-      indexes.documents.pages.flatMap(page => page.summaries),
-    ),
+    rollup,
     queue: { ...queue, revision: Math.max(queue.revision, minimumRevision) },
     local: await readLocalValues(
       database,
@@ -116,6 +118,7 @@ export const rebuildSnapshot = async (database, minimumRevision) => {
   };
   await values.writeValues([
     ...pageWrites.map(([pageId, page]) => [keys.getQueueKey(pageId), page]),
+    ...listRollupWrites(keys, rollup, listRollupCurrencies(rollup)),
     [keys.manifest, toManifest(snapshot)],
   ]);
   return snapshot;

@@ -45,6 +45,7 @@ describe.each([
   ['manifest', '{"indexes":{}}'],
   ['index/documents/0', CORRUPT_TEXT],
   ['index/documents/0', '[1]'],
+  ['index/rollup/USD', CORRUPT_TEXT],
 ])('%s holding %s', (path, text) => {
   test('is rebuilt from the records and reported', async () => {
     const { storage } = await createAccountWithInvoice();
@@ -143,6 +144,13 @@ test('an unreadable profile does not lead to Onboarding', async () => {
     'record/profile/profile',
   );
   expect(selectSession(store.getState()).status).toBe('restoring');
+});
+
+test('Onboarding can replace an unreadable profile that was never synced', async () => {
+  const { storage } = await createAccountWithInvoice();
+  storage.values.set('account/owner/record/profile/profile', CORRUPT_TEXT);
+  const { store } = await createTestStore({ storage });
+  expect(selectSession(store.getState()).status).toBe('ready');
 });
 
 test('a failed read fails the launch and changes nothing', async () => {

@@ -87,7 +87,21 @@ export const readLocalValues = async (database, names) => {
   return local;
 };
 
-/** Reads the manifest, the local values and the first page of each index. */
+const readRollup = async (database, { rollup, currencyCodes }) => {
+  const sums = await readPages(
+    database,
+    currencyCodes.map(database.keys.getRollupKey),
+    value => typeof value === 'object',
+  );
+  return {
+    ...rollup,
+    currencies: Object.fromEntries(
+      currencyCodes.map((code, index) => [code, sums[index]]),
+    ),
+  };
+};
+
+/** Reads the manifest, the rollup, the local values and the first page of each index. */
 export const readLaunchSnapshot = async database => {
   const key = database.keys.manifest;
   const manifest = await database.values.readValue(key, isManifest);
@@ -98,7 +112,8 @@ export const readLaunchSnapshot = async database => {
     throw new RebuildRequiredError(`Manifest ${key} is missing or unreadable`);
   }
 
-  const { indexes, rollup, queue, localNames } = manifest;
+  const { indexes, queue, localNames } = manifest;
+  const rollup = await readRollup(database, manifest);
   const local = await readLocalValues(database, localNames);
   let snapshot = { indexes, rollup, queue, local };
   for (const collection of INDEXED_COLLECTIONS) {

@@ -170,6 +170,15 @@ describe('importing 20,000 clients offline', () => {
   });
 });
 
+test('an import past the client limit is refused and adds nothing', async () => {
+  const { store } = await createTestStore();
+  const clients = Array(50001).fill({ id: 'client', name: 'Ann' });
+  await expect(store.dispatch(saveClients(clients))).rejects.toMatchObject({
+    code: 'record-limit',
+  });
+  expect(await store.dispatch(listClients())).toEqual([]);
+});
+
 test('launch has complete totals after reading one page of documents', async () => {
   const { store, storage } = await createTestStore();
   await putRecords(

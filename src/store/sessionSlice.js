@@ -1,10 +1,6 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 
-import {
-  selectLocalValue,
-  selectProfile,
-  selectStorageProblems,
-} from './accountSlice.js';
+import { selectLocalValue, selectProfile } from './accountSlice.js';
 
 const initialState = {
   phase: 'starting',
@@ -53,13 +49,6 @@ export const {
   passwordOfferEnded,
 } = sessionSlice.actions;
 
-/** Only the server's word, or a newly created account, shows that there is no profile. */
-const selectIsOnboardingNeeded = state =>
-  selectLocalValue(state, 'hasCheckedProfile') &&
-  !selectStorageProblems(state).some(
-    ({ collection }) => collection === 'profile',
-  );
-
 const selectStatus = state => {
   const { phase, isPasswordOffered } = state.session;
   if (phase !== 'open') {
@@ -71,7 +60,10 @@ const selectStatus = state => {
   if (selectProfile(state)) {
     return 'ready';
   }
-  return selectIsOnboardingNeeded(state) ? 'onboarding' : 'restoring';
+  // Only a sync reply or a newly created account shows that no profile exists.
+  return selectLocalValue(state, 'hasCheckedProfile')
+    ? 'onboarding'
+    : 'restoring';
 };
 
 export const selectSession = createSelector(

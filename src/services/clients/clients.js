@@ -1,21 +1,25 @@
 import { applyLiveSnapshots, createClient, createId } from '@chalkbill/core';
 
-import { isLiveRecord, sortInIndexOrder } from '../../repositories/index.js';
+import { isLiveRecord } from '../../repositories/index.js';
 import { getOpenAccount, runTransaction } from '../../store/index.js';
 import { readDocumentContext } from '../documents/index.js';
-import { loadSummaries, writeInBatches } from '../records/index.js';
+import {
+  assertWithinRecordLimit,
+  importRecords,
+  loadSummaries,
+  writeInBatches,
+} from '../records/index.js';
 
 const assignId = fields => ({ ...fields, id: fields.id ?? createId() });
 
 const writeClient = async (transaction, fields) => {
   const stored = await transaction.getRecord('clients', fields.id);
-  const base = isLiveRecord(stored)
-    ? stored
-    : createClient(fields, {
-        ...transaction.getClock(),
-        userId: transaction.uid,
-      });
-  return transaction.saveRecord('clients', { ...base, ...fields });
+  if (isLiveRecord(stored)) {
+    return transaction.saveRecord('clients', { ...stored, ...fields });
+  }
+  assertWithinRecordLimit(transaction, 'clients');
+  const context = { ...transaction.getClock(), userId: transaction.uid };
+  return transaction.saveRecord('clients', createClient(fields, context));
 };
 
 export const saveClient = fields =>
@@ -24,14 +28,8 @@ export const saveClient = fields =>
     return transaction.loadRecord('clients', id);
   });
 
-export const saveClients = (clients, options) => async dispatch =>
-  writeInBatches(
-    dispatch(getOpenAccount()),
-    // In index order, each batch rewrites only a few pages.
-    sortInIndexOrder('clients', clients.map(assignId)),
-    writeClient,
-    options,
-  );
+export const saveClients = (clients, options) =>
+  importRecords('clients', clients.map(assignId), writeClient, options);
 
 export const listClients = () => loadSummaries('clients');
 

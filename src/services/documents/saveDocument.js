@@ -1,5 +1,4 @@
 import {
-  LIMITS,
   UserFacingError,
   applyLiveSnapshots,
   assignNumber,
@@ -18,6 +17,7 @@ import {
   selectProfile,
   selectRecord,
 } from '../../store/index.js';
+import { assertWithinRecordLimit } from '../records/index.js';
 import { removeUnusedAttachments } from './attachments.js';
 import { loadLiveDocument, readDocumentContext } from './documentContext.js';
 
@@ -54,15 +54,6 @@ const assertEditable = (edited, stored, context) => {
   }
 };
 
-const assertBelowDocumentLimit = transaction => {
-  if (transaction.getRecordCount('documents') >= LIMITS.documentCount) {
-    throw new UserFacingError(
-      'document-limit',
-      `An account can hold ${LIMITS.documentCount} documents. Delete some to add more.`,
-    );
-  }
-};
-
 const getFrozenSnapshots = (edited, stored, client) => ({
   businessSnapshot: stored.businessSnapshot,
   clientSnapshot:
@@ -82,7 +73,7 @@ const rebaseEdit = (edited, stored, { client }) => ({
 });
 
 const takeNumber = async (transaction, edited, context) => {
-  assertBelowDocumentLimit(transaction);
+  assertWithinRecordLimit(transaction, 'documents');
   const { document, profile } = assignNumber(edited, context.profile);
   await transaction.saveStampedRecord('profile', profile);
   return document;

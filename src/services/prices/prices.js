@@ -1,13 +1,21 @@
 import { createPrice, learnPrices } from '@chalkbill/core';
 
-import { isLiveRecord, sortInIndexOrder } from '../../repositories/index.js';
-import { getOpenAccount, runTransaction } from '../../store/index.js';
-import { loadSummaries, writeInBatches } from '../records/index.js';
+import { isLiveRecord } from '../../repositories/index.js';
+import { runTransaction } from '../../store/index.js';
+import {
+  assertWithinRecordLimit,
+  importRecords,
+  loadSummaries,
+  writeInBatches,
+} from '../records/index.js';
 
 /** A price's id derives from its description, unit and currency, so an edit can change it. */
 const writePrice = async (transaction, fields) => {
   const price = createPrice(fields, transaction.getClock().now);
   const stored = await transaction.getRecord('prices', fields.id ?? price.id);
+  if (!isLiveRecord(stored)) {
+    assertWithinRecordLimit(transaction, 'prices');
+  }
   const previous = isLiveRecord(stored) ? stored : price;
   if (previous.id !== price.id) {
     await transaction.deleteRecord('prices', previous.id);
@@ -23,13 +31,8 @@ const writePrice = async (transaction, fields) => {
 export const savePrice = fields =>
   runTransaction(transaction => writePrice(transaction, fields));
 
-export const savePrices = (prices, options) => async dispatch =>
-  writeInBatches(
-    dispatch(getOpenAccount()),
-    sortInIndexOrder('prices', prices),
-    writePrice,
-    options,
-  );
+export const savePrices = (prices, options) =>
+  importRecords('prices', prices, writePrice, options);
 
 export const deletePrice = id =>
   runTransaction(transaction => transaction.deleteRecord('prices', id));

@@ -15,7 +15,10 @@ const getOnboardingStamp = now =>
 export const createProfile = fields => (dispatch, getState) =>
   dispatch(
     runTransaction(async transaction => {
-      const existing = await transaction.getRecord('profile', core.PROFILE_ID);
+      const existing = await transaction.getReadableRecord(
+        'profile',
+        core.PROFILE_ID,
+      );
       if (isLiveRecord(existing)) {
         return existing;
       }

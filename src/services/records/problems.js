@@ -1,5 +1,4 @@
-import { UserFacingError } from '@chalkbill/core';
-
+import { getErrorMessage } from '../../config/errorMessages.js';
 import { problemReported } from '../../store/index.js';
 
 const PROBLEM_MESSAGES = {
@@ -11,18 +10,13 @@ const PROBLEM_MESSAGES = {
     "A setting or some unsaved typing on this phone was damaged and has been set aside. Your documents aren't affected.",
 };
 
-export const describeError = error =>
-  error instanceof UserFacingError
-    ? error.message
-    : 'Something went wrong with the data on this phone. Try again.';
-
 export const reportUnreadableValue = problem =>
   problemReported({ ...problem, message: PROBLEM_MESSAGES[problem.kind] });
 
 /** Surfaces the failure of work that no screen is waiting for. */
 export const reportBackgroundError = error => dispatch => {
   if (error.code !== 'account-closed') {
-    const message = describeError(error);
+    const message = getErrorMessage(error);
     dispatch(problemReported({ key: message, kind: 'failure', message }));
   }
 };

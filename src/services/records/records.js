@@ -1,9 +1,11 @@
 import {
   MAX_TRANSACTION_RECORDS,
+  sortInIndexOrder,
   splitIntoBatches,
   yieldToEventLoop,
 } from '../../repositories/index.js';
 import { getOpenAccount, runTransaction } from '../../store/index.js';
+import { assertWithinRecordLimit } from './recordLimits.js';
 
 const mapBatches = async (items, mapBatch, { onProgress } = {}) => {
   const results = [];
@@ -33,6 +35,21 @@ export const writeInBatches = (account, items, writeItem, options) =>
       }),
     options,
   );
+
+/** Writes `items` in index order, so that each batch rewrites only a few pages. */
+export const importRecords =
+  (collection, items, writeItem, options) => async dispatch => {
+    const account = dispatch(getOpenAccount());
+    await account.runTransaction(transaction =>
+      assertWithinRecordLimit(transaction, collection, items.length),
+    );
+    return writeInBatches(
+      account,
+      sortInIndexOrder(collection, items),
+      writeItem,
+      options,
+    );
+  };
 
 export const loadRecord = (collection, id) =>
   runTransaction(transaction => transaction.loadRecord(collection, id));

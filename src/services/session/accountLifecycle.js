@@ -1,5 +1,6 @@
 // Callers hold `runSessionChange`, so at most one of these runs at a time.
 
+import { getErrorMessage } from '../../config/errorMessages.js';
 import {
   INDEXED_COLLECTIONS,
   eraseAccountData,
@@ -14,7 +15,6 @@ import {
   sessionOpened,
 } from '../../store/index.js';
 import {
-  describeError,
   reportBackgroundError,
   reportUnreadableValue,
   setLocalValue,
@@ -56,21 +56,25 @@ export const openAccount =
         user,
         signedOutUid: null,
       }));
-      const { account, snapshot, profile } = await openAccountRepository({
-        storage,
-        identity: { uid: user.uid, deviceId, getTime },
-        onChange: change => dispatch(accountChanged(change)),
-        onProblem: problem => dispatch(reportUnreadableValue(problem)),
-      });
+      const { account, snapshot, profile, isProfileUnreadable } =
+        await openAccountRepository({
+          storage,
+          identity: { uid: user.uid, deviceId, getTime },
+          onChange: change => dispatch(accountChanged(change)),
+          onProblem: problem => dispatch(reportUnreadableValue(problem)),
+        });
       accountRef.current = account;
       dispatch(accountOpened({ uid: user.uid, snapshot, profile }));
       if (isNewAccount) {
         await dispatch(setLocalValue('hasCheckedProfile', true));
       }
+      if (isProfileUnreadable) {
+        await dispatch(setLocalValue('hasCheckedProfile', false));
+      }
       dispatch(sessionOpened({ user, isPasswordOffered }));
       dispatch(loadRemainingPages(account));
     } catch (error) {
-      dispatch(sessionFailed({ user, errorMessage: describeError(error) }));
+      dispatch(sessionFailed({ user, errorMessage: getErrorMessage(error) }));
     }
   };
 

@@ -1,5 +1,6 @@
 import { getToday } from '@chalkbill/core';
 
+import { getErrorMessage } from '../../config/errorMessages.js';
 import {
   appearanceChanged,
   connectivityChanged,
@@ -11,7 +12,7 @@ import {
   signInLost,
   userRefreshed,
 } from '../../store/index.js';
-import { describeError, reportBackgroundError } from '../records/index.js';
+import { reportBackgroundError } from '../records/index.js';
 import { finishErasure, openAccount } from './accountLifecycle.js';
 import { checkDeletionRequest, eraseAccount } from './deleteAccount.js';
 import { requestAuthSignOut } from './signOut.js';
@@ -35,7 +36,7 @@ export const openSavedSession =
         );
       } catch (error) {
         dispatch(
-          sessionFailed({ user: null, errorMessage: describeError(error) }),
+          sessionFailed({ user: null, errorMessage: getErrorMessage(error) }),
         );
       }
     });
