@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { StatusBar } from 'react-native';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
@@ -12,7 +13,7 @@ import { usePreferences } from './hooks/usePreferences.js';
 import RootNavigator from './navigation/RootNavigator.js';
 import { startSession } from './services/session/index.js';
 import { createAppStore } from './store/index.js';
-import { ThemeProvider } from './theme/index.js';
+import { ThemeProvider, useTheme } from './theme/index.js';
 
 // By default an offline call pauses and runs later; ours must fail at once.
 const createQueryClient = () =>
@@ -23,11 +24,18 @@ const createQueryClient = () =>
     },
   });
 
+const ThemedStatusBar = () => {
+  const isDark = useTheme().colorScheme === 'dark';
+
+  return <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />;
+};
+
 const ThemedApp = () => {
   const { appearance } = usePreferences();
 
   return (
     <ThemeProvider appearance={appearance}>
+      <ThemedStatusBar />
       <SnackbarProvider>
         <ErrorBoundary>
           <RootNavigator />

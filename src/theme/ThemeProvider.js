@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { THEMES } from './themes.js';
 
 const ThemeContext = createContext(THEMES.dark);
@@ -14,7 +14,6 @@ const ThemeProvider = ({ appearance = 'system', children }) => {
 
   return (
     <ThemeContext value={isLight ? THEMES.light : THEMES.dark}>
-      <StatusBar barStyle={isLight ? 'dark-content' : 'light-content'} />
       {children}
     </ThemeContext>
   );

@@ -1,11 +1,8 @@
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { BILL_PATH, TICK_PATH } from '../../assets/logoPaths.js';
 import { useTheme } from '../../theme/index.js';
 import Gradient from './Gradient.js';
-
-const BILL_PATH =
-  'M34 21H66a6 6 0 0 1 6 6V79l-7.33-5-7.34 5L50 74l-7.33 5-7.34-5L28 79V27a6 6 0 0 1 6-6Z';
-const TICK_PATH = 'M36 49h5l7 8 16-20';
 
 const Logo = ({ size = 72, style }) => {
   const { colors, gradients, shadows } = useTheme();

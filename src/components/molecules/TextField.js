@@ -118,8 +118,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     outlineWidth: 0,
   },
   multiline: { minHeight: 104, textAlignVertical: 'top' },
-  prefix: { marginStart: 14, marginEnd: -spacing.xs },
-  suffix: { marginEnd: 14 },
+  prefix: { marginStart: spacing.md, marginEnd: -spacing.xs },
+  suffix: { marginEnd: spacing.md },
 }));
 
 export default TextField;

@@ -30,11 +30,9 @@ const WelcomeScreen = ({ navigation }) => {
       <WelcomeHero />
       <View>
         <Text role="heading" variant="title">
-          Welcome
+          Sign in or sign up
         </Text>
-        <Text color="textSecondary">
-          Sign in, or choose a password and we’ll create your account.
-        </Text>
+        <Text color="textSecondary">New here? We’ll create your account.</Text>
       </View>
       <FormTextField
         control={control}

@@ -3,7 +3,7 @@ import LetterheadPreview from './LetterheadPreview.js';
 
 const ContactStep = ({ control }) => (
   <>
-    <PageIntro title="How clients reach you">
+    <PageIntro title="Contact details">
       Printed under your name. All are optional.
     </PageIntro>
     <FormTextField

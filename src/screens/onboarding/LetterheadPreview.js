@@ -1,70 +1,50 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getRegionSuggestions } from '@chalkbill/core';
 import { useWatch } from 'react-hook-form';
-import { Avatar, Card, Divider, Text } from '../../components/index.js';
+import { Avatar, Divider, Text } from '../../components/index.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useMedia } from '../../hooks/useMedia.js';
-import { createThemedStyles, radii, spacing } from '../../theme/index.js';
+import { radii, spacing } from '../../theme/index.js';
+import PaperPreview from './PaperPreview.js';
 
-const SKELETON_WIDTHS = ['58%', '42%', '50%'];
+const SKELETON_WIDTHS = ['58%', '42%'];
 
-/** A sketch of a document header that follows the form. It repeats the fields, so screen readers skip it. */
 const LetterheadPreview = ({ control }) => {
-  const styles = useStyles();
   const { name, logoId, phone, email, address } = useWatch({ control });
   const { uri } = useMedia(logoId);
   const { estimateTitle } = getRegionSuggestions(useFormatters().region);
   const businessName = name.trim() || 'Your name here';
 
   return (
-    <View aria-hidden style={styles.frame}>
-      <Card style={styles.page}>
-        <Text variant="eyebrow" color="primaryText">
-          {estimateTitle}
-        </Text>
-        <View style={styles.header}>
-          <Avatar name={businessName} uri={uri} />
-          <View style={styles.details}>
-            <Text variant="subheading">{businessName}</Text>
-            <Text variant="caption" color="textSecondary">
-              {[address, phone, email].filter(Boolean).join('\n')}
-            </Text>
-          </View>
+    <PaperPreview>
+      <View style={styles.header}>
+        <Avatar name={businessName} uri={uri} />
+        <View style={styles.details}>
+          <Text variant="subheading">{businessName}</Text>
+          <Text variant="caption" color="textSecondary">
+            {[address, phone, email].filter(Boolean).join('\n')}
+          </Text>
         </View>
-        <Divider />
-        {SKELETON_WIDTHS.map(width => (
-          <View key={width} style={styles.skeletonRow}>
-            <View style={[styles.skeleton, { width }]} />
-            <View style={styles.skeleton} />
-          </View>
-        ))}
-      </Card>
-    </View>
+      </View>
+      <Divider />
+      <Text variant="eyebrow" color="primaryText">
+        {estimateTitle}
+      </Text>
+      {SKELETON_WIDTHS.map(width => (
+        <View key={width} style={styles.skeletonRow}>
+          <Divider style={[styles.skeleton, { width }]} />
+          <Divider style={styles.skeleton} />
+        </View>
+      ))}
+    </PaperPreview>
   );
 };
 
-const useStyles = createThemedStyles(({ colors, tones }) => ({
-  frame: {
-    overflow: 'hidden',
-    paddingTop: spacing.xl,
-    paddingHorizontal: spacing.xl,
-    borderRadius: radii.hero,
-    backgroundColor: tones.primary.tint,
-  },
-  page: {
-    gap: spacing.md,
-    paddingBottom: spacing.xxxl,
-    marginBottom: -spacing.lg,
-  },
+const styles = StyleSheet.create({
   header: { flexDirection: 'row', gap: spacing.md },
   details: { flex: 1 },
   skeletonRow: { flexDirection: 'row', justifyContent: 'space-between' },
-  skeleton: {
-    width: 40,
-    height: 8,
-    borderRadius: radii.pill,
-    backgroundColor: colors.border,
-  },
-}));
+  skeleton: { width: 40, height: 8, borderRadius: radii.pill },
+});
 
 export default LetterheadPreview;

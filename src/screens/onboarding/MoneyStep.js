@@ -6,6 +6,7 @@ import {
   PageIntro,
 } from '../../components/index.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
+import TotalsPreview from './TotalsPreview.js';
 
 const MoneyStep = ({ control }) => {
   const { taxName } = getRegionSuggestions(useFormatters().region);
@@ -31,6 +32,7 @@ const MoneyStep = ({ control }) => {
         inputMode="decimal"
         hint="Leave this empty if you don’t charge tax."
       />
+      <TotalsPreview control={control} taxName={taxName} />
     </>
   );
 };
