@@ -4,7 +4,7 @@
 export const BASE_CSS = `
 * { box-sizing: border-box; margin: 0; min-width: 0; }
 html { background: var(--paper); -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; text-size-adjust: none; }
-body { color: var(--ink); font-size: 9.5pt; line-height: 1.4; text-align: left; overflow-wrap: break-word; font-synthesis: none; font-variant-ligatures: no-common-ligatures; text-rendering: geometricPrecision; }
+body { color: var(--ink); font-size: 9.5pt; line-height: 1.42; text-align: left; overflow-wrap: break-word; font-synthesis: none; font-variant-ligatures: no-common-ligatures; text-rendering: geometricPrecision; }
 h1, h2 { font: inherit; }
 h2 { margin-bottom: 3pt; page-break-after: avoid; }
 a { display: block; color: var(--accent); text-decoration: none; }
@@ -44,19 +44,21 @@ img { object-fit: contain; }
 .section { padding-top: 12pt; }
 .remarks { display: flex; flex-wrap: wrap; gap: 0 24pt; }
 .remarks .section { flex: 1 1 140pt; }
+.remarks .section:nth-child(2):last-child { flex: 0 0 42%; }
 .photos { display: flex; align-items: flex-start; gap: 8pt; padding-top: 2pt; }
 .photos img { max-height: 160pt; }
+
+.short .lines { margin-top: 26pt; }
+.short .line { padding-top: 7.5pt; padding-bottom: 7.5pt; }
+.short .summary, .short .section { padding-top: 18pt; }
 .struck .headline .figure, .struck .primary .figure { text-decoration: line-through; }
 `;
 
-/**
- * Draws the sheet and its margins on a screen, where no printer adds them.
- * `zoom` fits hosts that ignore the viewport tag, and is 1 in the others.
- */
+/** Draws the sheet's margins on a screen, where no printer adds them. */
 export function buildScreenCss({ width, margin }) {
   return `
 @media screen {
-  body { width: ${width}pt; padding: ${margin.top}pt ${margin.right}pt ${margin.bottom}pt ${margin.left}pt; zoom: calc(100vw / ${width}pt); }
+  body { max-width: ${width}pt; padding: ${margin.top}pt ${margin.right}pt ${margin.bottom}pt ${margin.left}pt; }
 }`;
 }
 

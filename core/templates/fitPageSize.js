@@ -5,11 +5,11 @@ const MAX_MOBILE_PAGE_HEIGHT = 4800;
 
 // Upper estimates for the mobile layout, in points. A low one only adds a page.
 const HEIGHTS = {
-  headerAndLabels: 440,
+  headerAndLabels: 400,
   textLine: 16,
   lineCalculation: 23,
   totalRow: 22,
-  payment: 190,
+  payment: 170,
   remarkLabel: 30,
   photo: 215,
 };

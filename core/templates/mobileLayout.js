@@ -11,17 +11,13 @@ export const MOBILE_LAYOUT = `
 {{>lineList}}
 {{>stackedSummary}}
 {{>closing}}
-<div class="section keep">
-  <h2>From</h2>
-  <div class="text">{{business.name}}</div>
-  {{>businessDetails}}
-</div>`;
+{{>sender}}`;
 
 // Tuned for file size. Every font face embeds a subset, so text has one face and
 // takes its hierarchy from size and color. Unkerned text at a whole pixel size
 // is written as one run; otherwise Chromium positions each glyph.
 export const MOBILE_CSS = `
-body { font-family: ${FONT_STACKS.sans}; font-size: 15px; font-kerning: none; }
+body { font-family: ${FONT_STACKS.sans}; font-size: 15px; line-height: 1.4; font-kerning: none; }
 h2, .calculation, .caption, .currency-note, .legal { font-size: 14px; }
 h2 { color: var(--accent); }
 .description { white-space: break-spaces; }
@@ -35,7 +31,7 @@ h2 { color: var(--accent); }
 .fact { display: flex; justify-content: space-between; gap: 12pt; padding: 1pt 0; }
 .fact .label { flex: none; color: var(--muted); }
 .fact .value { text-align: right; }
-.client, .job-address { padding-top: 12pt; }
+.client, .job-address, .sender { padding-top: 12pt; }
 .columns { display: none; }
 .lines { margin-top: 14pt; border-top: .75pt solid var(--ink); }
 .line { padding-top: 8pt; }

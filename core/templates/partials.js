@@ -15,6 +15,15 @@ const partyDetails = `
 const businessDetails = `
 <div class="business-details">{{#business}}{{>partyDetails}}{{/business}}</div>`;
 
+const sender = `
+{{#business.detailLines.length}}
+<div class="sender keep">
+  <h2>From</h2>
+  <div class="sender-name text">{{business.name}}</div>
+  {{>businessDetails}}
+</div>
+{{/business.detailLines.length}}`;
+
 const heading = `
 <div class="heading">
   <h1 class="text">{{title}}</h1>
@@ -157,6 +166,7 @@ export const PARTIALS = {
   businessName,
   partyDetails,
   businessDetails,
+  sender,
   heading,
   client,
   facts,

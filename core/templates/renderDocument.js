@@ -9,7 +9,7 @@ import { PARTIALS } from './partials.js';
 import { getMaxLength } from './plainText.js';
 import { buildViewModel } from './view/viewModel.js';
 
-const BODY_LAYOUT = `<main{{#isVoid}} class="struck"{{/isVoid}}>{{>layout}}</main>`;
+const BODY_LAYOUT = `<main class="{{#isVoid}}struck{{/isVoid}} {{#isShort}}short{{/isShort}}">{{>layout}}</main>`;
 
 function selectDesign(templateId, format) {
   const template = getTemplate(templateId);

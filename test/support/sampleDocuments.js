@@ -62,6 +62,23 @@ export const createSampleDocument = (overrides = {}) => ({
   },
 });
 
+/** An invoice with tax, a payment QR code, notes and terms. */
+export const createDetailedDocument = ({ templateId, lineCount, brandColor }) =>
+  createSampleDocument({
+    templateId,
+    lines: createSampleLines(lineCount),
+    taxRatePct: 7.5,
+    notes: 'Leftover paint is labeled by room and stored in the garage.',
+    businessSnapshot: {
+      brandColor,
+      businessIds: [{ label: 'License', value: 'OH-48213' }],
+      paymentInstructions: 'Checks payable to Alder & Finch.',
+      paymentLink: 'https://pay.example/alderfinch',
+      terms:
+        'Payment is due within 14 days. Workmanship is guaranteed for two years.',
+    },
+  });
+
 export const createSampleActivity = (kind, fields = {}) => ({
   id: `${kind}-1`,
   kind,

@@ -14,7 +14,7 @@ export const banner = {
 {{>facts}}
 <div class="row parties">
   {{>client}}
-  <div><h2>From</h2><div class="sender-name text">{{business.name}}</div>{{>businessDetails}}</div>
+  {{>sender}}
 </div>
 {{>lines}}
 {{>summary}}

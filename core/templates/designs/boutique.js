@@ -37,7 +37,8 @@ h2 { font-size: 13pt; line-height: 1.25; }
 .business-name { margin-bottom: 7pt; color: var(--accent); font-size: clamp(11pt, calc(270pt / var(--nameWordLength)), 18pt); line-height: 1.15; }
 .business-details { font-size: 8pt; }
 header { border-bottom: .75pt solid var(--accent); }
-.columns { padding: 18pt 0 5pt; color: var(--accent); font-size: 7.5pt; letter-spacing: .08em; text-transform: uppercase; }
+.lines { margin-top: 18pt; }
+.columns { padding-bottom: 5pt; color: var(--accent); font-size: 7.5pt; letter-spacing: .08em; text-transform: uppercase; }
 .line { padding: 4.5pt 0; }
 .line .description { display: flex; align-items: baseline; gap: 7pt; overflow-wrap: anywhere; }
 .line .description::after { content: ""; flex: 1; border-bottom: .75pt solid var(--rule); }

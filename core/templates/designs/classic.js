@@ -8,7 +8,7 @@ export const classic = {
 
   htmlLayout: `
 <header class="row">
-  <div class="identity">{{>logo}}<div class="sender">{{>businessName}}{{>businessDetails}}</div></div>
+  <div class="identity">{{>logo}}<div>{{>businessName}}{{>businessDetails}}</div></div>
   <div class="masthead">{{>heading}}{{>headline}}</div>
 </header>
 <div class="row parties">{{>client}}{{>facts}}</div>
@@ -20,7 +20,7 @@ export const classic = {
 body { font-family: ${FONT_STACKS.sans}; }
 h2, .columns, .headline .label { color: var(--accent); font-size: 7.5pt; font-weight: 700; letter-spacing: .07em; text-transform: uppercase; }
 .identity { display: flex; flex: 1; flex-wrap: wrap; align-items: flex-start; gap: 10pt 14pt; }
-.sender { flex: 1 1 62%; }
+.identity > div { flex: 1 1 62%; }
 .logo { max-height: 58pt; }
 .business-name { margin-bottom: 3pt; font-size: 15pt; font-weight: 700; line-height: 1.25; }
 .masthead { display: flex; flex: none; flex-direction: column; justify-content: space-between; gap: 14pt; max-width: 55%; text-align: right; }
@@ -40,7 +40,7 @@ h1 { color: var(--accent); font-size: 32pt; font-weight: 300; line-height: 1; le
 .line { padding: 4.5pt 9pt; border-bottom: .75pt solid var(--rule); }
 .total-row, .currency-note { padding-right: 9pt; padding-left: 9pt; }
 .total-row.strong { font-weight: 700; }
-.total-row.primary { margin-top: 5pt; padding: 7pt 9pt; background: var(--brand); color: var(--onBrand); font-size: 11.5pt; font-weight: 700; }
+.total-row.primary { margin: 5pt 0 2pt; padding: 7pt 9pt; background: var(--brand); color: var(--onBrand); font-size: 11.5pt; font-weight: 700; }
 `,
 
   mobileCss: `

@@ -12,7 +12,7 @@ export const docket = {
   {{>heading}}
 </header>
 <div class="form">
-  <div class="boxes"><div><h2>From</h2><div class="text">{{business.name}}</div>{{>businessDetails}}</div>{{>client}}</div>
+  <div class="boxes">{{>sender}}{{>client}}</div>
   {{>facts}}
 </div>
 {{>lines}}
@@ -44,7 +44,9 @@ h1 { padding: 3pt 14pt; background: var(--brand); color: var(--onBrand); font-si
 .line-table .cells > div + div { border-left: .75pt solid var(--accent); }
 .columns { border: solid var(--accent); border-width: 1.5pt 1.5pt .75pt; background: var(--tint); }
 .position { display: block; flex: none; width: 16pt; color: var(--accent); text-align: right; }
-.line { border: solid var(--accent); border-width: 0 1.5pt .75pt; }
+.line { margin-top: -.75pt; border: solid var(--accent); border-width: .75pt 1.5pt; }
+.short .line { padding: 0; }
+.short .line .cells > div { padding-top: 7.5pt; padding-bottom: 7.5pt; }
 .line:last-child { border-bottom-width: 1.5pt; }
 .summary { padding-top: 12pt; }
 .total-row { padding: 4.5pt 5.25pt 4.5pt 9pt; border: solid var(--accent); border-width: 0 1.5pt .75pt; }

@@ -19,7 +19,7 @@ export const letterhead = {
 {{>closing}}`,
 
   css: `
-body { font-family: ${FONT_STACKS.serif}; font-size: 9pt; line-height: 1.42; }
+body { font-family: ${FONT_STACKS.serif}; font-size: 9pt; }
 header { padding-bottom: 12pt; border-bottom: 3pt double var(--accent); text-align: center; }
 .logo { max-height: 46pt; margin: 0 auto 8pt; }
 .business-name { color: var(--accent); font-size: 22pt; line-height: 1.25; letter-spacing: .015em; }

@@ -12,7 +12,7 @@ export const minimal = {
   <div>{{>businessName}}{{>heading}}</div>
 </header>
 {{>facts}}
-<div class="sender"><h2>From</h2>{{>businessDetails}}</div>
+{{>sender}}
 {{>client}}
 {{>lines}}
 {{>summary}}
@@ -34,10 +34,12 @@ header { display: flex; margin-left: -112pt; font-size: 22pt; line-height: 1.18;
 .label { color: var(--muted); }
 h2 { float: left; width: 100pt; margin: 0 0 0 -112pt; color: var(--accent); }
 .sender, .client, .job-address { display: flow-root; margin-left: -112pt; padding: 8pt 0 9pt 112pt; border-top: .75pt solid var(--rule); }
+.sender-name { display: none; }
 .business-details { display: flex; }
 .business-details > div { flex: 0 1 auto; min-width: 33.33%; padding-right: 10pt; }
 .business-details > div:empty { display: none; }
 .lines { margin: 8pt 0 0 -112pt; padding-left: 112pt; border-top: .75pt solid var(--ink); }
+.short .lines { margin-top: 8pt; }
 .columns { padding: 8pt 0 4pt; }
 .line { padding: 4.5pt 0; border-bottom: .75pt solid var(--rule); }
 .summary { padding-top: 8pt; }

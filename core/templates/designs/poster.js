@@ -12,7 +12,7 @@ export const poster = {
   {{>heading}}
 </header>
 <div class="row strip">{{>facts}}{{>headline}}</div>
-<div class="row parties">{{>client}}<div><h2>From</h2><div class="sender-name text">{{business.name}}</div>{{>businessDetails}}</div></div>
+<div class="row parties">{{>client}}{{>sender}}</div>
 {{>lines}}
 {{>summary}}
 {{>closing}}`,

@@ -1,3 +1,5 @@
+import { getDocumentTitle } from '../../documents/index.js';
+
 const createRow = (label, amount, { detail = '', emphasis = '' } = {}) => ({
   label,
   amount,
@@ -69,7 +71,7 @@ export function buildHeadline(document, state, { formatAmount, formatDate }) {
   const { dueDate, validUntil } = document;
   if (!state.isInvoice) {
     return {
-      label: 'Price for the job',
+      label: `${getDocumentTitle(document)} total`,
       amount: formatAmount(state.total),
       caption: validUntil ? `Valid until ${formatDate(validUntil)}` : '',
     };

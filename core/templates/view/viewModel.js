@@ -9,6 +9,9 @@ import { buildPayment } from './paymentView.js';
 import { derivePrintedState } from './printedState.js';
 import { buildHeadline, buildTotalRows } from './totalsView.js';
 
+// Up to this many line and total rows, a paper page has room for wider spacing.
+const MAX_SHORT_ROW_COUNT = 9;
+
 function getMark({ isVoid, isPaid }) {
   if (isVoid) {
     return 'Void';
@@ -61,6 +64,8 @@ export function buildViewModel(document, options) {
   const formatters = createFormatters({ currency: document.currency, locale });
   const state = derivePrintedState(document, sourceEstimate);
   const payment = buildPayment(document, state);
+  const totalRows = buildTotalRows(document, state, formatters);
+  const rowCount = document.lines.length + totalRows.length;
   const remarks = buildRemarks(document, state, formatters);
 
   return {
@@ -68,6 +73,7 @@ export function buildViewModel(document, options) {
     number: document.number,
     mark: getMark(state),
     isVoid: state.isVoid,
+    isShort: format !== 'mobile' && rowCount <= MAX_SHORT_ROW_COUNT,
     logoUrl: selectLogoUrl(document.businessSnapshot, format),
     business: buildBusiness(document),
     client: buildClient(document),
@@ -75,7 +81,7 @@ export function buildViewModel(document, options) {
     facts: buildFacts(document, state, formatters),
     headline: buildHeadline(document, state, formatters),
     ...buildLineTable(document, state.totals, formatters),
-    totalRows: buildTotalRows(document, state, formatters),
+    totalRows,
     currencyNote: `Amounts in ${document.currency}`,
     payment,
     hasLongPayment: isLongText(payment?.instructions ?? ''),

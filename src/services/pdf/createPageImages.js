@@ -11,8 +11,14 @@ async function renameFile(files, { uri, mimeType }, fileName) {
   return file;
 }
 
-/** Returns one named image file for each page of the PDF that `request` prints. */
+/**
+ * Returns one named image file for each page of the PDF that `request` prints.
+ * `request.format` is a paper format: a mobile page can be too tall for a bitmap.
+ */
 export async function createPageImages(services, request) {
+  if (request.format === 'mobile') {
+    throw new RangeError('format must be a4 or letter, received "mobile"');
+  }
   const { files, pageImages } = services;
   const { file: pdfFile } = await createPdf(services, request);
   const images = await pageImages.renderPages(pdfFile);
