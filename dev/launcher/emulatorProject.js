@@ -14,7 +14,7 @@ const createFirebaseConfig = ports => ({
   functions: { source: 'functions', runtime: 'nodejs24' },
   emulators: {
     ...Object.fromEntries(
-      ['auth', 'functions', 'hub', 'eventarc', 'tasks'].map(name => [
+      ['auth', 'functions', 'hub', 'logging', 'eventarc', 'tasks'].map(name => [
         name,
         { host: HOST, port: ports[name] },
       ]),

@@ -104,7 +104,8 @@ export const createViteConfig = ({
       minify: mode === 'production',
       reportCompressedSize: false,
       chunkSizeWarningLimit: Infinity,
-      rolldownOptions: { moduleTypes },
+      // The libraries' 'use client' directives mean nothing without a server.
+      rolldownOptions: { moduleTypes, checks: { moduleLevelDirective: false } },
     },
     server: address,
     preview: address,
