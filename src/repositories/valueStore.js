@@ -4,7 +4,7 @@ import { createStorageError } from './storageErrors.js';
 
 // Android 11 and older allow 999 SQL variables, and cannot read back 2 MB rows.
 export const MAX_BATCH_KEYS = 500;
-export const MAX_VALUE_BYTES = 500000;
+const MAX_VALUE_BYTES = 500000;
 
 export const UNREADABLE = Symbol('unreadable');
 
