@@ -10,7 +10,9 @@ const advanceVersionVector = (versionVector, deviceId, updatedAt) =>
 /**
  * Stamps `record` as the successor of `previous` (null for a new record).
  * `versionVector` holds each device's latest stamp among the versions that this
- * one descends from, which tells a concurrent edit from a sequential one.
+ * one descends from, which tells a concurrent edit from a sequential one. It
+ * extends the vector of `record` where there is one, because an editor's copy
+ * may predate `previous`.
  */
 export const stampRecord = (record, previous, { now, deviceId }) => {
   const updatedAt = previous ? Math.max(now, previous.updatedAt + 1) : now;
@@ -19,7 +21,7 @@ export const stampRecord = (record, previous, { now, deviceId }) => {
     updatedAt,
     deviceId,
     versionVector: advanceVersionVector(
-      previous?.versionVector,
+      record.versionVector ?? previous?.versionVector,
       deviceId,
       updatedAt,
     ),

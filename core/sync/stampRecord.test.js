@@ -11,14 +11,14 @@ test('a stamp follows the version that it replaces when the clock is behind', ()
   expect(stamped.updatedAt).toBe(901);
 });
 
-test('the version vector extends the stored version, not the edited copy', () => {
+test('a stale copy does not claim to descend from the stored version', () => {
   const stamped = stampRecord(
     { versionVector: { b: 1 } },
     { updatedAt: 50, versionVector: { b: 50 } },
     { now: 100, deviceId: 'a' },
   );
 
-  expect(stamped.versionVector).toEqual({ a: 100, b: 50 });
+  expect(stamped.versionVector).toEqual({ a: 100, b: 1 });
 });
 
 test('a full version vector drops its oldest device', () => {

@@ -24,14 +24,12 @@ const recordNewEntry = (history, before, after, fields) => {
   }
 };
 
-const editDocument = async (
-  { history, random },
-  phone,
-  { id, notes, lines },
-) => {
+const editDocument = async ({ history, random }, phone, document) => {
+  const { id, notes, lines } = document;
   const token = history.createToken();
   await phone.dispatch(
-    documents.updateDocument(id, {
+    documents.saveDocument({
+      ...document,
       notes: `${notes} ${token}`,
       lines: [{ ...lines[0], unitPrice: createUnitPrice(random) }],
     }),

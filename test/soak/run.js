@@ -43,16 +43,19 @@ const replaySchedule = async seed => {
 
 const runSoak = async ({ scheduleCount, firstSeed, workerCount }) => {
   const startedAt = performance.now();
-  const failures = [];
   const eventCounts = {};
   let playedCount = 0;
+  let failureCount = 0;
 
   const handleBatch = batch => {
-    failures.push(...batch.failures);
+    if (failureCount < MAX_PRINTED_FAILURES) {
+      batch.failures.slice(0, MAX_PRINTED_FAILURES).forEach(printFailure);
+    }
+    failureCount += batch.failures.length;
     addEventCounts(eventCounts, batch.eventCounts);
     playedCount += batch.count;
     if (playedCount % PROGRESS_INTERVAL < batch.count) {
-      console.log(`${playedCount} played, ${failures.length} failed`);
+      console.log(`${playedCount} played, ${failureCount} failed`);
     }
   };
 
@@ -65,16 +68,17 @@ const runSoak = async ({ scheduleCount, firstSeed, workerCount }) => {
       };
       const worker = new Worker(new URL('worker.js', import.meta.url), {
         workerData,
+        // As in a release, Redux runs without its development checks.
+        env: { ...process.env, NODE_ENV: 'production' },
       });
       return once(worker.on('message', handleBatch), 'exit');
     }),
   );
 
   console.table(Object.fromEntries(Object.entries(eventCounts).sort()));
-  failures.slice(0, MAX_PRINTED_FAILURES).forEach(printFailure);
   const seconds = Math.round((performance.now() - startedAt) / 1000);
   console.log(
-    `${playedCount} schedules of ${STEP_COUNT} steps in ${seconds} s: ${failures.length} failed.`,
+    `${playedCount} schedules of ${STEP_COUNT} steps in ${seconds} s: ${failureCount} failed.`,
   );
   // A worker whose schedule deadlocks exits without an error event.
   if (playedCount !== scheduleCount) {

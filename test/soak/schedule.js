@@ -29,11 +29,7 @@ const CLOCK_SKEWS_MS = { A: 0, B: DAY_MS, C: -DAY_MS };
 const FINAL_SYNC_ROUNDS = 3;
 
 // How the app declines an action that the document, as it stands, does not allow.
-const REFUSAL_CODES = [
-  'already-converted',
-  'refund-exceeds-paid',
-  'action-unavailable',
-];
+const REFUSAL_CODES = ['already-converted', 'refund-exceeds-paid', 'read-only'];
 
 const syncAllPhones = async ({ phones }) => {
   for (const phone of phones) {

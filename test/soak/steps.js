@@ -41,12 +41,16 @@ export const createDocument = async (
 const createAndSendDocument = async (world, phone) =>
   DOCUMENT_ACTIONS.send(world, phone, await createDocument(world, phone));
 
+const pickDocument = async ({ random }, phone) => {
+  const summary = random.pickItem(await phone.listSummaries('documents'));
+  return summary && phone.readRecord('documents', summary.id);
+};
+
 const actOnDocument = async (world, phone) => {
-  const summary = world.random.pickItem(await phone.listSummaries('documents'));
-  if (!summary) {
+  const document = await pickDocument(world, phone);
+  if (!document) {
     return;
   }
-  const document = await phone.readRecord('documents', summary.id);
   const offeredNames = listDocumentActions(document);
   const name = world.random.pickItem(
     [
@@ -128,13 +132,22 @@ const deliverMessage = async ({ network }) => {
   }
 };
 
-/** A spell of signal, in which requests and replies still fail at the usual rate. */
+/** Empties the network. Messages are still dropped and repeated at the usual rate. */
 const syncAndDeliverAll = async (world, phone) => {
   startSync(world, phone);
   await waitForIdle();
   while (world.network.hasMessages()) {
     await world.network.deliverMessage();
     await waitForIdle();
+  }
+};
+
+/** Saves from an editor that stayed open during a sync. */
+const editStaleDocument = async (world, phone) => {
+  const document = await pickDocument(world, phone);
+  await syncAndDeliverAll(world, phone);
+  if (document) {
+    await DOCUMENT_ACTIONS.edit(world, phone, document);
   }
 };
 
@@ -150,12 +163,13 @@ const STEP_WEIGHTS = [
   [deliverMessage, 30],
   [actOnDocument, 26],
   [startSync, 14],
-  [syncAndDeliverAll, 8],
+  [syncAndDeliverAll, 6],
   [answerNotice, 6],
   [scheduleKill, 4],
   [changeClient, 4],
   [createDocument, 3],
   [createAndSendDocument, 3],
+  [editStaleDocument, 2],
   [editProfile, 1],
   [changeClock, 1],
 ];

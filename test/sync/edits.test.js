@@ -3,6 +3,7 @@ import { PROFILE_ID } from '@chalkbill/core';
 import {
   markReceived,
   readDocument,
+  saveDocument,
   updateDocument,
 } from '../../src/services/documents/index.js';
 import {
@@ -96,6 +97,18 @@ test('an edit made on top of another is not a conflict', async () => {
 
   expect(await readNotes(phoneA, id)).toBe('Later');
   expect(listNotices(phoneA)).toEqual([]);
+});
+
+test('an edit overwritten from an editor opened earlier is kept as a lost edit', async () => {
+  const { phoneA, phoneB, id } = await createSharedDocument();
+  const editorCopy = await readRecord(phoneA, 'documents', id);
+  await phoneB.dispatch(updateDocument(id, { notes: 'Meanwhile' }));
+  await syncInOrder(phoneB, phoneA);
+
+  await phoneA.dispatch(saveDocument({ ...editorCopy, notes: 'Stale' }));
+  await syncInOrder(phoneA, phoneB);
+
+  expect(listNotices(phoneB)).toMatchObject([{ kind: 'lostEdit' }]);
 });
 
 test('the later edit wins from a phone whose clock is a day behind', async () => {

@@ -2,6 +2,7 @@ import {
   deleteDocument,
   markReceived,
   markSent,
+  saveDocument,
 } from '../../src/services/documents/index.js';
 import {
   runNoticeAction,
@@ -163,6 +164,18 @@ describe('when both went out', () => {
       documentB: 'INV-0008',
     });
     expect(listNotices(phoneB)).toMatchObject([{ kind: 'renumbered' }]);
+  });
+
+  test('the flag is shown again on the phone that undeletes the document', async () => {
+    const editorCopy = await readRecord(phoneB, 'documents', documentB.id);
+    await phoneB.dispatch(deleteDocument(documentB.id));
+    await syncInOrder(phoneB);
+    expect(listNotices(phoneB)).toEqual([]);
+
+    await phoneB.dispatch(saveDocument(editorCopy));
+    await syncInOrder(phoneB);
+
+    expect(listNotices(phoneB)).toMatchObject([{ kind: 'duplicateNumber' }]);
   });
 
   test('a repeated Renumber request takes one number', async () => {

@@ -5,7 +5,7 @@ import {
   reconcileRecords,
 } from '@chalkbill/core';
 
-import { addNotice, getNoticeId, removeNotice } from './notices.js';
+import { addNotice, getNoticeId, updateDuplicateNotice } from './notices.js';
 
 const addConflictNotices = (transaction, collection, local, merged) => {
   const { deviceId } = transaction.getClock();
@@ -28,22 +28,6 @@ const addConflictNotices = (transaction, collection, local, merged) => {
   }
 };
 
-const isFlagged = document =>
-  Boolean(document?.hasDuplicateNumber) && !document.deleted;
-
-const updateDuplicateNotice = (transaction, local, merged) => {
-  if (!isFlagged(merged)) {
-    removeNotice(transaction, 'duplicateNumber', 'documents', merged.id);
-  } else if (!isFlagged(local)) {
-    addNotice(
-      transaction,
-      'duplicateNumber',
-      { collection: 'documents', record: merged },
-      { clientName: merged.clientSnapshot.name },
-    );
-  }
-};
-
 /**
  * Merges one of the server's records into the phone's copy. Resolves to the
  * live local version that it replaced, if any.
@@ -59,7 +43,7 @@ export const applyChange = async (transaction, { collection, record }) => {
     addConflictNotices(transaction, collection, local, merged);
   }
   if (collection === 'documents') {
-    updateDuplicateNotice(transaction, local, merged);
+    updateDuplicateNotice(transaction, merged);
   }
   // A local edit is already queued. An undeletion is the one change made here.
   const shouldQueue = record.deleted === true && !merged.deleted;

@@ -1,6 +1,11 @@
 import { applyChange } from './applyChange.js';
 import { LOCAL_NAMES } from './localNames.js';
-import { addNotice, addUnreadableNotice, removeNotice } from './notices.js';
+import {
+  addNotice,
+  addUnreadableNotice,
+  removeNotice,
+  updateDuplicateNotice,
+} from './notices.js';
 
 // The server read its clock between `sentAt` and `receivedAt`, which bounds the
 // offset. A reply that a suspended app handles late therefore cannot skew it.
@@ -14,23 +19,31 @@ const updateClockOffset = (transaction, { reply, sentAt, receivedAt }) => {
   );
 };
 
-const acknowledgeChanges = (transaction, { request, entries, reply }) =>
-  entries.forEach((entry, index) => {
-    const change = request.changes[index];
+const acknowledgeEntry = async (transaction, entry) => {
+  transaction.acknowledge(entry);
+  removeNotice(transaction, 'refused', entry.collection, entry.id);
+  // The server does not return this phone's own deletion or restoration.
+  const document =
+    entry.collection === 'documents' &&
+    (await transaction.getReadableRecord('documents', entry.id));
+  if (document) {
+    updateDuplicateNotice(transaction, document);
+  }
+};
+
+const acknowledgeChanges = async (transaction, { request, entries, reply }) => {
+  for (const [index, entry] of entries.entries()) {
     const refusal = reply.refusals.find(candidate => candidate.index === index);
     if (refusal) {
-      addNotice(transaction, 'refused', change, {
+      addNotice(transaction, 'refused', request.changes[index], {
         revision: entry.revision,
         reason: refusal.message,
       });
-      return;
+    } else {
+      await acknowledgeEntry(transaction, entry);
     }
-    transaction.acknowledge(entry);
-    removeNotice(transaction, 'refused', entry.collection, entry.id);
-    if (change.record.deleted) {
-      removeNotice(transaction, 'duplicateNumber', entry.collection, entry.id);
-    }
-  });
+  }
+};
 
 const repairServerRecord = async (transaction, { collection, id }) => {
   const record = await transaction.getReadableRecord(collection, id);
@@ -79,7 +92,7 @@ const updateRestoreProgress = (transaction, { request, reply }) => {
 export const applyReply = async (transaction, exchange) => {
   const { reply, receivedAt } = exchange;
   updateClockOffset(transaction, exchange);
-  acknowledgeChanges(transaction, exchange);
+  await acknowledgeChanges(transaction, exchange);
   const replacedVersions = [];
   for (const change of reply.changes) {
     const record = await applyChange(transaction, change);

@@ -24,7 +24,11 @@ export const dismissNotice = noticeId => async dispatch => {
 const restoreLostEdit = ({ id, collection, record }) =>
   runTransaction(async transaction => {
     const current = await transaction.getRecord(collection, record.id);
-    await transaction.saveRecord(collection, supersedeContent(current, record));
+    await transaction.saveRecord(collection, {
+      ...supersedeContent(current, record),
+      // The owner chose to replace `current`, so it does not become a lost edit.
+      versionVector: current.versionVector,
+    });
     transaction.setLocal(id, null);
   });
 

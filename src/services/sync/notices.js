@@ -48,3 +48,17 @@ export const addUnreadableNotice = (transaction, collection) => {
 
 export const removeNotice = (transaction, kind, collection, recordId) =>
   transaction.setLocal(getNoticeId(kind, collection, recordId), null);
+
+/** A dismissed notice returns when the document changes while still flagged. */
+export const updateDuplicateNotice = (transaction, document) => {
+  if (document.hasDuplicateNumber && !document.deleted) {
+    addNotice(
+      transaction,
+      'duplicateNumber',
+      { collection: 'documents', record: document },
+      { clientName: document.clientSnapshot.name },
+    );
+  } else {
+    removeNotice(transaction, 'duplicateNumber', 'documents', document.id);
+  }
+};

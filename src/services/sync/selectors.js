@@ -1,4 +1,5 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
+import isEqual from 'fast-deep-equal';
 
 import {
   selectIsOnline,
@@ -21,6 +22,13 @@ const STATUS_LABELS = {
 
 // A weak signal is normal, and a retry is already scheduled.
 const CONNECTION_ERROR_CODES = ['offline', 'timeout'];
+
+// The default memoizer keeps an entry for every timestamp and count that it sees.
+// Comparing results stops an unrelated local value from causing a render.
+const createSelector = createSelectorCreator({
+  memoize: lruMemoize,
+  memoizeOptions: { resultEqualityCheck: isEqual },
+});
 
 const createLocalSelector = name => state => selectLocalValue(state, name);
 
