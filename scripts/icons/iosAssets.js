@@ -1,5 +1,5 @@
 import { PNG } from 'pngjs';
-import { LOGO_MARK } from '../../src/theme/logoMark.js';
+import { CORNER_RADIUS } from '../../src/assets/logoPaths.js';
 import { DARK_COLORS, LIGHT_COLORS } from '../../src/theme/palettes.js';
 import { renderLogo } from './renderLogo.js';
 
@@ -50,7 +50,7 @@ export const createIosAssets = () => ({
       `${CATALOG}/LaunchLogo.imageset/LaunchLogo@${scale}x.png`,
       renderLogo({
         size: LAUNCH_LOGO_POINTS * scale,
-        cornerRadius: LOGO_MARK.cornerRadius,
+        cornerRadius: CORNER_RADIUS,
       }),
     ]),
   ),

@@ -1,5 +1,9 @@
 import { createCanvas, Path2D } from '@napi-rs/canvas';
-import { LOGO_MARK } from '../../src/theme/logoMark.js';
+import {
+  BILL_PATH,
+  TICK_PATH,
+  TICK_WIDTH,
+} from '../../src/assets/logoPaths.js';
 import { LIGHT_COLORS } from '../../src/theme/palettes.js';
 
 /** Returns the mark on its gradient as a PNG of `size` pixels. `cornerRadius` is a percentage. */
@@ -16,13 +20,13 @@ export const renderLogo = ({ size, cornerRadius = 0 }) => {
   context.fill();
 
   context.fillStyle = LIGHT_COLORS.onPrimary;
-  context.fill(new Path2D(LOGO_MARK.billPath));
+  context.fill(new Path2D(BILL_PATH));
 
   context.strokeStyle = LIGHT_COLORS.primaryDeep;
-  context.lineWidth = LOGO_MARK.tickWidth;
+  context.lineWidth = TICK_WIDTH;
   context.lineCap = 'round';
   context.lineJoin = 'round';
-  context.stroke(new Path2D(LOGO_MARK.tickPath));
+  context.stroke(new Path2D(TICK_PATH));
 
   return canvas.toBuffer('image/png');
 };

@@ -4,7 +4,7 @@
     android:width="108dp" android:height="108dp"
     android:viewportWidth="108" android:viewportHeight="108">
     <group android:scaleX="1.08" android:scaleY="1.08" android:translateX="0" android:translateY="0">
-        <path android:pathData="M0 100L0 0L100 0L100 100L0 100Z">
+        <path android:pathData="M0 0H100V100H0Z">
             <aapt:attr name="android:fillColor">
                 <gradient android:startColor="#8A3FFC" android:endColor="#5E1BDB"
                     android:type="linear" android:startX="0" android:startY="0" android:endX="100" android:endY="100" />
