@@ -17,7 +17,11 @@ import {
   selectProfile,
   selectRecord,
 } from '../../store/index.js';
-import { assertWithinRecordLimit } from '../records/index.js';
+import {
+  assertWithinRecordLimit,
+  getEditorInputKey,
+  getUnsavedInputName,
+} from '../records/index.js';
 import { removeUnusedAttachments } from './attachments.js';
 import { loadLiveDocument, readDocumentContext } from './documentContext.js';
 
@@ -121,4 +125,7 @@ export const updateDocument = (id, changes) =>
   );
 
 export const deleteDocument = id =>
-  editDocument(id, transaction => transaction.deleteRecord('documents', id));
+  editDocument(id, transaction => {
+    transaction.setLocal(getUnsavedInputName(getEditorInputKey(id)), null);
+    return transaction.deleteRecord('documents', id);
+  });

@@ -2,15 +2,19 @@ import { runForAccount, selectLocalValue } from '../../store/index.js';
 import { reportBackgroundError } from './problems.js';
 import { setLocalValue } from './records.js';
 
-const getLocalName = key => `unsavedInput/${key}`;
+export const getUnsavedInputName = key => `unsavedInput/${key}`;
+
+export const getEditorInputKey = documentId => `editor/${documentId}`;
 
 export const selectUnsavedInput = (state, key) =>
-  selectLocalValue(state, getLocalName(key));
+  selectLocalValue(state, getUnsavedInputName(key));
 
 /** A null `input` removes what was stored. */
 export const storeUnsavedInput = (uid, key, input) => async dispatch => {
   try {
-    await dispatch(runForAccount(uid, setLocalValue(getLocalName(key), input)));
+    await dispatch(
+      runForAccount(uid, setLocalValue(getUnsavedInputName(key), input)),
+    );
   } catch (error) {
     dispatch(reportBackgroundError(error));
   }

@@ -1,0 +1,2 @@
+export * from './editorValues.js';
+export * from './unsavedDrafts.js';
