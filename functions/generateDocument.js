@@ -22,7 +22,8 @@ export const generateDocument = {
   schema: generateRequestSchema,
   maxRequestBytes:
     LIMITS.jobPhotoCount * MAX_PHOTO_BASE64_LENGTH + MAX_TEXT_BYTES,
-  options: { timeoutSeconds: 120, memory: '512MiB' },
+  // Each request may hold three photos in memory.
+  options: { timeoutSeconds: 120, memory: '1GiB', concurrency: 16 },
   handler: ({ data, uid, services }) =>
     runWithAllowance(
       services,

@@ -11,6 +11,7 @@ import {
 } from './notices.js';
 import { parseRevisionReply } from './replies.js';
 import {
+  isFaithful,
   listUnusedMentions,
   pairStatedPrices,
   usesAmount,
@@ -29,7 +30,9 @@ const priceUpdatedLine = (before, modelLine, context) => {
     return { line: unchanged, notices: [] };
   }
   const used = context.statedPrices.find(stated =>
-    usesAmount(modelLine, stated),
+    stated.basis === 'total'
+      ? isFaithful(modelLine, stated)
+      : usesAmount(modelLine, stated),
   );
   if (used) {
     return {

@@ -64,7 +64,7 @@ export const hasOpenQuantity = ({ basis, quantity, unit, numbers }) =>
   basis === 'rate' && unit !== '' && quantity === 1 && !numbers.includes(1);
 
 /** True if the figures of `line` are a fair reading of what the owner said. */
-const isFaithful = (line, stated) => {
+export const isFaithful = (line, stated) => {
   if (line.unitPrice === null) {
     return false;
   }

@@ -31,5 +31,5 @@ export const FILLER_WORDS = new Set([
     ok okay um uh er yeah well right just only maybe probably roughly approx
     approximately ish please thanks but or as if when lets looking price priced cost
     costs costing charge charged charging bill billed quote quoted rate agreed
-    told tell went took spent used worked usual normal make actually sorry no wait mean ones`),
+    worth told tell went took spent used worked usual normal make actually sorry no wait mean ones`),
 ]);

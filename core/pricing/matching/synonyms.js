@@ -21,6 +21,7 @@ export const SUBJECT_SYNONYMS = {
   checkin: 'check in',
   cleanup: 'cleanup, clean up, tidy up',
   color: 'color, colour',
+  downlight: 'downlight, down light, can light',
   drywall: 'drywall, dry wall, sheetrock, plasterboard, gyprock',
   faucet: 'faucet, tap',
   fertilize: 'fertilize, fertilise, fertiliser',
@@ -39,4 +40,17 @@ export const SUBJECT_SYNONYMS = {
   touchup: 'touchup, touch up',
   tub: 'tub, bathtub',
   tuneup: 'tuneup, tune up',
+};
+
+export const NUMERAL_SYNONYMS = {
+  1: 'one',
+  2: 'two',
+  3: 'three',
+  4: 'four',
+  5: 'five',
+  6: 'six',
+  7: 'seven',
+  8: 'eight',
+  9: 'nine',
+  10: 'ten',
 };

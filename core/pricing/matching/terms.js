@@ -1,23 +1,28 @@
 import { stemmer } from 'stemmer';
 import { normalizeForSearch } from '../../text/index.js';
 import { FILLER_WORDS, createWordSet, listPhraseEntries } from '../words.js';
-import { ACTION_SYNONYMS, SUBJECT_SYNONYMS } from './synonyms.js';
+import {
+  ACTION_SYNONYMS,
+  NUMERAL_SYNONYMS,
+  SUBJECT_SYNONYMS,
+} from './synonyms.js';
 
 const STOP_WORDS = new Set([
   ...FILLER_WORDS,
   ...createWordSet(`
     up out off down away back old existing fresh whole entire job work fee
     hourly today tomorrow again too upstairs downstairs customer customers
-    client clients white grey gray blue cream black beige one two three four
-    five six seven eight nine ten few couple each total`),
+    client clients white grey gray blue cream black beige few couple each total`),
 ]);
 
 const stemPhrase = phrase => phrase.split(' ').map(stemmer).join(' ');
 
 const CANONICAL_TERMS = new Map(
-  listPhraseEntries({ ...ACTION_SYNONYMS, ...SUBJECT_SYNONYMS }).map(
-    ([phrase, term]) => [stemPhrase(phrase), term],
-  ),
+  listPhraseEntries({
+    ...ACTION_SYNONYMS,
+    ...SUBJECT_SYNONYMS,
+    ...NUMERAL_SYNONYMS,
+  }).map(([phrase, term]) => [stemPhrase(phrase), term]),
 );
 
 const WORD_PATTERN = /[\p{L}\p{M}][\p{L}\p{M}\d]*|\d+|[,;:.(\n]/gu;

@@ -3,7 +3,7 @@ export const beauty = {
     'List each service for each person, with add-ons on their own lines. Trials, travel, early starts and conditioning treatments are often forgotten.',
   exampleText:
     'Bridal hair, bridal makeup and a trial, plus makeup for 3 bridesmaids at 75 each.',
-  forgottenExtras: ['Conditioning treatment', 'Travel'],
+  forgottenExtras: ['Conditioning treatment', 'Travel', 'Early start'],
   items: [
     {
       description: 'Haircut and style',

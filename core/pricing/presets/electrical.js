@@ -25,7 +25,7 @@ export const electrical = {
       aliases: [
         'fault finding',
         'troubleshoot',
-        'tripping',
+        'breaker tripping',
         'no power',
         'flickering',
       ],
@@ -70,7 +70,7 @@ export const electrical = {
       description: 'Install recessed light',
       unit: 'each',
       usdPrice: 185,
-      aliases: ['downlight', 'can light', 'pot light', 'spotlight'],
+      aliases: ['downlight', 'pot light', 'spotlight'],
     },
     {
       description: 'Install chandelier',

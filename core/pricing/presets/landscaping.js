@@ -182,7 +182,7 @@ export const landscaping = {
       description: 'Labor',
       unit: 'hr',
       usdPrice: 55,
-      aliases: ['gardener'],
+      aliases: [],
       typicalQuantity: 4,
     },
   ],

@@ -93,7 +93,7 @@ export const painting = {
       description: 'Paint accent wall',
       unit: 'each',
       usdPrice: 160,
-      aliases: ['paint feature wall', 'paint wall'],
+      aliases: ['paint feature wall'],
     },
     { description: 'Paint ceiling', unit: 'room', usdPrice: 175, aliases: [] },
     {

@@ -139,11 +139,15 @@ const absorbSecondAmount = (clause, previous) => {
     };
     return true;
   }
+  // In "taps 3 45 135", the product shows that 45 is the unit price.
+  const product = findCount(previous)?.value * previousPrice.value;
+  if (product.toFixed(2) === price.value.toFixed(2)) {
+    previous.tokens[previousIndex] = { ...previousPrice, isUnitPrice: true };
+    return true;
+  }
   const isSum =
     hasType(clause, 'total', 'equals') ||
-    clause.tokens.some(token => ['so', 'thats'].includes(token.word)) ||
-    Math.abs(findCount(previous)?.value * previousPrice.value - price.value) <
-      0.01;
+    clause.tokens.some(token => ['so', 'thats'].includes(token.word));
   if (isSum) {
     return true;
   }

@@ -72,6 +72,10 @@ const readMeasure = peek => {
   if (number.type !== 'number' || number.isMoney) {
     return null;
   }
+  // "2no. radiators", as in British schedules of work.
+  if (peek(1).word === 'no' && (peek(1).isJoined || isPlural(peek(2)))) {
+    return { type: 'quantity', length: 2 };
+  }
   const offset =
     UNIT_MODIFIERS.has(peek(1).word) && number.value <= MAX_MODIFIED_COUNT
       ? 2

@@ -1,11 +1,12 @@
 import { PREPOSITIONS, createWordSet } from '../words.js';
 import { countContactTokens } from './contacts.js';
+import { countDateOrTimeTokens } from './datesAndTimes.js';
 import { readDimensions } from './dimensions.js';
+import { BOUNDARY } from './rewrite.js';
 import { isBareNumber, isNumeric } from './tokenTypes.js';
 import {
   ATTRIBUTE_NOUNS,
   BRANDS,
-  SCHEDULE_WORDS,
   SPECIFICATION_WORDS,
   isCapitalized,
   isPlural,
@@ -16,118 +17,83 @@ const IDENTIFIER_LABELS = createWordSet(`
   # no number model serial sku ref code order po apt suite size grade type zip
   postcode ext version ral sw`);
 // These label a number only at the start of a phrase: compare "consumer unit 450".
-const LOCATION_LABELS = createWordSet(`
-  unit apartment room lot plot level job invoice phase stage zone week day`);
-const MONTHS = createWordSet(`
-  jan january feb february mar march apr april may jun june jul july aug august
-  sep sept september oct october nov november dec december`);
+const LOCATION_LABELS = createWordSet(
+  'unit apartment room lot plot job invoice',
+);
+// These label only a small number: compare "flat 4" and "flat 400".
+const ORDINAL_LABELS = createWordSet('flat level phase stage zone week day');
+const MAX_ORDINAL = 40;
+const MAX_ATTRIBUTE_COUNT = 12;
+// Ordinal endings and one-letter units: "3rd", "20a", "36in".
 const JOINED_SUFFIXES = createWordSet('st nd rd th a v w in p d s g t');
 
-/** Matches "10:30", "3/14/27", "12/2" (a cable), "March 3" and "Friday at 9". */
-const countDateOrTimeTokens = peek => {
-  let length = 1;
-  while (
-    ['/', ':'].includes(peek(length).word) &&
-    peek(length).isJoined &&
-    peek(length + 1).isJoined &&
-    isNumeric(peek(length + 1))
-  ) {
-    length += 2;
-  }
-  if (length > 1) {
-    return length;
-  }
-  if (
-    peek(1).word + peek(3).word === '--' &&
-    [1, 2, 3, 4].every(offset => peek(offset).isJoined)
-  ) {
-    return 5;
-  }
-  const { value, text } = peek(0);
-  const isDay =
-    value <= 31 &&
-    (MONTHS.has(peek(1).word) ||
-      (MONTHS.has(peek(-1).word) && !isSubjectWord(peek(1))));
-  const isYear =
-    /^(19|20)\d\d$/.test(text) &&
-    (/^(in|built|since|circa)$/.test(peek(-1).word) ||
-      (value % 50 !== 0 &&
-        (peek(-1).type === 'reference' ||
-          [-1, -2, -3].some(offset => MONTHS.has(peek(offset).word)))));
-  const isHour =
-    value <= 12.59 &&
-    peek(-1).type === 'at' &&
-    peek(1).type !== 'rate' &&
-    (SCHEDULE_WORDS.has(peek(-2).word) || SCHEDULE_WORDS.has(peek(1).word));
-  const continuesDays =
-    value <= 31 &&
-    peek(-2).isDate &&
-    [',', 'and', '&'].includes(peek(-1).word) &&
-    !isSubjectWord(peek(1)) &&
-    !['at', 'times', 'rate'].includes(peek(1).type);
-  return isDay || continuesDays || isYear || isHour ? 1 : 0;
-};
-
-const isSpecification = peek => {
-  const next = peek(1);
-  const isAttribute =
-    ATTRIBUTE_NOUNS.has(next.word) &&
-    (next.isHyphenated ||
-      (peek(0).value > 1 &&
-        (peek(0).value <= 12 || !isSubjectWord(peek(-1))) &&
-        !isPlural(peek(2))));
+/** Matches "3 bed house", but not "3 door handles" or the price in "hall 250 bedroom 400". */
+const isAttribute = peek => {
+  const { value } = peek(0);
+  const isCount =
+    isPlural(peek(2)) ||
+    (peek(2).type === 'at' && !/^(bed|bath)$/.test(peek(1).word));
+  const couldBePrice = value > MAX_ATTRIBUTE_COUNT && isSubjectWord(peek(-1));
   return (
-    SPECIFICATION_WORDS.has(next.word) ||
-    (next.isJoined && JOINED_SUFFIXES.has(next.word)) ||
-    isAttribute
+    ATTRIBUTE_NOUNS.has(peek(1).word) &&
+    (peek(1).isHyphenated || (value > 1 && !couldBePrice && !isCount))
   );
 };
 
-const isIdentifier = peek => {
+const isSpecification = peek =>
+  SPECIFICATION_WORDS.has(peek(1).word) ||
+  (peek(1).isJoined && JOINED_SUFFIXES.has(peek(1).word)) ||
+  isAttribute(peek);
+
+const isCodePart = token =>
+  token.type === 'reference' ||
+  (token.type === 'word' && /^(\p{L}{1,2}|\p{Lu}+)$/u.test(token.text));
+
+/** Matches the digits of "XE50T10", "K-3999", "007" or a ZIP code. */
+const isInCode = peek => {
   const [previous, number, next] = [peek(-1), peek(0), peek(1)];
-  const isCode = token =>
-    token.type === 'reference' ||
-    (token.type === 'word' && /^(\p{L}{1,2}|\p{Lu}+)$/u.test(token.text));
-  const isInsideCode =
-    number.isJoined &&
-    (isCode(previous) ||
-      (previous.word === '-' && previous.isJoined && isCode(peek(-2))));
+  const followsHyphen = previous.word === '-' && previous.isJoined;
+  const continuesCode =
+    number.isJoined && isCodePart(followsHyphen ? peek(-2) : previous);
   const startsCode =
     next.type === 'word' &&
     next.isJoined &&
-    (isCode(next) || (peek(2).isJoined && isNumeric(peek(2))));
+    (isCodePart(next) || (peek(2).isJoined && isNumeric(peek(2))));
+  const isZipCode = isCapitalized(previous) && /^\d{4}[1-9]$/.test(number.text);
+  return continuesCode || startsCode || isZipCode || /^0\d/.test(number.text);
+};
+
+/** Matches "model 200", "Moen 1222 cartridge" and "in room 12". */
+const isLabeled = peek => {
+  const [label, number, next] = [peek(-1), peek(0), peek(1)];
+  if (!['word', 'symbol'].includes(label.type) || next.type === 'rate') {
+    return false;
+  }
   const startsPhrase =
     ['separator', 'reference', 'link'].includes(peek(-2).type) ||
     PREPOSITIONS.has(peek(-2).word) ||
     peek(-2).word === 'storage';
   const isLocation =
-    startsPhrase &&
-    (LOCATION_LABELS.has(previous.word) ||
-      (previous.word === 'flat' && number.value < 100));
-  const isZipCode = isCapitalized(previous) && /^\d{4}[1-9]$/.test(number.text);
+    LOCATION_LABELS.has(label.word) ||
+    (ORDINAL_LABELS.has(label.word) && number.value <= MAX_ORDINAL);
   return (
-    isZipCode ||
-    isInsideCode ||
-    startsCode ||
-    /^0\d/.test(number.text) ||
-    (['word', 'symbol'].includes(previous.type) &&
-      next.type !== 'rate' &&
-      (isLocation ||
-        IDENTIFIER_LABELS.has(previous.word) ||
-        (BRANDS.has(previous.word) && next.type !== 'separator')))
+    (startsPhrase && isLocation) ||
+    IDENTIFIER_LABELS.has(label.word) ||
+    (BRANDS.has(label.word) && next.type !== 'separator')
   );
 };
 
 /** Matches the "1." or "2)" that numbers a list. */
-const isListNumber = peek =>
-  (peek(-1).endsSentence ||
-    peek(-1).text === '' ||
-    (peek(1).word === ')' &&
-      peek(-1).type !== 'symbol' &&
-      peek(0).value < 10 &&
-      !['times', 'at'].includes(peek(-1).type))) &&
-  /^\d\d?[.)]$/.test(peek(0).text + peek(1).text) &&
-  peek(2).type !== 'separator';
+const isListNumber = peek => {
+  const previous = peek(-1);
+  const marker = peek(0).text + peek(1).text;
+  const startsSentence = previous.endsSentence || previous === BOUNDARY;
+  const isMarker = startsSentence
+    ? /^\d\d?[.)]$/.test(marker)
+    : /^\d\)$/.test(marker) &&
+      ['separator', 'number', 'rate'].includes(previous.type);
+  return isMarker && peek(2).type !== 'separator';
+};
 
 /**
  * Rewrite rule: turns numbers that are neither quantities nor prices (sizes,
@@ -152,7 +118,7 @@ export const readReference = peek => {
   if (dateLength > 0) {
     return { type: 'reference', isDate: true, length: dateLength };
   }
-  return isSpecification(peek) || isIdentifier(peek)
+  return isSpecification(peek) || isInCode(peek) || isLabeled(peek)
     ? { type: 'reference', length: 1 }
     : null;
 };

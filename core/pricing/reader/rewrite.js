@@ -21,7 +21,8 @@ export const rewriteTokens = (tokens, rule) => {
 
   while (index < tokens.length) {
     const match = rule(peek);
-    if (match) {
+    // Every step consumes a token, so the pass always ends.
+    if (match?.length > 0) {
       const { length, ...fields } = match;
       output.push({ ...peek(0), end: peek(length - 1).end, ...fields });
       index += length;

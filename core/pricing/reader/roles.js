@@ -16,6 +16,7 @@ const MAX_LOOKAHEAD = 12;
 // Without other evidence, a smaller whole number is a count and a larger one a price.
 const MIN_BARE_PRICE = 15;
 
+// A whole number below this is a price only with a currency sign or a rate.
 const MIN_PRICE = 5;
 const MIN_MODEL_NUMBER = 100;
 const PRICE_CUES = createWordSet(
@@ -34,6 +35,7 @@ const listNounPhrase = peek =>
       isSubjectWord(token) ||
       token.isSize ||
       token.isHyphenated ||
+      // A filler word everywhere but in "6 can lights".
       token.word === 'can' ||
       token.type === 'reference' ||
       /^["”]$/.test(token.word),

@@ -136,7 +136,10 @@ export const readSpokenNumber = peek => {
   if (peek(0).word === 'quarter' && /^(hr|hour|day)$/.test(peek(1).word)) {
     return { value: 0.25, length: 1 };
   }
-  if (['hundred', 'thousand', 'dozen'].includes(peek(0).word)) {
+  if (
+    ['hundred', 'thousand', 'dozen'].includes(peek(0).word) &&
+    getScale(peek(0), peek(1))
+  ) {
     return appendScales(peek, { value: 1, length: 0 });
   }
   const first = readBelowHundred(peek);

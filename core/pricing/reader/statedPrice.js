@@ -15,11 +15,12 @@ import {
   selectRateQuantity,
   selectSoleQuantity,
 } from './quantities.js';
+import { BOUNDARY } from './rewrite.js';
+import { isSubjectWord } from './vocabulary.js';
 
 // An amount in a clause with one of these words is not a charge for work.
 const NON_CHARGE_WORDS = createWordSet(`
-  deposit discount paid prepaid budget refund credit minus deduct knock owes
-  upfront worth competitor tbc tbd ?`);
+  deposit discount paid prepaid budget refund credit minus deduct owes upfront competitor tbc tbd ?`);
 const SMALL_RATE_UNITS = ['sq ft', 'ft', 'mile', 'km', 'bag', 'box', 'word'];
 const LARGE_RATE_UNITS = ['', 'day', 'week', 'month', 'square'];
 const MIN_BULK_COUNT = 20;
@@ -33,6 +34,11 @@ export const toExactAmount = (value, currency) =>
     ? parseOrNull(() => toMinorUnits(value, currency))
     : null;
 
+/** Before a noun, such a word only describes the work: "paid ads", "budget review". */
+const isNonChargeWord = (token, next = BOUNDARY) =>
+  NON_CHARGE_WORDS.has(token.word) &&
+  (!isSubjectWord(next) || /(ed|^due|^already|^taken)$/.test(next.word));
+
 const isCharge = (tokens, priceIndex) => {
   const [price, before] = [tokens[priceIndex], tokens[priceIndex - 1]];
   // "paid 240 for lumber" is a cost to pass on.
@@ -40,6 +46,7 @@ const isCharge = (tokens, priceIndex) => {
     before?.word === 'paid' && tokens[priceIndex + 1]?.word === 'for';
   const isNegative =
     before?.word === 'less' ||
+    (before?.word === 'off' && tokens[priceIndex - 2]?.word === 'knock') ||
     tokens[priceIndex + 1]?.word === 'off' ||
     (priceIndex > 1 &&
       before.word === '-' &&
@@ -48,7 +55,8 @@ const isCharge = (tokens, priceIndex) => {
   return (
     !isNegative &&
     !price.isUncertain &&
-    (isExpense || !tokens.some(token => NON_CHARGE_WORDS.has(token.word)))
+    (isExpense ||
+      !tokens.some((token, index) => isNonChargeWord(token, tokens[index + 1])))
   );
 };
 
@@ -125,6 +133,7 @@ export const readStatedPrice = (tokens, currency) => {
     totalMarks.some(token => token.start > price.start || !hasOperator) ||
     (!hasOperator && [before?.word, after?.word].includes('for'));
   const isRate =
+    price.isUnitPrice ||
     rates.length > 0 ||
     (!isMarkedTotal &&
       (hasOperator || isImplicitRate(price, soleQuantity, currency)));
