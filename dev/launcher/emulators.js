@@ -61,9 +61,10 @@ export const spawnEmulators = ({ portOffset, dataDirectory, models }) => {
   process.on('exit', interruptCli);
   const exited = once(cli, 'exit');
   const output = readline.createInterface({ input: cli.stdout });
-  output.on('line', line => {
-    fs.writeSync(logFile, `${stripVTControlCharacters(line)}\n`);
-    if (PROBLEM_LINE.test(stripVTControlCharacters(line))) {
+  output.on('line', rawLine => {
+    const line = stripVTControlCharacters(rawLine);
+    fs.writeSync(logFile, `${line}\n`);
+    if (PROBLEM_LINE.test(line) && !FAILURE_LINE.test(line)) {
       console.error(line);
     }
   });

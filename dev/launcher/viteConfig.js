@@ -105,7 +105,10 @@ export const createViteConfig = ({
       reportCompressedSize: false,
       chunkSizeWarningLimit: Infinity,
       // The libraries' 'use client' directives mean nothing without a server.
-      rolldownOptions: { moduleTypes, checks: { moduleLevelDirective: false } },
+      rolldownOptions: {
+        moduleTypes,
+        checks: { moduleLevelDirective: false, bundlerTimings: false },
+      },
     },
     server: address,
     preview: address,

@@ -1,5 +1,11 @@
+import { fileURLToPath } from 'node:url';
 import { parentPort } from 'node:worker_threads';
 import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
+
+// Page numbers are stamped in Helvetica, which PDFs do not embed.
+const standardFontDataUrl = fileURLToPath(
+  new URL('standard_fonts/', import.meta.resolve('pdfjs-dist/package.json')),
+);
 
 const mapPages = (pdf, mapPage) =>
   Promise.all(
@@ -47,7 +53,7 @@ const OPERATIONS = {
 };
 
 parentPort.on('message', async ({ operation, data, options, replyPort }) => {
-  const loadingTask = getDocument({ data });
+  const loadingTask = getDocument({ data, standardFontDataUrl });
   try {
     const pdf = await loadingTask.promise;
     const result = await OPERATIONS[operation](pdf, options);

@@ -1,3 +1,5 @@
+import { UserFacingError } from '@chalkbill/core';
+
 const STATUS_BY_STATE = {
   granted: 'granted',
   denied: 'denied',
@@ -23,10 +25,21 @@ const requestMicrophone = async () => {
 const requestCamera = async () =>
   (await checkPermission('camera')) === 'denied' ? 'denied' : 'granted';
 
+const requestPermission = name =>
+  name === 'microphone' ? requestMicrophone() : requestCamera();
+
+export const requirePermission = async name => {
+  if ((await requestPermission(name)) === 'denied') {
+    throw new UserFacingError(
+      'permission-denied',
+      `Allow the ${name} in this site's settings, then try again.`,
+    );
+  }
+};
+
 export const permissions = {
   checkPermission,
-  requestPermission: name =>
-    name === 'microphone' ? requestMicrophone() : requestCamera(),
+  requestPermission,
   openSettings: async () =>
     // eslint-disable-next-line no-alert -- a page cannot open the browser's settings
     window.alert(

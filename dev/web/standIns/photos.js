@@ -1,5 +1,6 @@
 import { chooseFiles } from './filePicker.js';
 import { resizeBlob } from './images.js';
+import { requirePermission } from './permissions.js';
 
 const toPhoto = file =>
   resizeBlob(file, {
@@ -10,6 +11,7 @@ const toPhoto = file =>
 
 export const photos = {
   takePhoto: async () => {
+    await requirePermission('camera');
     const [file] = await chooseFiles({
       accept: 'image/*',
       capture: 'environment',
@@ -18,7 +20,6 @@ export const photos = {
   },
   pickPhotos: async ({ limit }) => {
     const files = await chooseFiles({ accept: 'image/*', multiple: limit > 1 });
-    // Like some Android pickers, the browser's cannot enforce `limit`.
-    return Promise.all(files.map(toPhoto));
+    return Promise.all(files.slice(0, limit).map(toPhoto));
   },
 };

@@ -1,5 +1,6 @@
 import { UserFacingError } from '@chalkbill/core';
 import { createFile } from './files.js';
+import { requirePermission } from './permissions.js';
 
 const MIME_TYPE = 'audio/webm';
 const METERING_INTERVAL_MS = 100;
@@ -36,6 +37,7 @@ const measureLevel = analyser => {
 };
 
 const startRecording = async ({ onLevel }) => {
+  await requirePermission('microphone');
   const stream = await openMicrophone();
   const audioContext = new AudioContext();
   const analyser = audioContext.createAnalyser();
