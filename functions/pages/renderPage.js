@@ -22,10 +22,10 @@ const LAYOUT = `<!DOCTYPE html>
 <body>
 <header>
   <a class="brand" href="privacy">
-    <svg width="36" height="36" viewBox="0 0 36 36" aria-hidden="true">
-      <rect width="36" height="36" rx="10" fill="#8a3ffc"/>
-      <path d="M10 9a2 2 0 0 1 2-2h12a2 2 0 0 1 2 2v20l-4-2.5-4 2.5-4-2.5-4 2.5z" fill="#fff"/>
-      <path d="m13.5 17 3 3 6-7" fill="none" stroke="#5e1bdb" stroke-width="2.4" stroke-linecap="round" stroke-linejoin="round"/>
+    <svg width="36" height="36" viewBox="0 0 100 100" aria-hidden="true">
+      <rect width="100" height="100" rx="28" fill="#8a3ffc"/>
+      <path d="M34 21H66a6 6 0 0 1 6 6V79l-7.33-5-7.34 5L50 74l-7.33 5-7.34-5L28 79V27a6 6 0 0 1 6-6Z" fill="#fff"/>
+      <path d="M36 49h5l7 8 16-20" fill="none" stroke="#5e1bdb" stroke-width="5.5" stroke-linecap="round" stroke-linejoin="round"/>
     </svg>
     Chalkbill
   </a>

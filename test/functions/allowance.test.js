@@ -7,7 +7,9 @@ import {
   UnknownOutcomeError,
 } from '../../functions/lib/allowance.js';
 import { HOUR_MS } from '../../functions/lib/durations.js';
+import { signInUser } from '../support/stack.js';
 import { createUser } from '../support/users.js';
+import { waitUntil } from '../support/waitUntil.js';
 import { getOutcome, startFunctionsHost } from './support/functionsHost.js';
 import { callSync, grantPro, readUsage, setUsage } from './support/owners.js';
 
@@ -62,10 +64,20 @@ describe('runWithAllowance', () => {
 
   test('grants exactly one of five concurrent calls when one is left', async () => {
     await setUsage(host, user, { aiGenerations: 2 });
+    // Granted work stays uncommitted until every call is granted or refused.
+    const decidedIds = new Set();
+    const runCall = async requestId => {
+      const outcome = await getOutcome(
+        runGeneration({ requestId }, () => {
+          decidedIds.add(requestId);
+          return waitUntil(() => decidedIds.size === 5);
+        }),
+      );
+      decidedIds.add(requestId);
+      return outcome;
+    };
 
-    const outcomes = await Promise.all(
-      Array.from({ length: 5 }, () => getOutcome(runGeneration())),
-    );
+    const outcomes = await Promise.all(['a', 'b', 'c', 'd', 'e'].map(runCall));
 
     expect(outcomes.sort()).toEqual([...Array(4).fill('free-limit'), 'ok']);
     expect(await readGenerationCount()).toBe(3);
@@ -187,5 +199,42 @@ describe('export events', () => {
     host.advanceClock(HOUR_MS);
 
     expect(await reportEvents([proEvent, createEvent()])).toBe(1);
+  });
+});
+
+describe('a used-up free tier', () => {
+  const usage = { aiGenerations: 3, exports: 3 };
+
+  beforeEach(() => setUsage(host, user, usage));
+
+  test('is reported to a reinstalled app', async () => {
+    const { account } = await callSync(host, await signInUser(user));
+
+    expect(account.usage).toEqual(usage);
+  });
+
+  test.each([
+    { entitlement: { pro: true } },
+    { usage: { aiGenerations: 0 } },
+    {
+      changes: [
+        { collection: 'account', record: { id: 'entitlement', pro: true } },
+      ],
+    },
+    {
+      changes: [
+        {
+          collection: 'clients',
+          record: { id: '../account/usage', exports: 0 },
+        },
+      ],
+    },
+  ])('is unchanged by a sync of %j', async fields => {
+    await getOutcome(callSync(host, user, fields));
+
+    expect((await callSync(host, user)).account).toMatchObject({
+      entitlement: { pro: false },
+      usage,
+    });
   });
 });

@@ -1,5 +1,7 @@
 import { deriveDocumentState, LIMITS, templates } from '@chalkbill/core';
 
+import { readAttachment, waitForEmail } from '../support/inbox.js';
+import { callFunction } from '../support/stack.js';
 import { createEmailAddress } from '../support/users.js';
 import {
   FROM_ADDRESS,
@@ -30,6 +32,8 @@ beforeAll(async () => {
 beforeEach(async () => {
   owner = await createOwner(host);
 });
+
+afterEach(() => jest.restoreAllMocks());
 
 afterAll(() => host.close());
 
@@ -214,6 +218,23 @@ describe('a repeated requestId', () => {
     expect(listClientEmails()).toHaveLength(1);
   });
 
+  test('writes the sent entry that a failure after delivery left out', async () => {
+    const { firestore } = host.services;
+    const runTransaction = firestore.runTransaction.bind(firestore);
+    // In order: the reservation, the charge and the sent entry.
+    jest
+      .spyOn(firestore, 'runTransaction')
+      .mockImplementationOnce(runTransaction)
+      .mockImplementationOnce(runTransaction)
+      .mockRejectedValueOnce(new Error('Simulated outage'));
+    await expect(sendDocument({ requestId: 'request' })).rejects.toThrow();
+
+    await sendDocument({ requestId: 'request' });
+
+    expect(await listActivityKinds()).toEqual(['sent']);
+    expect(listClientEmails()).toHaveLength(1);
+  });
+
   test('never sends after an unknown outcome', async () => {
     host.mail.setFault(owner.client.email, 'drop');
     await getOutcome(sendDocument({ requestId: 'request' }));
@@ -296,4 +317,13 @@ test('Pro sends a premium template without counting it', async () => {
     status: 'Outstanding',
     exportCount: 0,
   });
+});
+
+test('the Functions emulator delivers the PDF to the development inbox', async () => {
+  await callFunction('sendDocument', createSendRequest(owner), owner);
+
+  const attachment = await readAttachment(
+    await waitForEmail(owner.client.email),
+  );
+  expect(attachment.content).toEqual(PDF_CONTENT);
 });
