@@ -44,6 +44,7 @@ img { object-fit: contain; }
 .section { padding-top: 12pt; }
 .remarks { display: flex; flex-wrap: wrap; gap: 0 24pt; }
 .remarks .section { flex: 1 1 140pt; }
+/* The second of two remarks aligns with the totals. */
 .remarks .section:nth-child(2):last-child { flex: 0 0 42%; }
 .photos { display: flex; align-items: flex-start; gap: 8pt; padding-top: 2pt; }
 .photos img { max-height: 160pt; }

@@ -5,7 +5,7 @@ const MAX_MOBILE_PAGE_HEIGHT = 4800;
 
 // Upper estimates for the mobile layout, in points. A low one only adds a page.
 const HEIGHTS = {
-  headerAndLabels: 400,
+  headerAndLabels: 470,
   textLine: 16,
   lineCalculation: 23,
   totalRow: 22,

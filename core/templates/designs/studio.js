@@ -39,7 +39,8 @@ h1 { font-size: 36pt; line-height: 1.1; letter-spacing: -.025em; }
 .lines { margin-top: 20pt; }
 .columns { padding-bottom: 5pt; border-bottom: .75pt solid var(--ink); }
 .line { padding: 3.75pt 0; border-bottom: .75pt solid var(--rule); line-height: 1.35; }
-.summary { padding-top: 9pt; }
+.summary { padding-top: 6pt; }
+.content .remarks .section:nth-child(2) { flex: 1 1 140pt; }
 .total-row.strong { font-weight: 700; }
 .total-row.primary { margin-top: 6pt; padding-top: 6pt; border-top: .75pt solid var(--ink); color: var(--accent); font-size: 15pt; }
 `,

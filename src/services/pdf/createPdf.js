@@ -11,12 +11,13 @@ import { attachImages } from './renderHtml.js';
 async function printPdf(pdfPrinter, { document, media, ...options }) {
   const { format, purpose } = options;
   const printableDocument = attachImages(document, media);
-  const printedBase64 = await pdfPrinter.printHtml({
+  const printJob = {
     html: renderDocument(printableDocument, options),
     ...fitPageSize(printableDocument, options),
     margin: getPageMargin(format),
-  });
+  };
   try {
+    const printedBase64 = await pdfPrinter.printHtml(printJob);
     // Imported here so that pdf-lib is not evaluated at launch.
     const { finishPdf } = await import('./finishPdf.js');
     return await finishPdf(printedBase64, {
