@@ -91,6 +91,23 @@ describe('a stated price', () => {
     ]);
   });
 
+  test('for each of two kinds of item prices both lines', () => {
+    const { lines } = groundReply({ text: '2 taps and 6 valves at 22 each' }, [
+      { quantity: 2, unitPrice: 22, statedPriceRef: 'S1' },
+      {
+        description: 'Valves',
+        quantity: 6,
+        unitPrice: 22,
+        statedPriceRef: 'S1',
+      },
+    ]);
+
+    expect(lines).toMatchObject([
+      { quantity: 2, unitPrice: 2200 },
+      { quantity: 6, unitPrice: 2200 },
+    ]);
+  });
+
   test('per hour leaves the hours to the model', () => {
     const { lines } = groundReply({ text: 'labor at 90 an hour' }, [
       { description: 'Labor', quantity: 3, unit: 'hours', unitPrice: 90 },

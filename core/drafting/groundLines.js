@@ -83,6 +83,13 @@ export const groundLines = (modelLines, context) => {
     if (hasOpenQuantity(stated)) {
       return { modelLine, stated, ...groundStatedLine(modelLine, stated) };
     }
+    // "12 outlets and 6 switches at 22 each" gives one rate to two lines.
+    const sharesRate =
+      stated.basis === 'rate' && sibling.modelLine.quantity === stated.quantity;
+    if (sharesRate) {
+      const sharedRate = { ...stated, quantity: modelLine.quantity };
+      return { modelLine, stated, ...groundStatedLine(modelLine, sharedRate) };
+    }
     // The model split one stated amount over several lines; it is billed once.
     sibling.line.description = joinDescriptions(sibling.line, modelLine);
     return [];

@@ -40,8 +40,15 @@ const isAttribute = peek => {
   );
 };
 
+/** Matches the first number of "35+5 mfd". */
+const isDualRating = peek =>
+  peek(1).word === '+' &&
+  peek(1).isJoined &&
+  SPECIFICATION_WORDS.has(peek(3).word);
+
 const isSpecification = peek =>
   SPECIFICATION_WORDS.has(peek(1).word) ||
+  isDualRating(peek) ||
   (peek(1).isJoined && JOINED_SUFFIXES.has(peek(1).word)) ||
   isAttribute(peek);
 
