@@ -26,6 +26,8 @@ export const convertEstimate = (estimate, context) => {
     ...pickFields(estimate, ['supplyDate', 'orderNumber', 'printedPhotoIds']),
     id: deriveInvoiceId(estimate.id),
     updatedAt: UNTOUCHED_UPDATED_AT,
+    // Empty, not absent: an edit of this version descends from no other phone's.
+    versionVector: {},
     type: 'invoice',
     number,
     sourceEstimateId: estimate.id,

@@ -70,6 +70,8 @@ const runSoak = async ({ scheduleCount, firstSeed, workerCount }) => {
         workerData,
         // As in a release, Redux runs without its development checks.
         env: { ...process.env, NODE_ENV: 'production' },
+        // A schedule's garbage then dies young, which is cheap to collect.
+        resourceLimits: { maxYoungGenerationSizeMb: 192 },
       });
       return once(worker.on('message', handleBatch), 'exit');
     }),

@@ -6,6 +6,7 @@ import {
   markSent,
   readDocument,
   recordPayment,
+  saveDocument,
   updateDocument,
 } from '../../src/services/documents/index.js';
 import { createTestLine, createTestPayment } from '../support/bookkeeping.js';
@@ -15,6 +16,7 @@ import {
   createPhone,
   createSharedDocument,
   installAdvancingClock,
+  listNotices,
   readRecord,
   syncInOrder,
 } from './phones.js';
@@ -116,6 +118,19 @@ test('a later conversion does not replace an edited invoice', async () => {
   expect((await readRecord(phoneB, 'documents', invoice.id)).notes).toBe(
     'Edited',
   );
+});
+
+test('an edit overwritten from an editor opened on the untouched conversion is kept', async () => {
+  const { phoneA, phoneB, id } = await createAcceptedEstimate();
+  const editorCopy = await phoneA.dispatch(convertEstimate(id));
+  await syncInOrder(phoneA, phoneB);
+  await phoneB.dispatch(updateDocument(editorCopy.id, { notes: 'Meanwhile' }));
+  await syncInOrder(phoneB, phoneA);
+
+  await phoneA.dispatch(saveDocument({ ...editorCopy, notes: 'Stale' }));
+  await syncInOrder(phoneA, phoneB);
+
+  expect(listNotices(phoneB)).toMatchObject([{ kind: 'lostEdit' }]);
 });
 
 test('a later conversion does not undelete the invoice', async () => {
