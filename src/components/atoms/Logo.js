@@ -1,12 +1,17 @@
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { BILL_PATH, TICK_PATH } from '../../assets/logoPaths.js';
+import {
+  BILL_PATH,
+  CORNER_RADIUS,
+  TICK_PATH,
+  TICK_WIDTH,
+} from '../../assets/logoPaths.js';
 import { useTheme } from '../../theme/index.js';
 import Gradient from './Gradient.js';
 
 const Logo = ({ size = 72, style }) => {
   const { colors, gradients, shadows } = useTheme();
-  const borderRadius = size * 0.28;
+  const borderRadius = (size * CORNER_RADIUS) / 100;
 
   return (
     <View
@@ -24,7 +29,7 @@ const Logo = ({ size = 72, style }) => {
             d={TICK_PATH}
             fill="none"
             stroke={colors.primaryDeep}
-            strokeWidth={5.5}
+            strokeWidth={TICK_WIDTH}
             strokeLinecap="round"
             strokeLinejoin="round"
           />

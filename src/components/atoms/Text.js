@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
-import { typography, useTheme } from '../../theme/index.js';
+import { MAX_FONT_SCALE, typography, useTheme } from '../../theme/index.js';
 
 const Text = ({
   variant = 'body',
@@ -13,6 +13,7 @@ const Text = ({
 
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       aria-level={textProps.role === 'heading' ? 1 : undefined}
       style={[
         styles[variant],

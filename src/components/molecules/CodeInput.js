@@ -42,7 +42,7 @@ const CodeInput = ({
               isFocused && index === value.length && styles.focused,
             ]}
           >
-            <Text variant="title" maxFontSizeMultiplier={2} tabular>
+            <Text variant="title" tabular>
               {value[index]}
             </Text>
           </View>

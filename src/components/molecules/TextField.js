@@ -3,6 +3,7 @@ import { TextInput } from 'react-native';
 import {
   createThemedStyles,
   fonts,
+  MAX_FONT_SCALE,
   MIN_TARGET_SIZE,
   spacing,
   useTheme,
@@ -86,6 +87,7 @@ const TextField = ({
         accessibilityHint={error || hint}
         value={value}
         multiline={multiline}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         keyboardAppearance={colorScheme}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.primaryText}

@@ -25,7 +25,7 @@ const LogoField = ({
       <Card padded={false} style={styles.card}>
         <ListRow
           title={title}
-          subtitle={uri ? 'Shown on your documents' : 'Optional'}
+          subtitle={uri ? null : 'Optional'}
           leading={
             uri ? (
               <Image

@@ -1,6 +1,10 @@
 import { useWindowDimensions, View } from 'react-native';
 import { TRADE_OPTIONS } from '../../config/trades.js';
-import { createThemedStyles, spacing } from '../../theme/index.js';
+import {
+  createThemedStyles,
+  MAX_FONT_SCALE,
+  spacing,
+} from '../../theme/index.js';
 import Announcement from '../atoms/Announcement.js';
 import IconDisc from '../atoms/IconDisc.js';
 import Text from '../atoms/Text.js';
@@ -30,7 +34,10 @@ const TradePicker = ({ label = 'Trade', value, onChange, error, style }) => {
               onPress={() => onChange(option.value)}
               style={[
                 styles.tile,
-                { minWidth: MIN_TILE_WIDTH * Math.min(fontScale, 2) },
+                {
+                  minWidth:
+                    MIN_TILE_WIDTH * Math.min(fontScale, MAX_FONT_SCALE),
+                },
                 isSelected && styles.selected,
               ]}
             >

@@ -13,9 +13,9 @@ import SignOutButton from './SignOutButton.js';
 
 const RestoreStatus = () => {
   const isOnline = useIsOnline();
-  const { error, retry } = useRestoreProgress();
+  const { error, isRetrying, retry } = useRestoreProgress();
 
-  if (!isOnline || error?.code === 'offline') {
+  if (!isOnline) {
     return (
       <ErrorState
         icon="cloud-offline-outline"
@@ -27,7 +27,7 @@ const RestoreStatus = () => {
     );
   }
 
-  if (error) {
+  if (error && !isRetrying) {
     return (
       <ErrorState
         title="Couldn’t open your account"

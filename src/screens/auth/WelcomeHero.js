@@ -9,7 +9,11 @@ import {
   useTheme,
 } from '../../theme/index.js';
 
-const TAGLINE_SENTENCES = ['Say the job.', 'Send the estimate.', 'Get paid.'];
+const TAGLINE_SENTENCES = [
+  'Say the job.',
+  'Send the estimate.',
+  'Get\u00A0paid.',
+];
 
 // Below this window height the full headline would push the form off screen.
 const MIN_HEADLINE_WINDOW_HEIGHT = 760;

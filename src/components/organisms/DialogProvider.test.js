@@ -1,0 +1,65 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { renderWithProviders } from '../../../test/support/renderWithProviders.js';
+import { useDialog } from '../../context/index.js';
+
+const renderDialogApi = () => {
+  let dialogApi;
+  const Consumer = () => {
+    dialogApi = useDialog();
+    return null;
+  };
+  renderWithProviders(<Consumer />);
+  return dialogApi;
+};
+
+const openDialog = (showDialog, dialogProps) => {
+  let result;
+  act(() => {
+    result = showDialog(dialogProps);
+  });
+  return result;
+};
+
+const pressButton = name =>
+  fireEvent.press(screen.getByRole('button', { name }));
+
+test.each([
+  ['Delete', true],
+  ['Cancel', false],
+])('pressing %s resolves confirm to %s', async (label, expected) => {
+  const { confirm } = renderDialogApi();
+  const result = openDialog(confirm, {
+    title: 'Delete it?',
+    confirmLabel: 'Delete',
+  });
+
+  pressButton(label);
+
+  expect(await result).toBe(expected);
+});
+
+test('choose resolves to the value of the pressed option', async () => {
+  const { choose } = renderDialogApi();
+  const result = openDialog(choose, {
+    title: 'Delete it?',
+    options: [
+      { label: 'Void', value: 'void' },
+      { label: 'Delete', value: 'delete' },
+    ],
+  });
+
+  pressButton('Delete');
+
+  expect(await result).toBe('delete');
+});
+
+test('a second dialog waits until the first is answered', () => {
+  const { showAlert } = renderDialogApi();
+  openDialog(showAlert, { title: 'First' });
+  openDialog(showAlert, { title: 'Second' });
+  expect(screen.queryByText('Second')).toBeNull();
+
+  pressButton('OK');
+
+  expect(screen.getByText('Second')).toBeOnTheScreen();
+});

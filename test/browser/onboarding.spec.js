@@ -1,0 +1,162 @@
+import { expect, test } from '../support/fixtures.js';
+import { createEmailAddress, getAdmin, waitUntil } from '../support/index.js';
+import { createSampleLogo } from '../support/sampleImages.js';
+
+const BUSINESS_NAME = 'Rivera Painting';
+
+const pressButton = (page, name) => page.getByRole('button', { name }).click();
+const getField = (page, name) => page.getByRole('textbox', { name });
+
+const signUp = async page => {
+  const email = createEmailAddress();
+  await getField(page, 'Email').fill(email);
+  await getField(page, 'Password').fill('first-password');
+  await pressButton(page, 'Continue');
+  await getField(page, 'Business name').waitFor();
+  return email;
+};
+
+const advanceToTradeStep = async page => {
+  await getField(page, 'Business name').fill(BUSINESS_NAME);
+  await pressButton(page, 'Next');
+  await page.getByText('Step 2 of 4').waitFor();
+};
+
+const advanceToMoneyStep = async page => {
+  await advanceToTradeStep(page);
+  await page.getByRole('radio', { name: 'Painting' }).click();
+  await pressButton(page, 'Next');
+  await page.getByText('Step 3 of 4').waitFor();
+};
+
+const finishFromMoneyStep = async page => {
+  await pressButton(page, 'Next');
+  await pressButton(page, 'Finish');
+};
+
+const readSyncedProfile = async email => {
+  const { auth, firestore } = getAdmin();
+  const { uid } = await auth.getUserByEmail(email);
+  const profileRef = firestore.doc(`users/${uid}/profile/profile`);
+  await waitUntil(async () => (await profileRef.get()).exists, {
+    description: 'the profile to sync',
+  });
+  return (await profileRef.get()).data();
+};
+
+test('the answers become the business profile', async ({ page }) => {
+  const email = await signUp(page);
+  await advanceToMoneyStep(page);
+  await pressButton(page, /^Currency/);
+  await page.getByRole('searchbox').fill('yen');
+  await page.getByRole('radio', { name: 'JPY' }).click();
+  await getField(page, 'Sales tax rate').fill('8.25');
+  await pressButton(page, 'Next');
+  await getField(page, 'Phone').fill('555 010 0199');
+  await getField(page, 'Address').fill('4 Mill Lane\nSpringfield');
+
+  await pressButton(page, 'Finish');
+
+  expect(await readSyncedProfile(email)).toMatchObject({
+    name: BUSINESS_NAME,
+    trade: 'painting',
+    currency: 'JPY',
+    taxRatePct: 8.25,
+    phone: '555 010 0199',
+    address: '4 Mill Lane\nSpringfield',
+    email,
+  });
+});
+
+test('a German phone suggests euros and VAT, and reads a decimal comma', async ({
+  openPhone,
+}) => {
+  const { page } = await openPhone({ locale: 'de-DE' });
+  const email = await signUp(page);
+  await advanceToMoneyStep(page);
+
+  await getField(page, 'VAT rate').fill('7,5');
+  await finishFromMoneyStep(page);
+
+  expect(await readSyncedProfile(email)).toMatchObject({
+    currency: 'EUR',
+    taxName: 'VAT',
+    taxRatePct: 7.5,
+  });
+});
+
+test('a chosen logo is saved with the profile', async ({ phone, page }) => {
+  const email = await signUp(page);
+  const { mimeType, base64 } = createSampleLogo();
+
+  await phone.chooseFiles(() => pressButton(page, 'Add your logo'), {
+    name: 'logo.png',
+    mimeType,
+    buffer: Buffer.from(base64, 'base64'),
+  });
+  await page.getByRole('button', { name: 'Remove logo' }).waitFor();
+  await advanceToMoneyStep(page);
+  await finishFromMoneyStep(page);
+
+  expect((await readSyncedProfile(email)).logoId).toEqual(expect.any(String));
+});
+
+test('a logo file that is no image gets a message', async ({ phone, page }) => {
+  await signUp(page);
+
+  await phone.chooseFiles(() => pressButton(page, 'Add your logo'), {
+    name: 'logo.png',
+    mimeType: 'image/png',
+    buffer: Buffer.from('plain text'),
+  });
+
+  await expect(page.getByRole('alert')).toContainText(/photo|image|picture/);
+});
+
+test('the business name is required', async ({ page }) => {
+  await signUp(page);
+
+  await pressButton(page, 'Next');
+
+  await expect(page.getByRole('alert')).toContainText('name');
+});
+
+test('the trade is required', async ({ page }) => {
+  await signUp(page);
+  await advanceToTradeStep(page);
+
+  await pressButton(page, 'Next');
+
+  await expect(page.getByRole('alert')).toHaveText('Choose your trade.');
+});
+
+test('a tax rate above 100 is refused', async ({ page }) => {
+  await signUp(page);
+  await advanceToMoneyStep(page);
+
+  await getField(page, 'Sales tax rate').fill('101');
+  await pressButton(page, 'Next');
+
+  await expect(page.getByRole('alert')).toContainText('100');
+});
+
+test('the step and the answers survive a restart', async ({ phone, page }) => {
+  await signUp(page);
+  await advanceToMoneyStep(page);
+  await getField(page, 'Sales tax rate').fill('8.25');
+  await waitUntil(
+    () =>
+      page.evaluate(async () => {
+        const { storage } = window.devPhone.services;
+        const values = await storage.getMany(await storage.getAllKeys());
+        return JSON.stringify(values).includes('8.25');
+      }),
+    { description: 'the typed rate to be stored' },
+  );
+
+  await phone.restart();
+
+  await expect(getField(page, 'Sales tax rate')).toHaveValue('8.25');
+  await pressButton(page, 'Back');
+  await expect(page.getByRole('radio', { name: 'Painting' })).toBeChecked();
+});
