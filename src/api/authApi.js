@@ -102,6 +102,12 @@ export const createAuthApi = firebaseAuth => {
     async setPassword(password) {
       const user = await getCurrentUser();
       await updatePassword(user, password).catch(throwApiError);
+      // A password change revokes earlier sign-ins, including this session's.
+      await signInWithEmailAndPassword(
+        firebaseAuth,
+        user.email,
+        password,
+      ).catch(throwApiError);
     },
 
     async refreshUser() {

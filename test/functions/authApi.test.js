@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { SYNC_FORMAT_VERSION } from '@chalkbill/core';
 import express from 'express';
 import { deleteApp, getApps, initializeApp } from 'firebase/app';
 import {
@@ -15,6 +16,7 @@ import { createEmailAddress, createUser } from '../support/users.js';
 import { waitForEmail } from '../support/inbox.js';
 import { waitUntil } from '../support/waitUntil.js';
 import { startHttpServer } from './support/httpServer.js';
+import { waitForNextSecond } from './support/waitForNextSecond.js';
 
 const PASSWORD = 'correct-password';
 
@@ -82,6 +84,19 @@ describe('against the emulators', () => {
     });
   });
 
+  test('the functions still accept the session after setPassword', async () => {
+    const email = createEmailAddress();
+    const code = await requestCode(email);
+    await auth.signInWithToken((await api.verifyCode({ email, code })).token);
+    await waitForNextSecond();
+
+    await auth.setPassword(PASSWORD);
+
+    expect(
+      await api.sync({ formatVersion: SYNC_FORMAT_VERSION, cursor: 0 }),
+    ).toMatchObject({ refusals: [] });
+  });
+
   test('subscribers learn that the address was confirmed', async () => {
     const email = createEmailAddress();
     await auth.signInOrCreateAccount(email, PASSWORD);
@@ -133,7 +148,10 @@ describe("against a production project's errors", () => {
     return createAuthApi(firebaseAuth);
   };
 
-  afterEach(() => server.close());
+  afterEach(() => {
+    jest.useRealTimers();
+    return server.close();
+  });
 
   test('INVALID_LOGIN_CREDENTIALS for an unknown address creates an account', async () => {
     const auth = await createAuthWithSignInError('INVALID_LOGIN_CREDENTIALS');
@@ -160,6 +178,8 @@ describe("against a production project's errors", () => {
   test('an unreachable server gives offline', async () => {
     const auth = await createAuthWithSignInError('INVALID_LOGIN_CREDENTIALS');
     await server.close();
+    // After a failed fetch, the SDK leaves its 30-second timer running.
+    jest.useFakeTimers({ advanceTimers: true });
 
     await expect(
       auth.signInOrCreateAccount(createEmailAddress(), PASSWORD),

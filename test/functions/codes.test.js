@@ -4,7 +4,6 @@ import { hashKey } from '../../functions/lib/hash.js';
 import { RATE_LIMITS } from '../../functions/lib/rateLimits.js';
 import { signInUser } from '../support/stack.js';
 import { createEmailAddress, createUser } from '../support/users.js';
-import { waitUntil } from '../support/waitUntil.js';
 import {
   createCallerAddress,
   getOutcome,
@@ -16,6 +15,7 @@ import {
   readEmailedCode,
   readStoredDocument,
 } from './support/owners.js';
+import { waitForNextSecond } from './support/waitForNextSecond.js';
 
 let host;
 let email;
@@ -175,8 +175,7 @@ describe('the first code sign-in to an unverified account', () => {
       providerToLink: { providerId: 'google.com', uid: owner.uid },
     });
     authTime = (await auth.verifyIdToken(owner.idToken)).auth_time;
-    // Revocation has a resolution of one second.
-    await waitUntil(() => Date.now() >= (authTime + 1) * 1000);
+    await waitForNextSecond();
     result = await signInByCode(owner.email);
   });
 
@@ -220,6 +219,7 @@ describe('confirmEmail', () => {
 
   test('keeps the password and session through a later code sign-in', async () => {
     const user = await createUser();
+    await waitForNextSecond();
     await confirmEmail(user, await requestCode(user.email));
 
     await signInByCode(user.email);
