@@ -45,9 +45,10 @@ const NOT_IN_HERMES = 'Hermes does not implement this.';
 const HERMES_RULES = {
   'no-restricted-globals': [
     'error',
-    ...['structuredClone', 'TextDecoder', 'crypto', 'Iterator', 'Buffer'].map(
-      name => ({ name, message: NOT_IN_HERMES }),
-    ),
+    ...['structuredClone', 'crypto', 'Iterator', 'Buffer'].map(name => ({
+      name,
+      message: NOT_IN_HERMES,
+    })),
   ],
   'no-restricted-properties': [
     'error',
@@ -85,7 +86,7 @@ module.exports = {
   extends: ['eslint:recommended', '@react-native'],
   plugins: ['import'],
   env: { es2022: true },
-  globals: { TextEncoder: 'readonly' },
+  globals: { TextDecoder: 'readonly', TextEncoder: 'readonly' },
   ignorePatterns: [
     '!.eslintrc.js',
     '!.prettierrc.js',

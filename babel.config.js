@@ -1,8 +1,29 @@
-module.exports = {
+const path = require('node:path');
+
+const RELEASE_ENTRY = path.join(__dirname, 'index.js');
+
+// A missing or blank setting fails the build with its name.
+const inlineReleaseSettings = {
+  test: fileName => fileName === RELEASE_ENTRY,
+  plugins: [
+    [
+      'module:react-native-dotenv',
+      {
+        path: path.join(__dirname, '.env.release'),
+        allowUndefined: false,
+        quiet: true,
+      },
+    ],
+  ],
+};
+
+module.exports = api => ({
   presets: ['module:@react-native/babel-preset'],
   plugins: [
     // zod 4 uses `export * as`, which the React Native preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
-};
+  // Jest mocks '@env'.
+  overrides: api.env('test') ? [] : [inlineReleaseSettings],
+});

@@ -1,3 +1,12 @@
-const { getDefaultConfig } = require('@react-native/metro-config');
+const path = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+// Generated directories. dist/ holds second copies of the workspace packages.
+const IGNORED_DIRECTORIES = ['dist', 'tmp', '.dev-data'];
+
+const toDirectoryPattern = name =>
+  new RegExp(`^${path.join(__dirname, name, path.sep).replace(/\W/g, '\\$&')}`);
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: { blockList: IGNORED_DIRECTORIES.map(toDirectoryPattern) },
+});

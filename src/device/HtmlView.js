@@ -1,0 +1,45 @@
+import { useReducer } from 'react';
+import { StyleSheet } from 'react-native';
+import { WebView } from 'react-native-webview';
+
+// A URL outside this list is opened in the browser instead of being blocked.
+const ALL_ORIGINS = ['*'];
+
+const isInlineDocument = request => request.url === 'about:blank';
+
+/** Shows self-contained HTML, with no scripts and no navigation. */
+const HtmlView = ({
+  html,
+  accessibilityLabel,
+  style,
+  scrollEnabled = true,
+}) => {
+  // The view stays blank after the system ends its content process.
+  const [mountCount, remount] = useReducer(count => count + 1, 0);
+
+  return (
+    <WebView
+      key={mountCount}
+      source={{ html }}
+      accessibilityLabel={accessibilityLabel}
+      originWhitelist={ALL_ORIGINS}
+      onShouldStartLoadWithRequest={isInlineDocument}
+      javaScriptEnabled={false}
+      dataDetectorTypes={['none']}
+      allowsLinkPreview={false}
+      textZoom={100}
+      onContentProcessDidTerminate={remount}
+      onRenderProcessGone={remount}
+      containerStyle={[style, !scrollEnabled && styles.inert]}
+      style={styles.webView}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  // The library's scrollEnabled prop has no effect on Android.
+  inert: { pointerEvents: 'none' },
+  webView: { backgroundColor: 'transparent' },
+});
+
+export default HtmlView;
