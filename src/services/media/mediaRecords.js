@@ -28,7 +28,7 @@ const getLogoTargets = image => {
       mimeType,
       maxDimension: isBanner ? 320 : 128,
       quality: 0.7,
-      maxBase64Length: 16000,
+      maxBase64Length: 9000,
     },
   };
 };
