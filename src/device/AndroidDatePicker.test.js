@@ -2,10 +2,6 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { render } from '@testing-library/react-native';
 import AndroidDatePicker from './AndroidDatePicker.js';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  DateTimePickerAndroid: { dismiss: jest.fn(), open: jest.fn() },
-}));
-
 const props = {
   value: '2027-03-01',
   onChange: jest.fn(),

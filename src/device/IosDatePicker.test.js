@@ -1,8 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import IosDatePicker from './IosDatePicker.js';
 
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
-
 const props = {
   value: '2027-03-01',
   onChange: jest.fn(),

@@ -22,6 +22,12 @@ jest.mock('@react-native-async-storage/async-storage', () => ({
     require('../support/memoryStorage.js').createMemoryStorage(),
 }));
 
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { dismiss: jest.fn(), open: jest.fn() },
+}));
+
 jest.mock('@react-native-community/netinfo', () => ({
   addEventListener: jest.fn(() => jest.fn()),
   configure: jest.fn(),
