@@ -1,0 +1,63 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { StyleSheet } from 'react-native';
+import { Button, FormTextField } from '../../components/index.js';
+import { useQuickClientForm } from '../../hooks/useQuickClientForm.js';
+import { spacing } from '../../theme/index.js';
+
+const QuickClientForm = ({ name, onCreated, onBack }) => {
+  const { control, isSaving, submitClient } = useQuickClientForm({
+    name,
+    onCreated,
+  });
+
+  return (
+    <BottomSheetScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.form}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name"
+        icon="person-outline"
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="email"
+        label="Email"
+        icon="mail-outline"
+        placeholder="Optional"
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <FormTextField
+        control={control}
+        name="phone"
+        label="Phone"
+        icon="call-outline"
+        placeholder="Optional"
+        inputMode="tel"
+      />
+      <FormTextField
+        control={control}
+        name="address"
+        label="Address"
+        placeholder="Optional"
+        multiline
+        autoCapitalize="words"
+      />
+      <Button label="Add client" loading={isSaving} onPress={submitClient} />
+      {onBack && (
+        <Button label="Back to clients" variant="ghost" onPress={onBack} />
+      )}
+    </BottomSheetScrollView>
+  );
+};
+
+const styles = StyleSheet.create({
+  form: { gap: spacing.lg, padding: spacing.gutter },
+});
+
+export default QuickClientForm;
