@@ -20,3 +20,7 @@ export {
   AUDIO_EXTENSIONS,
   transcribeRequestSchema,
 } from './transcribeRequest.js';
+export {
+  MAX_RECEIPT_LENGTH,
+  verifyPurchaseRequestSchema,
+} from './verifyPurchaseRequest.js';

@@ -11,6 +11,7 @@ import {
   createSecureStore,
 } from '../../src/device/index.js';
 import { FIREBASE_OPTIONS, getUrls } from '../addresses.js';
+import { createBillingClient } from './billingClient.js';
 import { modelName, portOffset } from './stack.json';
 
 const urls = getUrls(portOffset);
@@ -27,6 +28,7 @@ const services = {
   ...device,
   auth,
   api,
+  billingClient: createBillingClient(),
   mediaStore: createMediaStore('local-media'),
   settings: {
     functionsOrigin: urls.functionsBase,

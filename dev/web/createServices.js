@@ -4,6 +4,7 @@ import { createFirebaseServices } from '../../src/api/index.js';
 import { FIREBASE_OPTIONS } from '../addresses.js';
 import { postJson } from '../http/postJson.js';
 import { modelName, urls } from './stack.js';
+import { createBillingClient } from './standIns/billingClient.js';
 import { blockInAirplaneMode, connectivity } from './standIns/connectivity.js';
 import DatePicker from './standIns/DatePicker.js';
 import { filePicker } from './standIns/filePicker.js';
@@ -37,6 +38,7 @@ export const createServices = () => {
     api,
     storage: createAsyncStorage('chalkbill'),
     pdfPrinter: { printHtml: job => postJson(`${urls.printer}/print`, job) },
+    billingClient: createBillingClient(),
     connectivity,
     filePicker,
     files,

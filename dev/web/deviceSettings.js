@@ -1,6 +1,10 @@
 // Switches of the simulated phone. They live in localStorage, so they survive
 // an app restart and the dev panel shares them with the framed app.
-const DEFAULTS = { airplaneMode: false, shareResult: 'shared' };
+const DEFAULTS = {
+  airplaneMode: false,
+  purchaseOutcome: 'succeed',
+  shareResult: 'shared',
+};
 
 const toKey = name => `device.${name}`;
 

@@ -20,6 +20,8 @@ const MESSAGES = {
   'photo-failed':
     "Couldn't get that photo. If it's stored online, connect and try again.",
   'playback-failed': "Couldn't play that recording.",
+  'purchase-failed':
+    "The store couldn't complete the purchase. Check your payment method there and try again.",
   'recording-failed':
     "Couldn't record. Check that no call or other app is using the microphone.",
   'recording-lost': 'Nothing was recorded. Please try again.',
@@ -27,6 +29,8 @@ const MESSAGES = {
   'settings-unavailable':
     "Couldn't open Settings. Open it from your home screen.",
   'share-failed': "Couldn't open the share sheet. Please try again.",
+  'store-unavailable':
+    "Couldn't reach the store. Check your connection and that you're signed in to it.",
 };
 
 export const createDeviceError = (code, cause) =>

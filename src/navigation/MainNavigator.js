@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ROUTES } from '../config/routes.js';
 import ConfirmEmailScreen from '../screens/auth/ConfirmEmailScreen.js';
+import PaywallScreen from '../screens/billing/PaywallScreen.js';
 import TabNavigator from './TabNavigator.js';
 import { useStackOptions } from './useStackOptions.js';
 
@@ -17,6 +18,7 @@ const MainNavigator = () => {
           name={ROUTES.ConfirmEmail}
           component={ConfirmEmailScreen}
         />
+        <Stack.Screen name={ROUTES.Paywall} component={PaywallScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

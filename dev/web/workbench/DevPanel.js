@@ -10,6 +10,13 @@ const SHARE_RESULTS = {
   unknown: "Can't tell",
 };
 
+const PURCHASE_OUTCOMES = {
+  succeed: 'Succeeds',
+  cancel: 'Is cancelled',
+  fail: 'Fails',
+  pending: 'Stays pending',
+};
+
 const DevPanel = ({ onDemoSignIn, onRestart }) => {
   const [isAirplaneMode, setAirplaneMode] = useDeviceSetting('airplaneMode');
   const [signInError, setSignInError] = useState(null);
@@ -73,6 +80,11 @@ const DevPanel = ({ onDemoSignIn, onRestart }) => {
           name="shareResult"
           label="Share sheet"
           options={SHARE_RESULTS}
+        />
+        <DeviceSettingSelect
+          name="purchaseOutcome"
+          label="Purchase"
+          options={PURCHASE_OUTCOMES}
         />
         <button onClick={onRestart}>Restart the app</button>
       </section>
