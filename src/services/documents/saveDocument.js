@@ -22,6 +22,7 @@ import {
   getEditorInputKey,
   getUnsavedInputName,
 } from '../records/index.js';
+import { listSendingLocalNames } from '../sending/localNames.js';
 import { removeUnusedAttachments } from './attachments.js';
 import { loadLiveDocument, readDocumentContext } from './documentContext.js';
 
@@ -127,5 +128,8 @@ export const updateDocument = (id, changes) =>
 export const deleteDocument = id =>
   editDocument(id, transaction => {
     transaction.setLocal(getUnsavedInputName(getEditorInputKey(id)), null);
+    listSendingLocalNames(id)
+      .filter(name => transaction.getLocal(name) !== null)
+      .forEach(name => transaction.setLocal(name, null));
     return transaction.deleteRecord('documents', id);
   });

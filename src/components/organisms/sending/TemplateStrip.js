@@ -1,0 +1,113 @@
+import { renderTemplateThumbnail, templates } from '@chalkbill/core';
+import { useRef } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+import { createThemedStyles, radii, spacing } from '../../../theme/index.js';
+import Icon from '../../atoms/Icon.js';
+import Text from '../../atoms/Text.js';
+import Touchable from '../../atoms/Touchable.js';
+
+const THUMBNAIL_SIZE = { width: 60, height: 84 };
+const COMPACT_THUMBNAIL_SIZE = { width: 35, height: 49 };
+const COMPACT_WINDOW_HEIGHT = 700;
+
+const TemplateStrip = ({ value, brandColor, isTemplateLocked, onChange }) => {
+  const styles = useStyles();
+  const window = useWindowDimensions();
+  const scrollRef = useRef(null);
+  const size =
+    window.height < COMPACT_WINDOW_HEIGHT
+      ? COMPACT_THUMBNAIL_SIZE
+      : THUMBNAIL_SIZE;
+
+  const handleOptionLayout = (id, { x, width }) => {
+    if (id === value) {
+      const centeredOffset = x - (window.width - width) / 2;
+      scrollRef.current?.scrollTo({
+        x: Math.max(centeredOffset, 0),
+        animated: false,
+      });
+    }
+  };
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      role="radiogroup"
+      aria-label="Template"
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.content}
+    >
+      {templates.map(({ id, name }) => {
+        const isSelected = id === value;
+        const isLocked = isTemplateLocked(id);
+
+        return (
+          <Touchable
+            key={id}
+            role="radio"
+            label={isLocked ? `${name}, locked` : name}
+            aria-checked={isSelected}
+            onLayout={event => handleOptionLayout(id, event.nativeEvent.layout)}
+            onPress={() => onChange(id)}
+            style={styles.option}
+          >
+            <View
+              aria-hidden
+              style={[styles.ring, isSelected && styles.selectedRing]}
+            >
+              <View style={styles.thumbnail}>
+                <SvgXml
+                  xml={renderTemplateThumbnail(id, { brandColor })}
+                  {...size}
+                />
+              </View>
+              {isLocked && (
+                <View style={styles.lock}>
+                  <Icon name="lock-closed" size={12} color="onPrimary" />
+                </View>
+              )}
+            </View>
+            <Text
+              variant="tag"
+              color={isSelected ? 'primaryText' : 'textSecondary'}
+            >
+              {name}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+};
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.gutter },
+  content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+  option: { alignItems: 'center', gap: 2 },
+  ring: {
+    padding: 2,
+    borderRadius: radii.small,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  selectedRing: { borderColor: colors.primary },
+  thumbnail: {
+    overflow: 'hidden',
+    borderRadius: 4,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  lock: {
+    position: 'absolute',
+    end: -2,
+    bottom: -2,
+    padding: 5,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+  },
+}));
+
+export default TemplateStrip;
