@@ -1,17 +1,20 @@
 import * as logger from 'firebase-functions/logger';
 
+import { createAppStoreNotifications } from './appStoreNotifications.js';
 import { confirmEmail } from './confirmEmail.js';
 import { deleteAccount } from './deleteAccount.js';
 import { createFinishAccountDeletions } from './finishAccountDeletions.js';
 import { generateDocument } from './generateDocument.js';
 import { createCallable } from './lib/callable.js';
 import { createPages } from './pages/index.js';
+import { createPlayNotifications } from './playNotifications.js';
 import { requestCode } from './requestCode.js';
 import { reviseDocument } from './reviseDocument.js';
 import { sendDocument } from './sendDocument.js';
 import { sync } from './sync/index.js';
 import { transcribe } from './transcribe.js';
 import { verifyCode } from './verifyCode.js';
+import { verifyPurchase } from './verifyPurchase.js';
 
 const REGION = 'us-central1';
 
@@ -25,6 +28,7 @@ const CALLABLES = {
   sync,
   transcribe,
   verifyCode,
+  verifyPurchase,
 };
 
 /**
@@ -47,10 +51,18 @@ export const createFunctions = (entryServices, { secrets = {} } = {}) => {
 
   return {
     ...Object.fromEntries(callables),
+    appStoreNotifications: createAppStoreNotifications(
+      services,
+      getOptions('appStoreNotifications'),
+    ),
     finishAccountDeletions: createFinishAccountDeletions(
       services,
       getOptions('finishAccountDeletions'),
     ),
     pages: createPages(services, getOptions('pages')),
+    playNotifications: createPlayNotifications(
+      services,
+      getOptions('playNotifications'),
+    ),
   };
 };

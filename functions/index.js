@@ -4,9 +4,14 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { defineSecret, defineString, select } from 'firebase-functions/params';
 
+import { createAppStoreVerifier } from './clients/appStoreVerifier.js';
 import { createDraftingModel } from './clients/draftingModel.js';
 import { createMailer } from './clients/mailer.js';
 import { createOpenAiEndpoint } from './clients/openAiEndpoint.js';
+import {
+  createPlayVerifier,
+  createServiceAccountAuth,
+} from './clients/playVerifier.js';
 import { createTranscriber } from './clients/transcriber.js';
 import { createFunctions } from './createFunctions.js';
 import { requireSetting, requireSettings } from './lib/settings.js';
@@ -42,6 +47,9 @@ const operator = {
   mailProviderName: defineString('MAIL_PROVIDER_NAME'),
 };
 
+const appleAppId = defineString('APPLE_APP_ID');
+const appleRootCertificates = defineString('APPLE_ROOT_CERTIFICATES');
+
 const codeHashKey = defineSecret('CODE_HASH_KEY');
 
 const secrets = {
@@ -67,6 +75,16 @@ const services = {
   transcriber: createTranscriber(
     createOpenAiEndpoint(() => requireSettings(transcription)),
   ),
+  purchaseVerifiers: {
+    appStore: createAppStoreVerifier(() => ({
+      appAppleId: Number(requireSetting(appleAppId)),
+      rootCertificates: requireSetting(appleRootCertificates)
+        .split(',')
+        .map(certificate => Buffer.from(certificate, 'base64')),
+      shouldCheckRevocation: true,
+    })),
+    playStore: createPlayVerifier({ createAuth: createServiceAccountAuth }),
+  },
   settings: {
     getOperator: () => requireSettings(operator),
     getHashKey: () => requireSetting(codeHashKey),
@@ -74,15 +92,18 @@ const services = {
 };
 
 export const {
+  appStoreNotifications,
   confirmEmail,
   deleteAccount,
   finishAccountDeletions,
   generateDocument,
   pages,
+  playNotifications,
   requestCode,
   reviseDocument,
   sendDocument,
   sync,
   transcribe,
   verifyCode,
+  verifyPurchase,
 } = createFunctions(services, { secrets });

@@ -8,7 +8,13 @@ import { createFunctions } from './createFunctions.js';
 import * as releaseFunctions from './index.js';
 import { requireSetting } from './lib/settings.js';
 
-// Loading either one with the entry would add it to every function's cold start.
+// Loading any of these with the entry would add it to every function's cold start.
+jest.mock('@apple/app-store-server-library', () => {
+  throw new Error('The App Store library must be imported on first use.');
+});
+jest.mock('@googleapis/androidpublisher', () => {
+  throw new Error('The Play library must be imported on first use.');
+});
 jest.mock('nodemailer', () => {
   throw new Error('nodemailer must be imported on first use.');
 });

@@ -5,6 +5,8 @@ import { createMailer } from '../../functions/clients/mailer.js';
 import { createOpenAiEndpoint } from '../../functions/clients/openAiEndpoint.js';
 import { createTranscriber } from '../../functions/clients/transcriber.js';
 import { getPorts, getUrls, HOST } from '../addresses.js';
+import { localVerifier } from '../billing/localVerifier.js';
+import { LOCAL_STORE } from '../billing/receipts.js';
 
 const OPERATOR = {
   name: 'Chalkbill development',
@@ -35,6 +37,7 @@ export const createDevServices = ({ portOffset, models = {} }) => {
     })),
     draftingModel: createDraftingModel(createEndpoint(models.drafting)),
     transcriber: createTranscriber(createEndpoint(models.transcription)),
+    purchaseVerifiers: { [LOCAL_STORE]: localVerifier },
     settings: {
       getOperator: () => OPERATOR,
       getHashKey: () => 'development-hash-key',

@@ -1,4 +1,4 @@
-import { UserFacingError } from '@chalkbill/core';
+import { getAccountToken, UserFacingError } from '@chalkbill/core';
 import { GrpcStatus } from 'firebase-admin/firestore';
 
 import { runTransaction } from './transactions.js';
@@ -7,7 +7,10 @@ import { runTransaction } from './transactions.js';
 export const getUserRef = (firestore, uid) =>
   firestore.collection('users').doc(uid);
 
-/** The server-written marker: `{status: 'active' | 'deleting' | 'deleted'}`. */
+/**
+ * The server-written marker: `{status: 'active' | 'deleting' | 'deleted'}`. While
+ * active it also holds the `accountToken` by which the stores name the account.
+ */
 export const getMarkerRef = (firestore, uid) =>
   firestore.collection('accounts').doc(uid);
 
@@ -23,7 +26,10 @@ export const ensureMarker = async ({ firestore }, uid) => {
   }
   try {
     // create() cannot overwrite the marker of a concurrent deletion.
-    await markerRef.create({ status: 'active' });
+    await markerRef.create({
+      status: 'active',
+      accountToken: getAccountToken(uid),
+    });
     return 'active';
   } catch (error) {
     if (error.code !== GrpcStatus.ALREADY_EXISTS) {

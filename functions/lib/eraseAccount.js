@@ -1,3 +1,4 @@
+import { releasePurchases } from '../billing/purchaseRecords.js';
 import { getMarkerRef, getUserRef } from './accounts.js';
 import { DAY_MS } from './durations.js';
 import { deleteUserIfExists } from './users.js';
@@ -12,11 +13,7 @@ export const eraseAccount = async ({ firestore, auth, now }, uid) => {
   await markerRef.set({ status: 'deleting' });
 
   await firestore.recursiveDelete(getUserRef(firestore, uid));
-  const purchases = await firestore
-    .collection('purchases')
-    .where('userId', '==', uid)
-    .get();
-  await Promise.all(purchases.docs.map(purchase => purchase.ref.delete()));
+  await releasePurchases({ firestore, now }, uid);
 
   // After the records, so that the owner's token can retry an interrupted run.
   await deleteUserIfExists(auth, uid);

@@ -47,7 +47,7 @@ export const privacyPage = {
   <li>Your books stay until you delete them. Deleting a document erases its client, items and notes. Its number and its history of sends and payments stay until you delete your account, so that your phones agree.</li>
   <li>The result of an AI draft or a send expires after ${RECEIPT_RETENTION_DAYS} days. We keep it so that a retry costs you nothing.</li>
   <li>Codes expire after ${CODE_LIFETIME_MINUTES} minutes and request counts after a day. Expired records are usually erased within another day.</li>
-  <li>Deleting your account erases your books and your sign-in straight away. A note that the account was deleted, with no personal details, expires after a day.</li>
+  <li>Deleting your account erases your books and your sign-in straight away. A note that the account was deleted, with no personal details, expires after a day. A subscription's plan, dates and store reference stay, no longer linked to you, for 400 days after the store last reports on it, so that a refunded purchase can't be used again.</li>
 </ul>
 
 <h2>Your choices</h2>

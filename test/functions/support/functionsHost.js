@@ -43,7 +43,10 @@ const createApp = functions => {
  * mail faults, move the clock and read the logs, and it starts no process for
  * each concurrent call. `timeoutMs` is the mail and model clients' deadline.
  */
-export const startFunctionsHost = async ({ timeoutMs = 5000 } = {}) => {
+export const startFunctionsHost = async ({
+  timeoutMs = 5000,
+  ...serviceOverrides
+} = {}) => {
   getAdmin();
   const mail = await startMailServer();
   const endpoint = createOpenAiEndpoint(
@@ -74,6 +77,7 @@ export const startFunctionsHost = async ({ timeoutMs = 5000 } = {}) => {
       error: appendLogEntry,
     },
     now: () => time,
+    ...serviceOverrides,
   };
   const functions = createFunctions(services);
   const server = await startHttpServer(createApp(functions));
