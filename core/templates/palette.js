@@ -1,6 +1,6 @@
 import { darken, getContrast, mix, toHex } from 'color2k';
 
-const DEFAULT_BRAND_COLOR = '#1f3a5f';
+export const DEFAULT_BRAND_COLOR = '#1f3a5f';
 const HEX_COLOR = /^#([0-9a-f]{3}){1,2}$/i;
 const MIN_TEXT_CONTRAST = 4.5;
 const MIN_FILL_CONTRAST = 1.25;

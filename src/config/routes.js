@@ -7,6 +7,13 @@ export const ROUTES = Object.freeze({
   Documents: 'Documents',
   Clients: 'Clients',
   Settings: 'Settings',
+  BusinessSettings: 'BusinessSettings',
+  TaxSettings: 'TaxSettings',
+  PaymentSettings: 'PaymentSettings',
+  NumberingSettings: 'NumberingSettings',
+  LegalSettings: 'LegalSettings',
+  StyleSettings: 'StyleSettings',
+  DeleteAccount: 'DeleteAccount',
   NewDocument: 'NewDocument', // {type?, clientId?}
   Editor: 'Editor',
   DocumentDetail: 'DocumentDetail', // {documentId}

@@ -25,7 +25,7 @@ export const usePermission = name => {
   return {
     isDenied: status === 'denied',
     isUsable: status === 'granted' || status === 'undetermined',
-    refreshStatus: () => refetch(),
+    refreshStatus: async () => (await refetch()).data,
     openSettings: () => permissions.openSettings().catch(showError),
   };
 };

@@ -2,6 +2,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ROUTES } from '../config/routes.js';
 import ConfirmEmailScreen from '../screens/auth/ConfirmEmailScreen.js';
 import PaywallScreen from '../screens/billing/PaywallScreen.js';
+import NewDocumentScreen from '../screens/capture/NewDocumentScreen.js';
+import BusinessSettingsScreen from '../screens/settings/BusinessSettingsScreen.js';
+import DeleteAccountScreen from '../screens/settings/DeleteAccountScreen.js';
+import LegalSettingsScreen from '../screens/settings/LegalSettingsScreen.js';
+import NumberingSettingsScreen from '../screens/settings/NumberingSettingsScreen.js';
+import PaymentSettingsScreen from '../screens/settings/PaymentSettingsScreen.js';
+import StyleSettingsScreen from '../screens/settings/StyleSettingsScreen.js';
+import TaxSettingsScreen from '../screens/settings/TaxSettingsScreen.js';
 import TabNavigator from './TabNavigator.js';
 import { useStackOptions } from './useStackOptions.js';
 
@@ -13,7 +21,33 @@ const MainNavigator = () => {
   return (
     <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name={ROUTES.Tabs} component={TabNavigator} />
+      <Stack.Screen
+        name={ROUTES.BusinessSettings}
+        component={BusinessSettingsScreen}
+      />
+      <Stack.Screen
+        name={ROUTES.DeleteAccount}
+        component={DeleteAccountScreen}
+      />
+      <Stack.Screen
+        name={ROUTES.LegalSettings}
+        component={LegalSettingsScreen}
+      />
+      <Stack.Screen
+        name={ROUTES.NumberingSettings}
+        component={NumberingSettingsScreen}
+      />
+      <Stack.Screen
+        name={ROUTES.PaymentSettings}
+        component={PaymentSettingsScreen}
+      />
+      <Stack.Screen
+        name={ROUTES.StyleSettings}
+        component={StyleSettingsScreen}
+      />
+      <Stack.Screen name={ROUTES.TaxSettings} component={TaxSettingsScreen} />
       <Stack.Group screenOptions={slideUpOptions}>
+        <Stack.Screen name={ROUTES.NewDocument} component={NewDocumentScreen} />
         <Stack.Screen
           name={ROUTES.ConfirmEmail}
           component={ConfirmEmailScreen}

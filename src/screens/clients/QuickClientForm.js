@@ -9,6 +9,8 @@ const QuickClientForm = ({ name, onCreated, onBack }) => {
     name,
     onCreated,
   });
+  // Autofill would offer the owner's own details.
+  const fieldProps = { control, autoComplete: 'off' };
 
   return (
     <BottomSheetScrollView
@@ -16,14 +18,14 @@ const QuickClientForm = ({ name, onCreated, onBack }) => {
       contentContainerStyle={styles.form}
     >
       <FormTextField
-        control={control}
+        {...fieldProps}
         name="name"
         label="Name"
         icon="person-outline"
         autoCapitalize="words"
       />
       <FormTextField
-        control={control}
+        {...fieldProps}
         name="email"
         label="Email"
         icon="mail-outline"
@@ -33,7 +35,7 @@ const QuickClientForm = ({ name, onCreated, onBack }) => {
         autoCorrect={false}
       />
       <FormTextField
-        control={control}
+        {...fieldProps}
         name="phone"
         label="Phone"
         icon="call-outline"
@@ -41,7 +43,7 @@ const QuickClientForm = ({ name, onCreated, onBack }) => {
         inputMode="tel"
       />
       <FormTextField
-        control={control}
+        {...fieldProps}
         name="address"
         label="Address"
         placeholder="Optional"

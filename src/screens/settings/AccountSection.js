@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { ListGroup, SettingRow } from '../../components/index.js';
+import { ROUTES } from '../../config/routes.js';
+import { useLegalPages } from '../../hooks/useLegalPages.js';
+import { useSignOut } from '../../hooks/useSignOut.js';
+import SettingsSection from './SettingsSection.js';
+
+const AccountSection = ({ email }) => {
+  const { navigate } = useNavigation();
+  const { openLegalPage } = useLegalPages();
+  const { requestSignOut } = useSignOut();
+
+  return (
+    <SettingsSection title="Account">
+      <ListGroup>
+        <SettingRow
+          role="link"
+          icon="document-text-outline"
+          tone="neutral"
+          label="Terms of use"
+          onPress={() => openLegalPage('terms')}
+        />
+        <SettingRow
+          role="link"
+          icon="shield-checkmark-outline"
+          tone="neutral"
+          label="Privacy policy"
+          onPress={() => openLegalPage('privacy')}
+        />
+        <SettingRow
+          icon="log-out-outline"
+          tone="neutral"
+          label="Sign out"
+          subtitle={email}
+          onPress={requestSignOut}
+        />
+        <SettingRow
+          icon="trash-outline"
+          tone="danger"
+          label="Delete account"
+          onPress={() => navigate(ROUTES.DeleteAccount)}
+        />
+      </ListGroup>
+    </SettingsSection>
+  );
+};
+
+export default AccountSection;

@@ -1,0 +1,66 @@
+import { getRegionSuggestions } from '@chalkbill/core';
+import { FormTextField } from '../../components/index.js';
+import FieldRow from '../../components/organisms/editor/FieldRow.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { useProfileForm } from '../../hooks/useProfileForm.js';
+import BusinessIdFields from './BusinessIdFields.js';
+import ProfileFormPage from './ProfileFormPage.js';
+import SettingsSection from './SettingsSection.js';
+
+const FIELD_NAMES = [
+  'businessIds',
+  'estimateTitle',
+  'invoiceTitle',
+  'legalNote',
+];
+
+const LegalSettingsScreen = () => {
+  const form = useProfileForm(FIELD_NAMES);
+  const { control } = form;
+  const suggestions = getRegionSuggestions(useFormatters().region);
+
+  return (
+    <ProfileFormPage
+      title="Legal details"
+      intro="What your country asks you to print. The suggestions follow this phone’s region."
+      form={form}
+    >
+      <SettingsSection title="Business numbers">
+        <BusinessIdFields
+          control={control}
+          suggestedLabels={suggestions.businessIdLabels}
+        />
+      </SettingsSection>
+      <SettingsSection title="Wording">
+        <FieldRow minWidths={[130, 130]}>
+          <FormTextField
+            control={control}
+            name="estimateTitle"
+            label="Estimate title"
+            placeholder="Estimate"
+            hint={`Usually “${suggestions.estimateTitle}”`}
+            autoCapitalize="words"
+          />
+          <FormTextField
+            control={control}
+            name="invoiceTitle"
+            label="Invoice title"
+            placeholder="Invoice"
+            hint={`Usually “${suggestions.invoiceTitle}”`}
+            autoCapitalize="words"
+          />
+        </FieldRow>
+        <FormTextField
+          control={control}
+          name="legalNote"
+          label="Legal note"
+          placeholder="A tax exemption, your registered office, a licensing notice"
+          hint="Printed on every document."
+          multiline
+        />
+      </SettingsSection>
+    </ProfileFormPage>
+  );
+};
+
+export default LegalSettingsScreen;

@@ -1,0 +1,17 @@
+import { StyleSheet, View } from 'react-native';
+import { SectionHeader } from '../../components/index.js';
+import { spacing } from '../../theme/index.js';
+
+const SettingsSection = ({ title, children }) => (
+  <View style={styles.section}>
+    <SectionHeader title={title} variant="eyebrow" />
+    <View style={styles.content}>{children}</View>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
+  content: { gap: spacing.lg },
+});
+
+export default SettingsSection;

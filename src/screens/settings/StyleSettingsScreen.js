@@ -1,0 +1,65 @@
+import { getRegionSuggestions, getTemplate } from '@chalkbill/core';
+import { useController, useWatch } from 'react-hook-form';
+import { FormField, SegmentedControl } from '../../components/index.js';
+import TemplateStrip from '../../components/organisms/sending/TemplateStrip.js';
+import { getPageFormatOption } from '../../config/pageFormats.js';
+import { useExportGate } from '../../hooks/useExportGate.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { usePaidGate } from '../../hooks/usePaidGate.js';
+import { useProfileForm } from '../../hooks/useProfileForm.js';
+import BrandColorField from './BrandColorField.js';
+import ProfileFormPage from './ProfileFormPage.js';
+import SettingsSection from './SettingsSection.js';
+
+const FIELD_NAMES = ['defaultTemplateId', 'brandColor', 'paperFormat'];
+const PAPER_OPTIONS = ['letter', 'a4'].map(getPageFormatOption);
+
+const StyleSettingsScreen = () => {
+  const { region } = useFormatters();
+  const { isTemplateLocked } = useExportGate();
+  const { ensureAccess } = usePaidGate();
+  const form = useProfileForm(FIELD_NAMES, {
+    confirmChanges: ({ defaultTemplateId }) =>
+      defaultTemplateId && getTemplate(defaultTemplateId).premium
+        ? ensureAccess('template')
+        : true,
+  });
+  const { control } = form;
+  const brandColor = useWatch({ control, name: 'brandColor' });
+  const { field: paperField } = useController({ control, name: 'paperFormat' });
+
+  return (
+    <ProfileFormPage
+      title="Document style"
+      intro="How new estimates and invoices look."
+      form={form}
+    >
+      <SettingsSection title="Template">
+        <FormField
+          control={control}
+          name="defaultTemplateId"
+          component={TemplateStrip}
+          brandColor={brandColor}
+          isTemplateLocked={isTemplateLocked}
+        />
+      </SettingsSection>
+      <SettingsSection title="Brand color">
+        <FormField
+          control={control}
+          name="brandColor"
+          component={BrandColorField}
+        />
+      </SettingsSection>
+      <SettingsSection title="Paper">
+        <SegmentedControl
+          label="Paper"
+          options={PAPER_OPTIONS}
+          value={paperField.value ?? getRegionSuggestions(region).paperFormat}
+          onChange={paperField.onChange}
+        />
+      </SettingsSection>
+    </ProfileFormPage>
+  );
+};
+
+export default StyleSettingsScreen;
