@@ -27,7 +27,8 @@ const listAffectedEntries = async (recordCache, collection) => {
     .filter(entry => entry.collection === collection && entry.isWritten);
   const invoiceEntries = await Promise.all(
     writtenEntries
-      .filter(({ current }) => current.type === 'estimate')
+      // A dropped unreadable record is null, and may have been an estimate.
+      .filter(({ current }) => current === null || current.type === 'estimate')
       .map(({ id }) => recordCache.getEntry(collection, deriveInvoiceId(id))),
   );
   return [...new Set([...writtenEntries, ...invoiceEntries])].filter(

@@ -128,6 +128,15 @@ export const createTransaction = ({
     }
   };
 
+  /** Writes no tombstone, so a copy on the server is not deleted. */
+  const dropUnreadableRecord = async (collection, id) => {
+    const entry = await recordCache.getEntry(collection, id);
+    if (entry.current === UNREADABLE) {
+      entry.current = null;
+      entry.isWritten = true;
+    }
+  };
+
   return {
     uid,
     getClock,
@@ -142,6 +151,7 @@ export const createTransaction = ({
     saveRecord,
     saveStampedRecord,
     deleteRecord,
+    dropUnreadableRecord,
     listQueueEntries: queueDraft.listEntries,
     getQueueEntry: queueDraft.getEntry,
     acknowledge: queueDraft.acknowledge,

@@ -1,8 +1,10 @@
 export { LOCAL_NAMES } from './localNames.js';
 export { dismissNotice, runNoticeAction } from './noticeActions.js';
+export { removeUnreadableRecord } from './removeUnreadableRecord.js';
 export { renumberDocument, syncNow } from './runSync.js';
 export { startSyncScheduler } from './scheduler.js';
 export {
+  isConnectionError,
   selectRestoreProgress,
   selectSyncNotices,
   selectSyncStatus,

@@ -7,6 +7,7 @@ import {
   selectLocalValue,
   selectLocalValues,
   selectQueuedCount,
+  selectSession,
   selectSyncError,
 } from '../../store/index.js';
 import { describeNotice } from './describeNotice.js';
@@ -21,7 +22,8 @@ const STATUS_LABELS = {
 };
 
 // A weak signal is normal, and a retry is already scheduled.
-const CONNECTION_ERROR_CODES = ['offline', 'timeout'];
+export const isConnectionError = ({ code }) =>
+  ['offline', 'timeout'].includes(code);
 
 // The default memoizer keeps an entry for every timestamp and count that it sees.
 // Comparing results stops an unrelated local value from causing a render.
@@ -57,7 +59,8 @@ export const selectLostDocuments = state =>
 const selectStatus = state => {
   const error = selectSyncError(state);
   if (
-    (error && !CONNECTION_ERROR_CODES.includes(error.code)) ||
+    selectSession(state).isSignInLost ||
+    (error && !isConnectionError(error)) ||
     selectSyncNotices(state).some(notice => notice.actionLabel !== null)
   ) {
     return 'needsAttention';
