@@ -2,6 +2,7 @@ import { describeDeletion } from '@chalkbill/core';
 import { useCallback } from 'react';
 
 import { useDialog, useSnackbar } from '../context/index.js';
+import { useDamagedRecord } from './useDamagedRecord.js';
 import { useDocumentActions } from './useDocumentActions.js';
 import { useFormatters } from './useFormatters.js';
 
@@ -16,6 +17,7 @@ const DELETE_OPTION = { label: 'Delete', value: 'delete', variant: 'danger' };
 export const useDeleteDocument = () => {
   const actions = useDocumentActions();
   const { locale } = useFormatters();
+  const { removeDamagedRecord } = useDamagedRecord();
   const { choose } = useDialog();
   const { showSnackbar, showError } = useSnackbar();
 
@@ -43,11 +45,14 @@ export const useDeleteDocument = () => {
         }
         return choice === 'delete';
       } catch (error) {
+        if (error.code === 'unreadable-record') {
+          return removeDamagedRecord('documents', id);
+        }
         showError(error);
         return false;
       }
     },
-    [actions, choose, locale, showError, showSnackbar],
+    [actions, choose, locale, removeDamagedRecord, showError, showSnackbar],
   );
 
   return deleteDocument;

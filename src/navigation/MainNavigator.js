@@ -2,6 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ROUTES } from '../config/routes.js';
 import ConfirmEmailScreen from '../screens/auth/ConfirmEmailScreen.js';
 import PaywallScreen from '../screens/billing/PaywallScreen.js';
+import ClientDetailScreen from '../screens/clients/ClientDetailScreen.js';
+import ClientFormScreen from '../screens/clients/ClientFormScreen.js';
 import NewDocumentScreen from '../screens/capture/NewDocumentScreen.js';
 import BusinessSettingsScreen from '../screens/settings/BusinessSettingsScreen.js';
 import DeleteAccountScreen from '../screens/settings/DeleteAccountScreen.js';
@@ -10,6 +12,10 @@ import NumberingSettingsScreen from '../screens/settings/NumberingSettingsScreen
 import PaymentSettingsScreen from '../screens/settings/PaymentSettingsScreen.js';
 import StyleSettingsScreen from '../screens/settings/StyleSettingsScreen.js';
 import TaxSettingsScreen from '../screens/settings/TaxSettingsScreen.js';
+import DocumentDetailScreen from '../screens/documents/DocumentDetailScreen.js';
+import PreviewScreen from '../screens/sending/PreviewScreen.js';
+import EditorScreen from '../screens/editor/EditorScreen.js';
+import PriceBookScreen from '../screens/prices/PriceBookScreen.js';
 import TabNavigator from './TabNavigator.js';
 import { useStackOptions } from './useStackOptions.js';
 
@@ -21,6 +27,7 @@ const MainNavigator = () => {
   return (
     <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name={ROUTES.Tabs} component={TabNavigator} />
+      <Stack.Screen name={ROUTES.ClientDetail} component={ClientDetailScreen} />
       <Stack.Screen
         name={ROUTES.BusinessSettings}
         component={BusinessSettingsScreen}
@@ -46,7 +53,15 @@ const MainNavigator = () => {
         component={StyleSettingsScreen}
       />
       <Stack.Screen name={ROUTES.TaxSettings} component={TaxSettingsScreen} />
+      <Stack.Screen
+        name={ROUTES.DocumentDetail}
+        component={DocumentDetailScreen}
+      />
+      <Stack.Screen name={ROUTES.Preview} component={PreviewScreen} />
+      <Stack.Screen name={ROUTES.Editor} component={EditorScreen} />
+      <Stack.Screen name={ROUTES.PriceBook} component={PriceBookScreen} />
       <Stack.Group screenOptions={slideUpOptions}>
+        <Stack.Screen name={ROUTES.ClientForm} component={ClientFormScreen} />
         <Stack.Screen name={ROUTES.NewDocument} component={NewDocumentScreen} />
         <Stack.Screen
           name={ROUTES.ConfirmEmail}

@@ -1,11 +1,14 @@
 import { createCanvas, loadImage } from '@napi-rs/canvas';
 import { expect, test as baseTest } from '@playwright/test';
+import jsQR from 'jsqr';
 import { createPdfPrinter } from '../../dev/printer/pdfPrinter.js';
 import { readPdf, renderPdfPages } from './pdf.js';
 import { createSampleDocument } from './sampleDocuments.js';
 import { exportSamplePdf } from './samplePdf.js';
 
 export { expect };
+
+const QR_RENDER_SCALE = 3;
 
 export const test = baseTest.extend({
   printer: [
@@ -34,4 +37,12 @@ export async function readFirstPagePixels(pdf, scale) {
   const context = createCanvas(image.width, image.height).getContext('2d');
   context.drawImage(image, 0, 0);
   return context.getImageData(0, 0, image.width, image.height);
+}
+
+export async function decodeQrCode(pdf) {
+  const { data, width, height } = await readFirstPagePixels(
+    pdf,
+    QR_RENDER_SCALE,
+  );
+  return jsQR(data, width, height)?.data;
 }

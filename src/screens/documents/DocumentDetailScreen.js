@@ -50,7 +50,13 @@ const DocumentDetailScreen = ({ route, navigation }) => {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   if (!document) {
-    return <UnavailableDocument view={view} onBack={navigation.goBack} />;
+    return (
+      <UnavailableDocument
+        documentId={documentId}
+        view={view}
+        onBack={navigation.goBack}
+      />
+    );
   }
 
   const previewAction = {

@@ -1,5 +1,7 @@
 import { useState } from 'react';
+import { Sheet } from '../../components/index.js';
 import { useDocumentCommands } from '../../hooks/useDocumentCommands.js';
+import RecordErrorState from '../sync/RecordErrorState.js';
 import DocumentSheets from './DocumentSheets.js';
 
 /** Open while `documentId` is not null. Keep it mounted: it owns the sheets that its actions open. */
@@ -9,7 +11,21 @@ const DocumentMenu = ({ documentId, onClose, onDeleted }) => {
     setLastDocumentId(documentId);
   }
   const commands = useDocumentCommands(lastDocumentId, { onDeleted });
+  const { error } = commands.view;
 
+  if (error) {
+    return (
+      <Sheet visible={documentId !== null} title="Document" onClose={onClose}>
+        <RecordErrorState
+          title="Couldn't open this document"
+          collection="documents"
+          id={lastDocumentId}
+          error={error}
+          onRemoved={onClose}
+        />
+      </Sheet>
+    );
+  }
   return (
     <DocumentSheets
       commands={commands}

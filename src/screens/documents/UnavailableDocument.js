@@ -1,20 +1,18 @@
-import {
-  ErrorState,
-  LoadingState,
-  Screen,
-  TopBar,
-} from '../../components/index.js';
-import { getErrorMessage } from '../../config/errorMessages.js';
+import { LoadingState, Screen, TopBar } from '../../components/index.js';
+import RecordErrorState from '../sync/RecordErrorState.js';
 
 /** The screen for a `useDocument` view that is loading, unreadable or deleted. */
-const UnavailableDocument = ({ view: { isLoading, error }, onBack }) => (
+const UnavailableDocument = ({ documentId, view, onBack }) => (
   <Screen header={<TopBar title="Document" onBack={onBack} />}>
-    {isLoading ? (
+    {view.isLoading ? (
       <LoadingState label="Opening the document" />
     ) : (
-      <ErrorState
+      <RecordErrorState
         title="Couldn't open this document"
-        message={error ? getErrorMessage(error) : 'It has been deleted.'}
+        collection="documents"
+        id={documentId}
+        error={view.error}
+        onRemoved={onBack}
       />
     )}
   </Screen>

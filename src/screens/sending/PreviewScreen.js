@@ -101,7 +101,11 @@ const PreviewScreen = ({ route: { params }, navigation }) => {
   return view.document ? (
     <DocumentPreview view={view} onBack={navigation.goBack} />
   ) : (
-    <UnavailableDocument view={view} onBack={navigation.goBack} />
+    <UnavailableDocument
+      documentId={params.documentId}
+      view={view}
+      onBack={navigation.goBack}
+    />
   );
 };
 
