@@ -2,6 +2,7 @@ export * from './dates/index.js';
 export * from './documents/index.js';
 export * from './drafting/index.js';
 export * from './errors/index.js';
+export * from './exchange/index.js';
 export * from './ids/index.js';
 export * from './money/index.js';
 export * from './plans/index.js';

@@ -7,9 +7,12 @@ import { normalizeUnit } from './units.js';
 export const getPriceKey = ({ description, unit }) =>
   `${normalizeUnit(unit)}|${normalizeForSearch(description)}`;
 
+export const getPriceIdentity = price =>
+  `${price.currency}|${getPriceKey(price)}`;
+
 /** Derived from the content, so two phones that learn one price write one record. */
 export const derivePriceId = price =>
-  deriveId('price', `${price.currency}|${getPriceKey(price)}`);
+  deriveId('price', getPriceIdentity(price));
 
 /** Returns a price record's content; the store adds the envelope. */
 export const createPrice = (

@@ -1,3 +1,7 @@
 export { getDashboardFigures, getMonthlyReceived } from './dashboard.js';
-export { getPeriodReport, listReportPeriods } from './periods.js';
+export {
+  getPeriodReport,
+  getTrailingYearPeriod,
+  listReportPeriods,
+} from './periods.js';
 export { createRollup, updateRollup } from './rollup.js';

@@ -1,7 +1,7 @@
 import { addDays, addMonths, getMonth } from '../dates/index.js';
 import { orderCurrencies } from './orderCurrencies.js';
 
-const isInvoiced = ({ type, status, outcome }) =>
+export const isInvoiced = ({ type, status, outcome }) =>
   type === 'invoice' && status !== 'Draft' && outcome !== 'void';
 
 /**
@@ -46,6 +46,16 @@ const getDateRange = (firstMonth, monthCount) => ({
   from: `${firstMonth}-01`,
   to: addDays(`${addMonths(firstMonth, monthCount)}-01`, -1),
 });
+
+/** Returns the twelve calendar months that end with the month of `today`. */
+export const getTrailingYearPeriod = today => {
+  const monthCount = MONTH_COUNT_BY_UNIT.year;
+  return {
+    id: 'last-12-months',
+    label: 'Last 12 months',
+    ...getDateRange(addMonths(getMonth(today), 1 - monthCount), monthCount),
+  };
+};
 
 /** Returns this and last month, quarter and year, with ids such as 'this-year'. */
 export const listReportPeriods = today => {

@@ -15,6 +15,7 @@ export const LIMITS = Object.freeze({
   photoBytes: 3000000,
   pdfBytes: 6000000,
   importFileBytes: 10000000,
+  importRowCount: 50000,
   quantity: 99999,
   lineCount: 500,
   activityCount: 500,

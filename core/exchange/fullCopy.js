@@ -1,0 +1,22 @@
+import { resolveDocuments } from './resolveDocuments.js';
+
+const FULL_COPY_VERSION = 1;
+
+// Lets other software use the copy without reimplementing the bookkeeping rules.
+const addDerivedFields = ({ document, state }) => {
+  const { status, outcome, totals, paid, balance } = state;
+  return { ...document, derived: { status, outcome, totals, paid, balance } };
+};
+
+/** Returns every record of an account as JSON text. Amounts are integer minor units. */
+export const buildFullCopy = (records, { today }) =>
+  JSON.stringify({
+    format: 'chalkbill',
+    version: FULL_COPY_VERSION,
+    exportDate: today,
+    profile: records.profile,
+    clients: records.clients,
+    documents: resolveDocuments(records, { today }).map(addDerivedFields),
+    prices: records.prices,
+    media: records.media,
+  });
