@@ -46,6 +46,7 @@ export { default as DateField } from './organisms/DateField.js';
 export { default as DialogProvider } from './organisms/DialogProvider.js';
 export { default as LogoField } from './organisms/LogoField.js';
 export { default as OptionSheet } from './organisms/OptionSheet.js';
+export { default as RecordList } from './organisms/RecordList.js';
 export { default as SelectField } from './organisms/SelectField.js';
 export { default as Sheet } from './organisms/Sheet.js';
 export { default as SnackbarProvider } from './organisms/SnackbarProvider.js';

@@ -16,6 +16,9 @@ import DocumentDetailScreen from '../screens/documents/DocumentDetailScreen.js';
 import PreviewScreen from '../screens/sending/PreviewScreen.js';
 import EditorScreen from '../screens/editor/EditorScreen.js';
 import PriceBookScreen from '../screens/prices/PriceBookScreen.js';
+import ExportDataScreen from '../screens/exchange/ExportDataScreen.js';
+import ImportDataScreen from '../screens/exchange/ImportDataScreen.js';
+import ReportsScreen from '../screens/reports/ReportsScreen.js';
 import TabNavigator from './TabNavigator.js';
 import { useStackOptions } from './useStackOptions.js';
 
@@ -60,6 +63,9 @@ const MainNavigator = () => {
       <Stack.Screen name={ROUTES.Preview} component={PreviewScreen} />
       <Stack.Screen name={ROUTES.Editor} component={EditorScreen} />
       <Stack.Screen name={ROUTES.PriceBook} component={PriceBookScreen} />
+      <Stack.Screen name={ROUTES.Reports} component={ReportsScreen} />
+      <Stack.Screen name={ROUTES.ImportData} component={ImportDataScreen} />
+      <Stack.Screen name={ROUTES.ExportData} component={ExportDataScreen} />
       <Stack.Group screenOptions={slideUpOptions}>
         <Stack.Screen name={ROUTES.ClientForm} component={ClientFormScreen} />
         <Stack.Screen name={ROUTES.NewDocument} component={NewDocumentScreen} />

@@ -38,6 +38,11 @@ export const selectSearchResults = createSelector(
     (state, { collection }) => selectIndex(state, collection),
     (_, criteria) => criteria,
   ],
-  (index, { query, limit }) =>
-    scanIndex(index, { limit, isMatch: createSearchMatcher(query) }),
+  (index, { query, limit }) => {
+    const matchesQuery = createSearchMatcher(query);
+    return scanIndex(index, {
+      limit,
+      isMatch: row => matchesQuery(row.searchText),
+    });
+  },
 );

@@ -3,6 +3,7 @@ const SHARED_COLORS = {
   primaryDeep: '#5E1BDB',
   onPrimary: '#FFFFFF',
   heroEnd: '#1A1C29',
+  heroSuccess: '#7DFFBE',
   heroInset: 'rgba(0, 0, 0, 0.25)',
   heroControl: 'rgba(255, 255, 255, 0.12)',
   heroBorder: 'rgba(255, 255, 255, 0.2)',

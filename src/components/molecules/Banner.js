@@ -7,6 +7,14 @@ import IconButton from '../atoms/IconButton.js';
 import Text from '../atoms/Text.js';
 import Touchable from '../atoms/Touchable.js';
 
+const BannerAction = ({ label, color, onPress }) => (
+  <Touchable onPress={onPress} style={styles.action}>
+    <Text variant="label" style={{ color }}>
+      {label}
+    </Text>
+  </Touchable>
+);
+
 const Banner = ({
   tone = 'info',
   icon = TONE_ICONS[tone],
@@ -14,6 +22,7 @@ const Banner = ({
   message,
   actionLabel,
   onAction,
+  secondaryAction,
   onDismiss,
   style,
 }) => {
@@ -37,11 +46,16 @@ const Banner = ({
             <Text variant="caption">{message}</Text>
           ))}
         {Boolean(actionLabel) && (
-          <Touchable onPress={onAction} style={styles.action}>
-            <Text variant="label" style={{ color }}>
-              {actionLabel}
-            </Text>
-          </Touchable>
+          <View style={styles.actions}>
+            <BannerAction
+              label={actionLabel}
+              color={color}
+              onPress={onAction}
+            />
+            {secondaryAction && (
+              <BannerAction color={color} {...secondaryAction} />
+            )}
+          </View>
         )}
       </View>
       {onDismiss && (
@@ -67,9 +81,11 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   content: { flex: 1, alignSelf: 'center', gap: 2 },
-  action: {
-    alignSelf: 'flex-start',
-    justifyContent: 'center',
+  action: { justifyContent: 'center' },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.xl,
     marginTop: -spacing.xs,
     marginBottom: -spacing.md,
   },

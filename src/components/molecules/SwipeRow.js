@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { radii, spacing, useTheme } from '../../theme/index.js';
@@ -34,10 +34,20 @@ const SwipeAction = ({ action, onPress }) => {
 /**
  * Reveals `actions` on a left swipe. `children` is a function whose argument,
  * spread last on the row's touchable, offers the same actions to screen readers.
+ * A change of `recyclingKey` closes a row that a list reuses for another item.
  */
-const SwipeRow = ({ actions, children, style }) => {
+const SwipeRow = ({ actions, recyclingKey, children, style }) => {
   const swipeableRef = useRef(null);
   const [isRevealed, setIsRevealed] = useState(false);
+
+  const previousKeyRef = useRef(recyclingKey);
+  useEffect(() => {
+    if (isRevealed && previousKeyRef.current !== recyclingKey) {
+      swipeableRef.current.reset();
+      setIsRevealed(false);
+    }
+    previousKeyRef.current = recyclingKey;
+  }, [isRevealed, recyclingKey]);
 
   const runAction = action => {
     swipeableRef.current.close();

@@ -1,13 +1,9 @@
 import { useContext } from 'react';
-import {
-  KeyboardAvoidingView,
-  RefreshControl,
-  ScrollView,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, spacing, useTheme } from '../../theme/index.js';
+import { createThemedStyles, spacing } from '../../theme/index.js';
+import PullToRefresh from '../atoms/PullToRefresh.js';
 
 const Screen = ({
   header,
@@ -21,7 +17,6 @@ const Screen = ({
   style,
 }) => {
   const styles = useStyles();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
@@ -54,13 +49,7 @@ const Screen = ({
             contentContainerStyle={[styles.scrollContent, contentStyle]}
             refreshControl={
               onRefresh && (
-                <RefreshControl
-                  refreshing={refreshing}
-                  onRefresh={onRefresh}
-                  tintColor={colors.primaryText}
-                  colors={[colors.primaryText]}
-                  progressBackgroundColor={colors.raised}
-                />
+                <PullToRefresh refreshing={refreshing} onRefresh={onRefresh} />
               )
             }
           >

@@ -1,0 +1,48 @@
+import { useEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { spacing } from '../../theme/index.js';
+import PullToRefresh from '../atoms/PullToRefresh.js';
+
+// A new or re-sorted first row must appear, not be scrolled past.
+const SCROLL_ANCHORING = { disabled: true };
+
+const getItemId = item => item.id;
+
+/** A recycling list of items with ids. It scrolls to the top when `resetKey` changes. */
+const RecordList = ({
+  resetKey,
+  refreshing = false,
+  onRefresh,
+  ...listProps
+}) => {
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+
+  useEffect(() => {
+    listRef.current.scrollToTop();
+  }, [resetKey]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      keyExtractor={getItemId}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={
+        onRefresh && (
+          <PullToRefresh refreshing={refreshing} onRefresh={onRefresh} />
+        )
+      }
+      contentContainerStyle={styles.content}
+      {...listProps}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xxl },
+});
+
+export default RecordList;

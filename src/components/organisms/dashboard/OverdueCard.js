@@ -1,0 +1,36 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../../theme/index.js';
+import Card from '../../molecules/Card.js';
+import ListRow from '../../molecules/ListRow.js';
+
+/** Renders nothing unless one of `currencies` has an overdue invoice. */
+const OverdueCard = ({ currencies, formatAmount, onPress }) => {
+  const rows = currencies.filter(row => row.overdueCount > 0);
+  const invoiceCount = rows.reduce((sum, row) => sum + row.overdueCount, 0);
+  if (invoiceCount === 0) {
+    return null;
+  }
+
+  return (
+    <Card tone="danger" padded={false}>
+      <ListRow
+        icon="alarm-outline"
+        tone="danger"
+        title={`${invoiceCount} ${
+          invoiceCount === 1 ? 'invoice' : 'invoices'
+        } overdue`}
+        subtitle={rows
+          .map(row => formatAmount(row.overdue, row.currency))
+          .join(' · ')}
+        onPress={onPress}
+        style={styles.row}
+      />
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.md },
+});
+
+export default OverdueCard;

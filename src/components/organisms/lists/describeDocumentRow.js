@@ -1,0 +1,44 @@
+import {
+  countDaysBetween,
+  isOverdue,
+  listLabels,
+  matchesStatus,
+} from '@chalkbill/core';
+
+// These add to a status; every other label replaces it in the pill.
+const SECONDARY_LABELS = ['Deposit paid', 'Changed since sent'];
+
+const describeDate = (summary, today, formatDate) => {
+  const formatShortDate = date =>
+    formatDate(date, {
+      style: date.slice(0, 4) === today.slice(0, 4) ? 'monthDay' : 'medium',
+    });
+
+  if (isOverdue(summary, today)) {
+    const dayCount = countDaysBetween(summary.dueDate, today);
+    return dayCount === 1 ? '1 day late' : `${dayCount} days late`;
+  }
+  return matchesStatus(summary, 'Outstanding') && summary.dueDate
+    ? `Due ${formatShortDate(summary.dueDate)}`
+    : formatShortDate(summary.issueDate);
+};
+
+/** The texts of one list row, from a document's summary. */
+export const describeDocumentRow = (summary, { today, formatters }) => {
+  const { formatAmount, formatDate } = formatters;
+  const labels = listLabels(summary, today);
+  const notes = labels.filter(label => SECONDARY_LABELS.includes(label));
+  if (labels.includes('Part paid')) {
+    notes.unshift(
+      `${formatAmount(summary.balance, summary.currency)} left to pay`,
+    );
+  }
+  return {
+    title: summary.clientName || 'No client yet',
+    amount: formatAmount(summary.total, summary.currency),
+    detail: `${summary.number} · ${describeDate(summary, today, formatDate)}`,
+    statusLabel:
+      labels.find(label => !SECONDARY_LABELS.includes(label)) ?? summary.status,
+    note: notes.join(' · '),
+  };
+};

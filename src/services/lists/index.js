@@ -1,0 +1,2 @@
+export { createContactUrls } from './contactUrls.js';
+export { groupByDaysOverdue, groupByIssueDate } from './groupDocuments.js';

@@ -1,0 +1,29 @@
+const getGroup = (scope, name) =>
+  scope.getByRole('group', { name, exact: true });
+
+export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+
+/** `label` is 'Received' or 'Outstanding'. */
+export const getDashboardTotal = (page, label, currency = 'USD') =>
+  getGroup(getGroup(page, `${currency} totals`), label);
+
+export const getDocumentRow = (page, number) =>
+  page.getByRole('button', { name: number });
+
+export const getSyncStatus = page =>
+  page.getByRole('button', { name: /^Sync status:/ });
+
+/** Needs the Dashboard or the Documents tab in front. */
+export const waitForSync = page =>
+  page.getByRole('button', { name: 'Sync status: Up to date' }).waitFor();
+
+export const pressButton = (scope, name) =>
+  scope.getByRole('button', { name, exact: true }).click();
+
+/** A document for createBusiness with one line of `amount`; `actions` are its steps. */
+export const describeInvoice = (amount, actions = [], fields = {}) => ({
+  type: 'invoice',
+  lines: [{ description: 'Painting', unitPrice: amount }],
+  steps: actions.map(action => ({ action })),
+  ...fields,
+});
