@@ -1,1 +1,2 @@
+export { memoizeFactory } from './memoizeFactory.js';
 export { createSearchMatcher, normalizeForSearch } from './search.js';

@@ -1,0 +1,26 @@
+import { formatAmount } from '@chalkbill/core';
+import Chip from '../../atoms/Chip.js';
+import ChipRow from '../../molecules/ChipRow.js';
+
+/** One chip for each draft line, with its price where it has one. */
+const DraftLineChips = ({
+  draftLines,
+  icon,
+  format,
+  onSelect,
+  ...rowProps
+}) => (
+  <ChipRow {...rowProps}>
+    {draftLines.map((line, index) => (
+      <Chip
+        key={index}
+        icon={line.priceSource === 'priceBook' ? 'bookmark' : icon}
+        label={line.description}
+        detail={line.unitPrice !== null && formatAmount(line.unitPrice, format)}
+        onPress={() => onSelect(line)}
+      />
+    ))}
+  </ChipRow>
+);
+
+export default DraftLineChips;

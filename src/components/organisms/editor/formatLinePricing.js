@@ -1,0 +1,12 @@
+import { formatAmount, formatDecimal } from '@chalkbill/core';
+
+/** Formats "2 room × $450.00", leaving out the figures that are null. */
+export const formatLinePricing = ({ quantity, unit, unitPrice }, format) => {
+  const quantityText = quantity === null ? '' : formatDecimal(quantity, format);
+  return [
+    `${quantityText} ${unit}`.trim(),
+    unitPrice === null ? '' : formatAmount(unitPrice, format),
+  ]
+    .filter(Boolean)
+    .join(' × ');
+};

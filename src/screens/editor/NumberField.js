@@ -1,0 +1,13 @@
+import { FormTextField } from '../../components/index.js';
+
+/** Selects its figure on focus, so that typing replaces it. */
+const NumberField = props => (
+  <FormTextField
+    inputMode="decimal"
+    returnKeyType="done"
+    selectTextOnFocus
+    {...props}
+  />
+);
+
+export default NumberField;

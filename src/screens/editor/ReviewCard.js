@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import { Card, SectionHeader, Text } from '../../components/index.js';
+import DraftLineChips from '../../components/organisms/editor/DraftLineChips.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { spacing } from '../../theme/index.js';
+
+/** What the generated draft assumed, and the extras that it may have missed. */
+const ReviewCard = ({ review, currency, onAddLines, onChange }) => {
+  const { assumptions, extras } = review;
+  const { locale } = useFormatters();
+
+  if (assumptions.length === 0 && extras.length === 0) {
+    return null;
+  }
+
+  const handleSelectExtra = selected => {
+    if (onAddLines([selected])) {
+      onChange({ extras: extras.filter(extra => extra !== selected) });
+    }
+  };
+
+  return (
+    <Card style={styles.card}>
+      {assumptions.length > 0 && (
+        <View style={styles.group}>
+          <SectionHeader title="This draft assumes" variant="eyebrow" />
+          {assumptions.map((assumption, index) => (
+            <Text key={index}>{assumption}</Text>
+          ))}
+        </View>
+      )}
+      {extras.length > 0 && (
+        <View style={styles.group}>
+          <SectionHeader title="Often forgotten" variant="eyebrow" />
+          <DraftLineChips
+            wrap
+            label="Often forgotten"
+            icon="add"
+            draftLines={extras}
+            format={{ currency, locale }}
+            onSelect={handleSelectExtra}
+          />
+        </View>
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.lg },
+  group: { gap: spacing.xs },
+});
+
+export default ReviewCard;

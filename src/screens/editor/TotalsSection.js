@@ -1,0 +1,46 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/index.js';
+import FieldRow from '../../components/organisms/editor/FieldRow.js';
+import TotalsSummary from '../../components/organisms/editor/TotalsSummary.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { spacing } from '../../theme/index.js';
+import AdjustmentField from './AdjustmentField.js';
+import { useLiveTotals } from './LiveTotalsProvider.js';
+import NumberField from './NumberField.js';
+
+const LiveTotalsSummary = ({ paid }) => {
+  const totals = useLiveTotals();
+  const { locale } = useFormatters();
+
+  return <TotalsSummary totals={totals} paid={paid} locale={locale} />;
+};
+
+const TotalsSection = ({ control, paid }) => (
+  <Card style={styles.card}>
+    <FieldRow minWidths={[96, 148]}>
+      <NumberField
+        control={control}
+        name="taxRatePct"
+        label="Tax rate"
+        placeholder="0"
+        suffix="%"
+        inputStyle={styles.rateInput}
+      />
+      <AdjustmentField
+        control={control}
+        name="discount"
+        typeName="discountType"
+        label="Discount"
+      />
+    </FieldRow>
+    <LiveTotalsSummary paid={paid} />
+  </Card>
+);
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.lg },
+  rateInput: { paddingEnd: 0 },
+});
+
+export default memo(TotalsSection);
