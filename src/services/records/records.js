@@ -36,12 +36,19 @@ export const writeInBatches = (account, items, writeItem, options) =>
     options,
   );
 
-/** Writes `items` in index order, so that each batch rewrites only a few pages. */
+/**
+ * Writes `items` in index order, so that each batch rewrites only a few pages.
+ * Pass `options.addedCount` when some of them replace stored records.
+ */
 export const importRecords =
   (collection, items, writeItem, options) => async dispatch => {
     const account = dispatch(getOpenAccount());
     await account.runTransaction(transaction =>
-      assertWithinRecordLimit(transaction, collection, items.length),
+      assertWithinRecordLimit(
+        transaction,
+        collection,
+        options?.addedCount ?? items.length,
+      ),
     );
     return writeInBatches(
       account,

@@ -1,0 +1,2 @@
+export * from './exportData.js';
+export * from './importData.js';
