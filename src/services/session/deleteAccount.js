@@ -7,7 +7,7 @@ import {
   finishErasure,
   removeUid,
 } from './accountLifecycle.js';
-import { requestAuthSignOut } from './signOut.js';
+import { requestAuthSignOut } from './requestAuthSignOut.js';
 
 /** Erases an account that the server has deleted: its records, queue and files. */
 export const eraseAccount =

@@ -254,6 +254,26 @@ describe('account deletion', () => {
     expect(listOwnerKeys(storage)).toEqual([]);
   });
 
+  test('erases a synced copy at sign-out after a lost reply', async () => {
+    const storage = await createOwnerStorage();
+    const { store } = await launchAfterLostReply(storage);
+    await store
+      .dispatch(getOpenAccount())
+      .runTransaction(transaction =>
+        transaction
+          .listQueueEntries({ limit: 10 })
+          .forEach(entry => transaction.acknowledge(entry)),
+      );
+    await store.dispatch(signOut());
+    expect(listOwnerKeys(storage)).toEqual([]);
+  });
+
+  test('keeps unsynced changes at sign-out after a lost reply', async () => {
+    const storage = await createOwnerStorage();
+    await (await launchAfterLostReply(storage)).store.dispatch(signOut());
+    expect((await signInAs(storage, OWNER, false)).getDocumentCount()).toBe(1);
+  });
+
   test('forgets the request once the user is known to exist', async () => {
     const app = await launchAfterLostReply(await createOwnerStorage(), {
       auth: { refreshUser: async () => OWNER },

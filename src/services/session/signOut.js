@@ -1,17 +1,9 @@
-import { selectSession } from '../../store/index.js';
+import { selectQueuedCount, selectSession } from '../../store/index.js';
 import { closeAccount } from './accountLifecycle.js';
+import { eraseAccount } from './deleteAccount.js';
+import { requestAuthSignOut } from './requestAuthSignOut.js';
 
-/**
- * Does not wait: on a hanging connection the auth SDK takes a minute to answer.
- * Until it has signed out, `signedOutUid` keeps its user from reopening the
- * account, and each launch tries again.
- */
-export const requestAuthSignOut = auth => {
-  Promise.allSettled([auth.signOut()]);
-};
-
-/** The account's records and unsynced changes stay on the phone for its next sign-in. */
-export const signOut =
+const closeSession =
   () =>
   (dispatch, getState, { auth, deviceRepository, runSessionChange }) =>
     runSessionChange(async () => {
@@ -23,3 +15,18 @@ export const signOut =
       await dispatch(closeAccount());
       requestAuthSignOut(auth);
     });
+
+/**
+ * The account's records and unsynced changes stay on the phone for its next sign-in.
+ * After an unanswered deletion there may be none, so a fully synced copy is erased.
+ */
+export const signOut =
+  () =>
+  async (dispatch, getState, { deviceRepository }) => {
+    const uid = selectSession(getState()).user?.uid;
+    const { deletionRequestedUids } = await deviceRepository.loadState();
+    const shouldErase =
+      deletionRequestedUids.includes(uid) &&
+      selectQueuedCount(getState()) === 0;
+    await dispatch(shouldErase ? eraseAccount(uid) : closeSession());
+  };

@@ -15,7 +15,7 @@ import {
 import { reportBackgroundError } from '../records/index.js';
 import { finishErasure, openAccount } from './accountLifecycle.js';
 import { checkDeletionRequest, eraseAccount } from './deleteAccount.js';
-import { requestAuthSignOut } from './signOut.js';
+import { requestAuthSignOut } from './requestAuthSignOut.js';
 
 // A timer set for midnight would miss a suspended app and a change of time zone.
 const DATE_POLL_INTERVAL_MS = 5000;
