@@ -44,6 +44,7 @@ export const useJobPhotos = ({ photoIds, onAdd, onRemove }) => {
     errorMessage: selection.error && getErrorMessage(selection.error),
     takePhoto: () => selection.mutate(getCameraImages),
     pickPhotos: () => selection.mutate(photos.pickPhotos),
+    dismissError: selection.reset,
     removePhoto: photoId => {
       selection.reset();
       onRemove(photoId);

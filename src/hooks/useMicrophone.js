@@ -8,8 +8,6 @@ import {
   getLiveBarHeights,
 } from '../services/drafting/index.js';
 
-const TICK_INTERVAL_MS = 100;
-
 const getElapsedMs = ({ startedAt }) =>
   Math.min(Date.now() - startedAt, LIMITS.recordingDurationMs);
 
@@ -20,14 +18,14 @@ const getProgress = session => ({
 
 /**
  * Records until `stopRecording`, the time limit, backgrounding or unmounting, then
- * calls `onRecorded(recording, {isMounted})`. `progress` is null while idle.
+ * calls `onRecorded(recording, {isMounted})`. `liveRecording` is null while idle. Its
+ * `readProgress` is polled, so that metering does not re-render the whole screen.
  */
 export const useMicrophone = ({ onRecorded, onError }) => {
   const { recorder } = useServices();
-  const [progress, setProgress] = useState(null);
+  const [liveRecording, setLiveRecording] = useState(null);
   const sessionRef = useRef(null);
   const isMountedRef = useRef(false);
-  const isRecording = progress !== null;
 
   const stopRecording = async () => {
     const session = sessionRef.current;
@@ -45,7 +43,7 @@ export const useMicrophone = ({ onRecorded, onError }) => {
     } catch (error) {
       onError(error);
     }
-    setProgress(null);
+    setLiveRecording(null);
   };
 
   const startRecording = async () => {
@@ -64,7 +62,7 @@ export const useMicrophone = ({ onRecorded, onError }) => {
       return;
     }
     session.startedAt = Date.now();
-    setProgress(getProgress(session));
+    setLiveRecording({ readProgress: () => getProgress(session) });
     if (!isMountedRef.current) {
       await stopRecording();
     }
@@ -72,24 +70,16 @@ export const useMicrophone = ({ onRecorded, onError }) => {
 
   const handleInterruption = useEffectEvent(stopRecording);
 
-  const handleTick = useEffectEvent(() => {
-    const session = sessionRef.current;
-    if (!session) {
-      return;
-    }
-    setProgress(getProgress(session));
-    if (getElapsedMs(session) === LIMITS.recordingDurationMs) {
-      stopRecording();
-    }
-  });
-
   // The timer is independent of metering, which iOS suspends during an interruption.
   useEffect(() => {
-    if (isRecording) {
-      const timer = setInterval(() => handleTick(), TICK_INTERVAL_MS);
-      return () => clearInterval(timer);
+    if (liveRecording) {
+      const timer = setTimeout(
+        () => handleInterruption(),
+        LIMITS.recordingDurationMs,
+      );
+      return () => clearTimeout(timer);
     }
-  }, [isRecording]);
+  }, [liveRecording]);
 
   useEffect(() => {
     isMountedRef.current = true;
@@ -105,5 +95,5 @@ export const useMicrophone = ({ onRecorded, onError }) => {
     };
   }, []);
 
-  return { progress, startRecording, stopRecording };
+  return { liveRecording, startRecording, stopRecording };
 };

@@ -65,7 +65,7 @@ export const useNewDocument = initialFields => {
     voiceNote,
     photos,
     generation,
-    hasInput: hasJobInput(job),
+    canClear: hasJobInput(job) && !isBusy,
     canSubmit: !isBusy && !errors.text && !errors.transcript,
     updateJob: changes => {
       generation.dismissError();
@@ -73,6 +73,7 @@ export const useNewDocument = initialFields => {
     },
     clearJob: () => {
       generation.dismissError();
+      photos.dismissError();
       voiceNote.deleteRecording();
       jobActions.clearJob();
     },

@@ -4,7 +4,7 @@ import { useUnsyncedCount } from './useUnsyncedCount.js';
 
 const describeSignOut = unsyncedCount => {
   if (unsyncedCount === 0) {
-    return 'Everything you saved is in your account. Sign in again to pick up where you left off.';
+    return 'Your documents, clients and prices are in your account. Sign in again to pick up where you left off.';
   }
   const subject =
     unsyncedCount === 1

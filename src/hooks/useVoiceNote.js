@@ -74,9 +74,9 @@ export const useVoiceNote = ({ recording, onChange, onTranscript }) => {
     recording,
     permission,
     isOnline,
-    progress: microphone.progress,
+    liveRecording: microphone.liveRecording,
     isTranscribing: transcription.isPending,
-    isBusy: microphone.progress !== null || transcription.isPending,
+    isBusy: microphone.liveRecording !== null || transcription.isPending,
     errorMessage: error && getErrorMessage(error),
     stopRecording: microphone.stopRecording,
     startRecording: () => {

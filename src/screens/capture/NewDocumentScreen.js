@@ -44,7 +44,7 @@ const NewDocumentScreen = ({ navigation, route }) => {
           backLabel="Close"
           onBack={navigation.goBack}
           actions={
-            newDocument.hasInput && (
+            newDocument.canClear && (
               <IconButton
                 icon="refresh"
                 label="Start over"

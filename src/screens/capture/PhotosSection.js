@@ -1,9 +1,21 @@
 import { LIMITS } from '@chalkbill/core';
 import { Image, View } from 'react-native';
-import { Banner, Button, IconButton, Text } from '../../components/index.js';
+import {
+  Banner,
+  Button,
+  Icon,
+  Text,
+  Touchable,
+} from '../../components/index.js';
 import PermissionNotice from '../../components/organisms/capture/PermissionNotice.js';
 import { useStoredFileUri } from '../../hooks/useStoredFileUri.js';
 import { createThemedStyles, radii, spacing } from '../../theme/index.js';
+
+// Some pickers let more than the limit be chosen; the extra photos are dropped.
+const describePhotoCount = count =>
+  count < LIMITS.jobPhotoCount
+    ? `${count} of ${LIMITS.jobPhotoCount} photos`
+    : `${count} of ${count} photos, the most a job can take`;
 
 const Thumbnail = ({ photoId, position, onRemove }) => {
   const styles = useStyles();
@@ -18,12 +30,15 @@ const Thumbnail = ({ photoId, position, onRemove }) => {
           style={styles.image}
         />
       )}
-      <IconButton
-        icon="close"
+      <Touchable
         label={`Remove photo ${position}`}
         onPress={() => onRemove(photoId)}
         style={styles.remove}
-      />
+      >
+        <View style={styles.removeDisc}>
+          <Icon name="close" size={16} color="text" />
+        </View>
+      </Touchable>
     </View>
   );
 };
@@ -70,7 +85,7 @@ const PhotosSection = ({ photos }) => {
             ))}
           </View>
           <Text variant="caption" color="textSecondary">
-            {`${photoIds.length} of ${LIMITS.jobPhotoCount} photos`}
+            {describePhotoCount(photoIds.length)}
           </Text>
         </>
       )}
@@ -96,7 +111,18 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.raised,
   },
   image: { flex: 1, borderRadius: radii.card },
-  remove: { position: 'absolute', top: 2, end: 2 },
+  remove: {
+    position: 'absolute',
+    top: 0,
+    end: 0,
+    alignItems: 'flex-end',
+    padding: 6,
+  },
+  removeDisc: {
+    padding: 5,
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
+  },
 }));
 
 export default PhotosSection;

@@ -3,8 +3,8 @@ import { TRADE_OPTIONS } from '../../config/trades.js';
 import { useProfileForm } from '../../hooks/useProfileForm.js';
 import ContactFields from '../profile/ContactFields.js';
 import IdentityFields from '../profile/IdentityFields.js';
+import FormSection from './FormSection.js';
 import ProfileFormPage from './ProfileFormPage.js';
-import SettingsSection from './SettingsSection.js';
 
 const FIELD_NAMES = ['name', 'logoId', 'trade', 'phone', 'email', 'address'];
 
@@ -27,9 +27,9 @@ const BusinessSettingsScreen = () => {
         options={TRADE_OPTIONS}
         hint="Shapes AI drafts and quick-add items."
       />
-      <SettingsSection title="Contact details">
+      <FormSection title="Contact details">
         <ContactFields control={control} />
-      </SettingsSection>
+      </FormSection>
     </ProfileFormPage>
   );
 };

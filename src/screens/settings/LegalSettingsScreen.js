@@ -4,8 +4,8 @@ import FieldRow from '../../components/organisms/editor/FieldRow.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useProfileForm } from '../../hooks/useProfileForm.js';
 import BusinessIdFields from './BusinessIdFields.js';
+import FormSection from './FormSection.js';
 import ProfileFormPage from './ProfileFormPage.js';
-import SettingsSection from './SettingsSection.js';
 
 const FIELD_NAMES = [
   'businessIds',
@@ -25,13 +25,13 @@ const LegalSettingsScreen = () => {
       intro="What your country asks you to print. The suggestions follow this phone’s region."
       form={form}
     >
-      <SettingsSection title="Business numbers">
+      <FormSection title="Business numbers">
         <BusinessIdFields
           control={control}
           suggestedLabels={suggestions.businessIdLabels}
         />
-      </SettingsSection>
-      <SettingsSection title="Wording">
+      </FormSection>
+      <FormSection title="Wording">
         <FieldRow minWidths={[130, 130]}>
           <FormTextField
             control={control}
@@ -58,7 +58,7 @@ const LegalSettingsScreen = () => {
           hint="Printed on every document."
           multiline
         />
-      </SettingsSection>
+      </FormSection>
     </ProfileFormPage>
   );
 };

@@ -7,8 +7,8 @@ import { useDialog } from '../../context/index.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { useProfileForm } from '../../hooks/useProfileForm.js';
+import FormSection from './FormSection.js';
 import ProfileFormPage from './ProfileFormPage.js';
-import SettingsSection from './SettingsSection.js';
 
 const SEQUENCES = [
   {
@@ -53,7 +53,7 @@ const NextNumberPreview = ({ control, prefixName, counterName }) => {
 };
 
 const SequenceFields = ({ control, title, prefixName, counterName }) => (
-  <SettingsSection title={title}>
+  <FormSection title={title}>
     <FieldRow minWidths={[130, 130]}>
       <FormTextField
         control={control}
@@ -76,7 +76,7 @@ const SequenceFields = ({ control, title, prefixName, counterName }) => (
       prefixName={prefixName}
       counterName={counterName}
     />
-  </SettingsSection>
+  </FormSection>
 );
 
 const NumberingSettingsScreen = () => {

@@ -1,8 +1,8 @@
 import { FormTextField } from '../../components/index.js';
 import FieldRow from '../../components/organisms/editor/FieldRow.js';
 import { useProfileForm } from '../../hooks/useProfileForm.js';
+import FormSection from './FormSection.js';
 import ProfileFormPage from './ProfileFormPage.js';
-import SettingsSection from './SettingsSection.js';
 
 const FIELD_NAMES = [
   'paymentInstructions',
@@ -23,7 +23,7 @@ const PaymentSettingsScreen = () => {
       intro="Tell clients how and when to pay. All of it is optional."
       form={form}
     >
-      <SettingsSection title="How to pay">
+      <FormSection title="How to pay">
         <FormTextField
           control={control}
           name="paymentInstructions"
@@ -49,8 +49,8 @@ const PaymentSettingsScreen = () => {
           autoCapitalize="characters"
           autoCorrect={false}
         />
-      </SettingsSection>
-      <SettingsSection title="When to pay">
+      </FormSection>
+      <FormSection title="When to pay">
         <FieldRow minWidths={[160, 160]}>
           <FormTextField
             control={control}
@@ -76,7 +76,7 @@ const PaymentSettingsScreen = () => {
           placeholder="Late fees, warranty, cancellations"
           multiline
         />
-      </SettingsSection>
+      </FormSection>
     </ProfileFormPage>
   );
 };

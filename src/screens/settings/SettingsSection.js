@@ -5,13 +5,12 @@ import { spacing } from '../../theme/index.js';
 const SettingsSection = ({ title, children }) => (
   <View style={styles.section}>
     <SectionHeader title={title} variant="eyebrow" />
-    <View style={styles.content}>{children}</View>
+    {children}
   </View>
 );
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
-  content: { gap: spacing.lg },
 });
 
 export default SettingsSection;

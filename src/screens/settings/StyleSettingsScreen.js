@@ -8,8 +8,8 @@ import { useFormatters } from '../../hooks/useFormatters.js';
 import { usePaidGate } from '../../hooks/usePaidGate.js';
 import { useProfileForm } from '../../hooks/useProfileForm.js';
 import BrandColorField from './BrandColorField.js';
+import FormSection from './FormSection.js';
 import ProfileFormPage from './ProfileFormPage.js';
-import SettingsSection from './SettingsSection.js';
 
 const FIELD_NAMES = ['defaultTemplateId', 'brandColor', 'paperFormat'];
 const PAPER_OPTIONS = ['letter', 'a4'].map(getPageFormatOption);
@@ -34,7 +34,7 @@ const StyleSettingsScreen = () => {
       intro="How new estimates and invoices look."
       form={form}
     >
-      <SettingsSection title="Template">
+      <FormSection title="Template">
         <FormField
           control={control}
           name="defaultTemplateId"
@@ -42,22 +42,22 @@ const StyleSettingsScreen = () => {
           brandColor={brandColor}
           isTemplateLocked={isTemplateLocked}
         />
-      </SettingsSection>
-      <SettingsSection title="Brand color">
+      </FormSection>
+      <FormSection title="Brand color">
         <FormField
           control={control}
           name="brandColor"
           component={BrandColorField}
         />
-      </SettingsSection>
-      <SettingsSection title="Paper">
+      </FormSection>
+      <FormSection title="Paper">
         <SegmentedControl
           label="Paper"
           options={PAPER_OPTIONS}
           value={paperField.value ?? getRegionSuggestions(region).paperFormat}
           onChange={paperField.onChange}
         />
-      </SettingsSection>
+      </FormSection>
     </ProfileFormPage>
   );
 };

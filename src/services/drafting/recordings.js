@@ -4,9 +4,9 @@ const WAVEFORM_BAR_COUNT = 36;
 const SILENCE_THRESHOLD_DB = -45;
 const WAVEFORM_FLOOR_DB = -60;
 
-/** Maps a dBFS level to a bar height from 0 to 1. */
+/** Maps a dBFS level to a bar height from 0 to 1. Squaring spreads out speech levels. */
 const toBarHeight = levelDb =>
-  Math.min(1, Math.max(0, 1 - levelDb / WAVEFORM_FLOOR_DB));
+  Math.min(1, Math.max(0, 1 - levelDb / WAVEFORM_FLOOR_DB)) ** 2;
 
 /** Resamples `levelsDb` to WAVEFORM_BAR_COUNT bars, each the peak of its interval. */
 const resampleLevels = levelsDb => {

@@ -16,14 +16,17 @@ const VoiceRecorder = ({
   transcriptField,
   onDelete = voiceNote.deleteRecording,
 }) => {
-  const { errorMessage, permission, progress, recording } = voiceNote;
+  const { errorMessage, liveRecording, permission, recording } = voiceNote;
   const errorBanner = errorMessage && (
     <Banner tone="danger" message={errorMessage} />
   );
 
-  if (progress) {
+  if (liveRecording) {
     return (
-      <LiveRecording progress={progress} onStop={voiceNote.stopRecording} />
+      <LiveRecording
+        readProgress={liveRecording.readProgress}
+        onStop={voiceNote.stopRecording}
+      />
     );
   }
   if (recording) {
