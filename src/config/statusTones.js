@@ -3,6 +3,7 @@ const TONES_BY_STATUS = {
   Outstanding: 'warning',
   Received: 'success',
   Accepted: 'success',
+  'Deposit paid': 'success',
   Converted: 'primary',
   Overdue: 'danger',
   'Part paid': 'warning',

@@ -58,7 +58,7 @@ export const useSendFlow = ({
   const target = { documentId: document.id, purpose };
 
   const actions = useAccountActions(ACTIONS);
-  const { authorizeExport } = useExportGate();
+  const { authorizeExport, isTemplateLocked } = useExportGate();
   const { exportDocument } = useDocumentExport();
   const { openPaywall } = usePaidGate();
   const { confirm } = useDialog();
@@ -98,7 +98,12 @@ export const useSendFlow = ({
 
   const sendEmail = async message => {
     Keyboard.dismiss();
-    const allowedTemplateId = await authorizeExport(templateId);
+    // An unconfirmed attempt may have used the last free send, so the server gates its retry.
+    const isRetry =
+      attemptStatus === 'unconfirmed' && !isTemplateLocked(templateId);
+    const allowedTemplateId = isRetry
+      ? templateId
+      : await authorizeExport(templateId);
     if (allowedTemplateId === null) {
       return;
     }

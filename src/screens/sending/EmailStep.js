@@ -14,7 +14,7 @@ import PdfFormatField from './PdfFormatField.js';
 
 const ATTEMPT_MESSAGES = {
   unconfirmed:
-    "We didn't hear back. If you change nothing, sending is safe: the same email never goes twice.",
+    "We didn't hear back. It's safe to send it unchanged: it won't go twice.",
   unknown:
     "The mail server didn't answer. Check with your client before sending it again.",
 };

@@ -9,7 +9,7 @@ const PaymentMethodPicker = ({ value, onChange }) => (
     <Text variant="eyebrow" color="textSecondary">
       Method
     </Text>
-    <ChipRow label="Method" wrap>
+    <ChipRow label="Method">
       {PAYMENT_METHODS.map(method => (
         <Chip
           key={method}
