@@ -12,6 +12,7 @@ import { name as appName } from './app.json';
 import { createFirebaseServices } from './src/api/index.js';
 import App from './src/App.js';
 import {
+  createBillingClient,
   createDeviceServices,
   createMediaStore,
   createSecureStore,
@@ -29,6 +30,7 @@ const services = {
   ...device,
   auth,
   api,
+  billingClient: createBillingClient(),
   mediaStore: createMediaStore('media'),
   settings: {
     functionsOrigin: FUNCTIONS_ORIGIN,

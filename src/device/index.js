@@ -16,6 +16,7 @@ import { createRecorder } from './recorder.js';
 import { share } from './share.js';
 import { removeExpiredTemporaryFiles } from './temporaryFiles.js';
 
+export { createBillingClient } from './billingClient.js';
 export { createMediaStore } from './mediaStore.js';
 export { createSecureStore } from './secureStore.js';
 

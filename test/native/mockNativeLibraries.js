@@ -17,10 +17,10 @@ jest.mock('@dariyd/react-native-pdf-page-image', () => ({
   generateAllPages: jest.fn(),
 }));
 
-jest.mock('@react-native-async-storage/async-storage', () => ({
-  createAsyncStorage: () =>
-    require('../support/memoryStorage.js').createMemoryStorage(),
-}));
+jest.mock('@react-native-async-storage/async-storage', () => {
+  const storage = require('../support/memoryStorage.js').createMemoryStorage();
+  return { createAsyncStorage: () => storage };
+});
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -51,6 +51,20 @@ jest.mock('react-native-get-random-values', () => {
 });
 
 jest.mock('react-native-html-to-pdf', () => ({ generatePDF: jest.fn() }));
+
+jest.mock('react-native-iap', () => ({
+  deepLinkToSubscriptions: jest.fn(),
+  fetchProducts: jest.fn(),
+  finishTransaction: jest.fn(),
+  getAvailablePurchases: jest.fn(),
+  getPendingTransactionsIOS: jest.fn(),
+  initConnection: jest.fn(),
+  isEligibleForIntroOfferIOS: jest.fn(),
+  purchaseErrorListener: jest.fn(),
+  purchaseUpdatedListener: jest.fn(),
+  requestPurchase: jest.fn(),
+  restorePurchases: jest.fn(),
+}));
 
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),

@@ -5,7 +5,7 @@ import { spacing } from '../../theme/index.js';
 
 const DEFAULT_PITCH = {
   icon: 'infinite',
-  title: 'Bill every job, with no limits',
+  title: 'Bill every job with Pro',
   message: 'Pro is optional. The free plan keeps working.',
 };
 
@@ -13,12 +13,12 @@ const PITCHES_BY_REASON = {
   generation: {
     icon: 'sparkles',
     title: `You've used your ${FREE_LIMITS.aiGenerations} free AI drafts`,
-    message: 'Your job is kept. Adding items yourself is always free.',
+    message: 'Your job is kept. Manual drafts are free.',
   },
   export: {
     icon: 'paper-plane',
-    title: `You've used your ${FREE_LIMITS.exports} free sends and exports`,
-    message: 'Your document is saved, and always free to open.',
+    title: `You've used your ${FREE_LIMITS.exports} free sends`,
+    message: 'Exports count too. Your work is saved.',
   },
   template: {
     icon: 'color-palette',

@@ -28,7 +28,7 @@ export {
  * - `finishPurchase(storePurchase)`: idempotent
  * - `subscribe(listener)`: reports purchases that arrive outside
  *   `requestPurchase`, and returns the unsubscribe function
- * - `openManagementPage()`
+ * - `openManagementPage(planId)`
  */
 export const BillingService = {
   getPlans,

@@ -125,4 +125,4 @@ export const retryPurchases =
 export const manageSubscription =
   () =>
   (dispatch, getState, { billingClient }) =>
-    billingClient.openManagementPage();
+    billingClient.openManagementPage(dispatch(getEntitlement()).plan);

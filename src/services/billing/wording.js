@@ -33,7 +33,7 @@ export const describePlan = (plan, plans) => {
     badge: savingPct > 0 ? `Save ${savingPct}%` : null,
     terms: `${
       trial ? `${trial}, then ${charge}` : charge
-    }. Renews automatically until you cancel.`,
+    }.\nRenews automatically until you cancel.`,
     actionLabel: trial ? 'Start free trial' : 'Subscribe',
   };
 };
@@ -67,6 +67,6 @@ export const describeSubscription = ({ entitlement, isPro }, formatDate) => {
     planName: 'Free plan',
     statusText: date
       ? `Pro ended ${date}. All your documents still open.`
-      : 'Writing and tracking documents is always free.',
+      : 'Manual drafts are always free.',
   };
 };
