@@ -68,6 +68,16 @@ test('the answers become the business profile', async ({ page }) => {
   });
 });
 
+test('finishing leads to a Paywall that can be dismissed', async ({ page }) => {
+  await signUp(page);
+  await advanceToMoneyStep(page);
+  await finishFromMoneyStep(page);
+
+  await pressButton(page, 'Continue with the free plan');
+
+  await expect(page.getByRole('tab', { name: 'Dashboard' })).toBeVisible();
+});
+
 test('a German phone suggests euros and VAT, and reads a decimal comma', async ({
   openPhone,
 }) => {

@@ -45,6 +45,7 @@ const createApp = functions => {
  */
 export const startFunctionsHost = async ({
   timeoutMs = 5000,
+  loadFunctions = createFunctions,
   ...serviceOverrides
 } = {}) => {
   getAdmin();
@@ -79,7 +80,7 @@ export const startFunctionsHost = async ({
     now: () => time,
     ...serviceOverrides,
   };
-  const functions = createFunctions(services);
+  const functions = await loadFunctions(services);
   const server = await startHttpServer(createApp(functions));
 
   const postBody = async (name, body, user, caller = createCallerAddress()) => {

@@ -95,6 +95,9 @@ export const setUsage = ({ services }, { uid }, usage) =>
 export const readUsage = async ({ services }, { uid }) =>
   (await readAccount(services, uid)).usage;
 
+export const readEntitlement = async (host, user) =>
+  (await callSync(host, user)).account.entitlement;
+
 export const readStoredDocument = ({ services }, { uid, document }) =>
   readRecord(services, uid, 'documents', document.id);
 
