@@ -1,7 +1,7 @@
 /* eslint-env jest */
 import './hermesGlobals.js';
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { AppRegistry } from 'react-native';
+import { AppRegistry, NativeModules } from 'react-native';
 
 // Firebase leaves its request timers running after a failure.
 jest.useFakeTimers();
@@ -10,6 +10,12 @@ const rootProviders = new Map();
 jest
   .spyOn(AppRegistry, 'registerComponent')
   .mockImplementation((name, getRoot) => rootProviders.set(name, getRoot));
+
+// The preset's mock lacks the event methods that DevSettings.addMenuItem needs.
+Object.assign(NativeModules.DevSettings, {
+  addListener: jest.fn(),
+  removeListeners: jest.fn(),
+});
 
 globalThis.fetch = jest.fn(() =>
   Promise.reject(new TypeError('Network request failed')),
