@@ -9,7 +9,7 @@ const isFreeTrial = offer => offer.paymentMode === 'free-trial';
 export const appStore = {
   name: 'appStore',
 
-  // Connecting replays unfinished transactions, each of which triggers a retry.
+  // Connecting can replay unfinished transactions, each of which triggers a retry.
   shouldReconnect: false,
 
   findTrialOffer: async product => {
