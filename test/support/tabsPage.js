@@ -27,3 +27,28 @@ export const describeInvoice = (amount, actions = [], fields = {}) => ({
   steps: actions.map(action => ({ action })),
   ...fields,
 });
+
+export const deleteFromMenu = async (page, number) => {
+  await pressButton(getGroup(page, number), 'More actions');
+  await pressButton(page, /^Delete/);
+  await pressButton(
+    page.getByRole('dialog', { name: `Delete ${number}?` }),
+    'Delete',
+  );
+};
+
+/** The first match of `pattern` in each row, top to bottom. A recycling list's DOM order differs. */
+export const listRowMatches = async (page, pattern) => {
+  const texts = await page
+    .getByRole('button', { name: pattern })
+    .evaluateAll(rows =>
+      rows
+        .sort(
+          (left, right) =>
+            left.getBoundingClientRect().top -
+            right.getBoundingClientRect().top,
+        )
+        .map(row => row.innerText),
+    );
+  return texts.map(text => text.match(pattern)[0]);
+};

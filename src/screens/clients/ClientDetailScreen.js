@@ -89,6 +89,7 @@ const ClientDetailScreen = ({ route, navigation }) => {
     >
       <DocumentList
         items={documents}
+        showClient={false}
         ListHeaderComponent={
           <View style={styles.overview}>
             <ClientProfile client={client} />

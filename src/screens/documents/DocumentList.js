@@ -13,7 +13,7 @@ import DocumentMenu from './DocumentMenu.js';
 const getItemType = item => (item.isHeader ? 'header' : 'document');
 
 /** `items` are document summaries and {id, isHeader, title} group headers. */
-const DocumentList = ({ items, ...listProps }) => {
+const DocumentList = ({ items, showClient, ...listProps }) => {
   const today = useToday();
   const formatters = useFormatters();
   const openDocument = useOpenDocument();
@@ -34,12 +34,13 @@ const DocumentList = ({ items, ...listProps }) => {
           summary={item}
           today={today}
           formatters={formatters}
+          showClient={showClient}
           onOpen={openDocument}
           onOpenMenu={setMenuDocumentId}
           onDelete={deleteDocument}
         />
       ),
-    [deleteDocument, formatters, openDocument, today],
+    [deleteDocument, formatters, openDocument, showClient, today],
   );
 
   return (

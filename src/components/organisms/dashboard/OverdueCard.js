@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../../theme/index.js';
+import Text from '../../atoms/Text.js';
 import Card from '../../molecules/Card.js';
 import ListRow from '../../molecules/ListRow.js';
 
@@ -19,9 +20,13 @@ const OverdueCard = ({ currencies, formatAmount, onPress }) => {
         title={`${invoiceCount} ${
           invoiceCount === 1 ? 'invoice' : 'invoices'
         } overdue`}
-        subtitle={rows
-          .map(row => formatAmount(row.overdue, row.currency))
-          .join(' · ')}
+        subtitle={
+          <Text variant="label" color="danger" tabular>
+            {rows
+              .map(row => formatAmount(row.overdue, row.currency))
+              .join('\n')}
+          </Text>
+        }
         onPress={onPress}
         style={styles.row}
       />

@@ -10,6 +10,7 @@ const DocumentCard = ({
   summary,
   today,
   formatters,
+  showClient,
   onOpen,
   onOpenMenu,
   onDelete,
@@ -34,6 +35,7 @@ const DocumentCard = ({
             summary={summary}
             today={today}
             formatters={formatters}
+            showClient={showClient}
             onPress={() => onOpen(summary)}
             onLongPress={openMenu}
             style={styles.row}

@@ -15,13 +15,14 @@ const DocumentRow = ({
   summary,
   today,
   formatters,
+  showClient = true,
   style,
   ...touchableProps
 }) => {
   const { width, fontScale } = useWindowDimensions();
   const { title, amount, detail, statusLabel, note } = describeDocumentRow(
     summary,
-    { today, formatters },
+    { today, formatters, showClient },
   );
 
   return (

@@ -24,7 +24,10 @@ const describeDate = (summary, today, formatDate) => {
 };
 
 /** The texts of one list row, from a document's summary. */
-export const describeDocumentRow = (summary, { today, formatters }) => {
+export const describeDocumentRow = (
+  summary,
+  { today, formatters, showClient },
+) => {
   const { formatAmount, formatDate } = formatters;
   const labels = listLabels(summary, today);
   const notes = labels.filter(label => SECONDARY_LABELS.includes(label));
@@ -33,10 +36,12 @@ export const describeDocumentRow = (summary, { today, formatters }) => {
       `${formatAmount(summary.balance, summary.currency)} left to pay`,
     );
   }
+  const dateText = describeDate(summary, today, formatDate);
+  const clientName = summary.clientName || 'No client yet';
   return {
-    title: summary.clientName || 'No client yet',
+    title: showClient ? clientName : summary.number,
     amount: formatAmount(summary.total, summary.currency),
-    detail: `${summary.number} · ${describeDate(summary, today, formatDate)}`,
+    detail: showClient ? `${summary.number} · ${dateText}` : dateText,
     statusLabel:
       labels.find(label => !SECONDARY_LABELS.includes(label)) ?? summary.status,
     note: notes.join(' · '),
