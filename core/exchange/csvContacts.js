@@ -82,10 +82,25 @@ const readPhones = (row, columns) => {
 };
 
 /** Returns [part, column indexes] pairs for each address that the header has. */
-const listAddressColumns = columns =>
-  ADDRESS_PREFIXES.map(prefix =>
-    ADDRESS_PARTS.map(part => [part, columns[getAddressField(prefix, part)]]),
-  ).filter(parts => parts.some(([, indexes]) => indexes.length > 0));
+const listAddressColumns = columns => {
+  const getIndexes = (prefix, part) => columns[getAddressField(prefix, part)];
+  const hasStreet = prefix => getIndexes(prefix, 'street').length > 0;
+  // In "Billing Address, City, Zip", the unprefixed columns complete the first address.
+  const mainPrefix = hasStreet('')
+    ? ''
+    : ADDRESS_PREFIXES.find(hasStreet) ?? '';
+  const listPartColumns = prefix =>
+    ADDRESS_PARTS.map(part => [
+      part,
+      [
+        ...getIndexes(prefix, part),
+        ...(prefix === mainPrefix ? getIndexes('', part) : []),
+      ],
+    ]);
+  return ADDRESS_PREFIXES.filter(prefix => prefix !== '' || mainPrefix === '')
+    .map(listPartColumns)
+    .filter(parts => parts.some(([, indexes]) => indexes.length > 0));
+};
 
 const readAddress = (row, addressColumns) =>
   addressColumns

@@ -2,6 +2,11 @@ import Papa from 'papaparse';
 
 // Each unclosed quote costs a scan to the end of the text, so their number is bounded.
 const MAX_QUOTE_ERRORS = 20;
+// After a quoted row Papa Parse scans for the next delimiter, which a one-column file lacks.
+const CHUNK_LENGTH = 100000;
+
+// Papa Parse keeps the quotes of a cell that has a space before its opening quote.
+const trimCell = cell => cell.replace(/^ +"([^"]*)" *$/, '$1').trim();
 
 /**
  * Returns up to `maxRowCount` non-empty rows as {number, cells, hasQuoteError}, numbered
@@ -15,7 +20,7 @@ export const parseCsv = (text, { delimiter, maxRowCount }) => {
 
   const addRow = (rawCells, hasQuoteError) => {
     rowNumber += 1;
-    const cells = rawCells.map(cell => cell.trim());
+    const cells = rawCells.map(trimCell);
     if (cells.some(Boolean)) {
       rows.push({ number: rowNumber, cells, hasQuoteError });
     }
@@ -28,8 +33,7 @@ export const parseCsv = (text, { delimiter, maxRowCount }) => {
     Papa.parse(input, {
       delimiter,
       newline: '\n',
-      // Fast mode splits the whole input before the first step.
-      fastMode: false,
+      chunkSize: CHUNK_LENGTH,
       step: ({ data, errors, meta }, parser) => {
         if (errors.length > 0) {
           const [line] = input.slice(rowOffset).split('\n', 1);

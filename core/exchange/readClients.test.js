@@ -61,6 +61,32 @@ test('builds the address from one group of columns, keeping leading zeros', () =
   expect(client.address).toBe('Boston, MA 02110');
 });
 
+test('completes a prefixed street with unprefixed columns', () => {
+  const client = readFirstClient(
+    'Name,Service Address,City,Zip',
+    'Ann,9 Dock Road,Boston,02110',
+  );
+  expect(client.address).toBe('9 Dock Road\nBoston 02110');
+});
+
+test('unquotes a cell that follows a space', () => {
+  expect(readFirstClient('Name, Address', 'Ann, "9 Dock Road"').address).toBe(
+    '9 Dock Road',
+  );
+});
+
+test('keeps rows and their numbers across parser chunks', () => {
+  const names = Array.from({ length: 1200 }, (_, index) =>
+    `Client ${index}`.padEnd(99, 'x'),
+  );
+  const quotedRows = names.map(name => `"${name}","Two\nlines"`);
+  const result = readClients(
+    ['Name,Notes', ...names, '"Bo', ...quotedRows].join('\n'),
+  );
+  expect(listNames(result)).toEqual([...names, ...names]);
+  expect(result.skipped).toMatchObject([{ row: 1202, label: '"Bo' }]);
+});
+
 test('names a row without a person after its company', () => {
   expect(readFirstClient('First Name,Company', ',Acme').name).toBe('Acme');
 });

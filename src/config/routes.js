@@ -23,6 +23,6 @@ export const ROUTES = Object.freeze({
   ClientForm: 'ClientForm', // {clientId?}
   Reports: 'Reports',
   PriceBook: 'PriceBook',
-  ImportData: 'ImportData',
-  ExportData: 'ExportData',
+  ImportData: 'ImportData', // {kind: 'clients' | 'prices'}
+  ExportData: 'ExportData', // {period?}
 });

@@ -5,19 +5,25 @@ import { useToday } from './useToday.js';
 
 const CUSTOM_PERIOD_ID = 'custom';
 
-/** Returns PeriodPicker's props. The choices are `defaultPeriod`, core's presets and custom dates. */
-export const usePeriod = defaultPeriod => {
+/**
+ * Returns PeriodPicker's props. The choices are `firstPreset`, core's presets and
+ * custom dates. An `initialPeriod` that is not a preset becomes the custom dates.
+ */
+export const usePeriod = (firstPreset, initialPeriod = firstPreset) => {
   const today = useToday();
-  const [periodId, setPeriodId] = useState(defaultPeriod.id);
-  const [customRange, setCustomRange] = useState({
-    from: `${today.slice(0, 4)}-01-01`,
-    to: today,
-  });
-
+  const presets = [firstPreset, ...listReportPeriods(today)];
+  const startsAsPreset = presets.some(({ id }) => id === initialPeriod.id);
+  const [periodId, setPeriodId] = useState(
+    startsAsPreset ? initialPeriod.id : CUSTOM_PERIOD_ID,
+  );
+  const [customRange, setCustomRange] = useState(
+    startsAsPreset
+      ? { from: `${today.slice(0, 4)}-01-01`, to: today }
+      : initialPeriod,
+  );
   const periods = [
-    defaultPeriod,
-    ...listReportPeriods(today),
-    { id: CUSTOM_PERIOD_ID, label: 'Custom dates', ...customRange },
+    ...presets,
+    { ...customRange, id: CUSTOM_PERIOD_ID, label: 'Custom dates' },
   ];
 
   // Either date moves the other if needed, so the range is never reversed.

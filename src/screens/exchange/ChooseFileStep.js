@@ -1,8 +1,9 @@
+import { StyleSheet, View } from 'react-native';
 import {
   Banner,
   Button,
   CurrencyPicker,
-  ListGroup,
+  Icon,
   ListRow,
   PageIntro,
   Screen,
@@ -44,13 +45,23 @@ const ChooseFileStep = ({ kind, header, importer }) => {
           onChange={importer.setCurrency}
         />
       )}
-      <ListGroup>
+      <View>
         {sources.map(source => (
-          <ListRow key={source.title} {...source} />
+          <ListRow
+            key={source.title}
+            leading={<Icon name={source.icon} size={22} color="primaryText" />}
+            title={source.title}
+            subtitle={source.subtitle}
+            style={styles.source}
+          />
         ))}
-      </ListGroup>
+      </View>
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  source: { paddingHorizontal: 0 },
+});
 
 export default ChooseFileStep;

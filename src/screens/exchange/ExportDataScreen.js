@@ -50,9 +50,9 @@ const ExportRow = rowProps => (
   />
 );
 
-const ExportDataScreen = ({ navigation }) => {
+const ExportDataScreen = ({ navigation, route }) => {
   const { formatDate } = useFormatters();
-  const periodPicker = usePeriod(ALL_TIME);
+  const periodPicker = usePeriod(ALL_TIME, route.params?.period);
   const { isExporting, progress, exportSpreadsheets, exportFullCopy } =
     useDataExport();
   const period = periodPicker.period === ALL_TIME ? null : periodPicker.period;
@@ -75,7 +75,7 @@ const ExportDataScreen = ({ navigation }) => {
       }
     >
       <RestoreBanner />
-      <SectionHeader variant="eyebrow" title="For your accountant" />
+      <SectionHeader title="For your accountant" />
       <PeriodPicker {...periodPicker} formatDate={formatDate} />
       <ListGroup>
         {SPREADSHEET_NAMES.map(name => (
@@ -87,7 +87,7 @@ const ExportDataScreen = ({ navigation }) => {
           />
         ))}
       </ListGroup>
-      <SectionHeader variant="eyebrow" title="For your records" />
+      <SectionHeader title="For your records" />
       <ListGroup>
         <ExportRow
           icon="archive-outline"

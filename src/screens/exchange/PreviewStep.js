@@ -21,7 +21,11 @@ const PreviewFooter = ({ kind, locale, importer }) => {
   if (importCount === 0) {
     return (
       <>
-        <FooterNote>There is nothing new in this file.</FooterNote>
+        <FooterNote>
+          {importer.preview.changed.length > 0
+            ? "Turn on Update to use the file's prices."
+            : 'There is nothing new in this file.'}
+        </FooterNote>
         <Button
           label="Start again"
           variant="secondary"

@@ -15,9 +15,9 @@ import { useFormatters } from '../../hooks/useFormatters.js';
 import { useReport } from '../../hooks/useReport.js';
 import RestoreBanner from '../sync/RestoreBanner.js';
 
-const ReportContent = ({ onCreateInvoice }) => {
+const ReportContent = ({ report, onCreateInvoice }) => {
   const formatters = useFormatters();
-  const { isEmpty, isLoading, periodPicker, totals, chart } = useReport();
+  const { isEmpty, isLoading, periodPicker, totals, chart } = report;
 
   if (isLoading) {
     return <LoadingState label="Adding up your documents" />;
@@ -59,29 +59,35 @@ const ReportContent = ({ onCreateInvoice }) => {
   );
 };
 
-const ReportsScreen = ({ navigation }) => (
-  <Screen
-    header={
-      <TopBar
-        title="Reports"
-        onBack={navigation.goBack}
-        actions={
-          <IconButton
-            icon="share-outline"
-            label="Export data"
-            onPress={() => navigation.navigate(ROUTES.ExportData)}
-          />
+const ReportsScreen = ({ navigation }) => {
+  const report = useReport();
+  const { period } = report.periodPicker;
+
+  return (
+    <Screen
+      header={
+        <TopBar
+          title="Reports"
+          onBack={navigation.goBack}
+          actions={
+            <IconButton
+              icon="share-outline"
+              label="Export data"
+              onPress={() => navigation.navigate(ROUTES.ExportData, { period })}
+            />
+          }
+        />
+      }
+    >
+      <RestoreBanner />
+      <ReportContent
+        report={report}
+        onCreateInvoice={() =>
+          navigation.navigate(ROUTES.NewDocument, { type: 'invoice' })
         }
       />
-    }
-  >
-    <RestoreBanner />
-    <ReportContent
-      onCreateInvoice={() =>
-        navigation.navigate(ROUTES.NewDocument, { type: 'invoice' })
-      }
-    />
-  </Screen>
-);
+    </Screen>
+  );
+};
 
 export default ReportsScreen;
