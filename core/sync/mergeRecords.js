@@ -39,7 +39,15 @@ const compareValues = (left, right) =>
 
 const compareStamps = (left, right) =>
   left.updatedAt - right.updatedAt ||
-  compareStrings(left.deviceId, right.deviceId) ||
+  compareStrings(left.deviceId, right.deviceId);
+
+const compareContents = (left, right) =>
+  compareStamps(left, right) || compareValues(left, right);
+
+// A tombstone's copy of an entry has the same stamp and no note; the original outranks it.
+const compareEntryVersions = (left, right) =>
+  compareStamps(left, right) ||
+  compareStrings(left.note ?? '', right.note ?? '') ||
   compareValues(left, right);
 
 const compareNumberings = (left, right) =>
@@ -52,7 +60,10 @@ const mergeActivity = (left, right) => {
   const entriesById = new Map(left.map(entry => [entry.id, entry]));
   for (const entry of right) {
     const other = entriesById.get(entry.id) ?? entry;
-    entriesById.set(entry.id, selectMaximum(other, entry, compareStamps));
+    entriesById.set(
+      entry.id,
+      selectMaximum(other, entry, compareEntryVersions),
+    );
   }
   return [...entriesById.values()].sort(
     (first, second) =>
@@ -80,7 +91,7 @@ const mergeCounters = (left, right) =>
  * idempotent.
  */
 export const mergeRecords = (left, right) => ({
-  ...selectMaximum(getContent(left), getContent(right), compareStamps),
+  ...selectMaximum(getContent(left), getContent(right), compareContents),
   ...('activity' in left && mergeDocumentFields(left, right)),
   ...mergeCounters(left, right),
 });

@@ -25,6 +25,7 @@ const historyShape = {
         id: fc.constantFrom('x', 'y', 'z'),
         createdAt: smallInteger,
         amount: smallInteger,
+        note: fc.constantFrom('', '!', 'Check 1041'),
         withdrawn: fc.boolean(),
       }),
       { selector: entry => entry.id },
@@ -143,6 +144,18 @@ test('a later edit does not undo the correction of a payment', () => {
 
   expect(merged.activity).toEqual([correction]);
 });
+
+test.each(['Check 1041', '!! bounced'])(
+  'a payment with the note "%s" outranks its copy from a tombstone',
+  note => {
+    const merged = mergeRecords(
+      createVersion({ activity: [{ ...PAYMENT, note: '' }] }),
+      createVersion({ activity: [{ ...PAYMENT, note }] }),
+    );
+
+    expect(merged.activity).toEqual([{ ...PAYMENT, note }]);
+  },
+);
 
 test('a later edit does not undo a renumbering', () => {
   const merged = mergeRecords(

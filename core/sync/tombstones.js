@@ -3,10 +3,14 @@ import { getNumbering, mergeRecords } from './mergeRecords.js';
 // A conversion counts because the invoice's balance includes the estimate's deposit.
 const UNDELETING_KINDS = ['sent', 'settled', 'payment', 'refund', 'converted'];
 
+// `note` is an activity entry's only free-text field.
+const removeNotes = activity =>
+  activity.map(entry => (entry.note ? { ...entry, note: '' } : entry));
+
 /**
  * Returns the unstamped tombstone of `record`. A document's tombstone keeps its
- * number and activity: they merge apart from the content, and a document that
- * is undeleted must still have every payment.
+ * number and its activity, less the notes: they merge apart from the content,
+ * and a document that is undeleted must still have every payment.
  */
 export const createTombstone = record => ({
   id: record.id,
@@ -17,11 +21,11 @@ export const createTombstone = record => ({
   ...('activity' in record && {
     type: record.type,
     ...getNumbering(record),
-    activity: record.activity,
+    activity: removeNotes(record.activity),
   }),
 });
 
-const hasUnseenActivity = ({ activity = [], seenActivityIds }) =>
+const hasUnseenActivity = ({ activity, seenActivityIds }) =>
   activity.some(
     entry =>
       UNDELETING_KINDS.includes(entry.kind) &&
@@ -35,12 +39,16 @@ export const supersedeContent = (merged, preferred) =>
 
 /**
  * Merges two versions, then undeletes the document if the winning tombstone's
- * author had not seen a send, payment or conversion.
+ * author had not seen a send, payment or conversion. A document that stays
+ * deleted keeps none of the live version's payment notes.
  */
 export const reconcileRecords = (left, right) => {
   const merged = mergeRecords(left, right);
+  if (!merged.deleted || !('activity' in merged)) {
+    return merged;
+  }
   const liveVersion = [left, right].find(version => !version.deleted);
-  return merged.deleted && liveVersion && hasUnseenActivity(merged)
+  return liveVersion && hasUnseenActivity(merged)
     ? supersedeContent(merged, liveVersion)
-    : merged;
+    : { ...merged, activity: removeNotes(merged.activity) };
 };

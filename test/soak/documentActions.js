@@ -5,7 +5,11 @@ import { appendActivity, readRecord } from '../../functions/sync/index.js';
 import * as documents from '../../src/services/documents/index.js';
 import { syncDocument } from '../../src/services/sync/index.js';
 
-const PAYMENT_DETAILS = { date: '2027-03-01', method: 'cash', note: '' };
+const PAYMENT_DETAILS = {
+  date: '2027-03-01',
+  method: 'cash',
+  note: 'Paid on site',
+};
 
 export const createUnitPrice = random => random.nextInteger(1, 4) * 10000;
 

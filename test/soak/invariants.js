@@ -168,6 +168,15 @@ const checkNumbers = ({ history, records, phones }) => {
   });
 };
 
+const checkTombstones = ({ records }) =>
+  describeEach(
+    Object.values(records.documents),
+    ({ id, deleted, activity }) =>
+      deleted &&
+      activity.some(entry => entry.note) &&
+      `the tombstone of ${id} has a payment note`,
+  );
+
 const CHECKS = {
   convergence: checkConvergence,
   saves: checkSaves,
@@ -176,6 +185,7 @@ const CHECKS = {
   amountsPaid: checkAmountsPaid,
   conversions: checkConversions,
   numbers: checkNumbers,
+  tombstones: checkTombstones,
 };
 
 export const listViolations = outcome =>

@@ -2,6 +2,7 @@ import { createSentEntry } from '@chalkbill/core';
 
 import { appendActivity } from '../../functions/sync/index.js';
 import {
+  correctPayment,
   deleteDocument,
   markSent,
   readDocument,
@@ -13,6 +14,7 @@ import { runTransaction } from '../../src/store/index.js';
 import { createTestPayment } from '../support/bookkeeping.js';
 import { listServerRecords } from '../support/syncServer.js';
 import {
+  createPhone,
   createSharedDocument,
   installAdvancingClock,
   listNotices,
@@ -50,6 +52,68 @@ test('a deletion leaves no lines, client or job input on the server', async () =
   expect(JSON.stringify(documents)).not.toMatch(
     /Paint hallway|Ann Lee|Two coats/,
   );
+});
+
+describe('a payment note', () => {
+  const NOTE = 'Check 1041';
+  let shared;
+
+  const readServerText = async () =>
+    JSON.stringify(await listServerRecords(shared.server, 'documents'));
+
+  const readPayments = async phone =>
+    (await phone.dispatch(readDocument(shared.id))).state.payments;
+
+  beforeEach(async () => {
+    shared = await createSharedDocument();
+    const payment = createTestPayment(800, { id: 'payment', note: NOTE });
+    await shared.phoneA.dispatch(recordPayment(shared.id, payment));
+    await syncInOrder(shared.phoneA, shared.phoneB);
+  });
+
+  test('leaves the server with its document', async () => {
+    const { phoneA, id } = shared;
+
+    await phoneA.dispatch(deleteDocument(id));
+    await syncInOrder(phoneA);
+
+    expect(await readServerText()).not.toContain(NOTE);
+  });
+
+  test('does not reach the tombstone through a concurrent correction', async () => {
+    const { phoneA, phoneB, id } = shared;
+    await phoneA.dispatch(deleteDocument(id));
+    await phoneB.dispatch(correctPayment(id, { id: 'payment', amount: 900 }));
+
+    await syncInOrder(phoneA, phoneB);
+
+    expect(await readServerText()).not.toContain(NOTE);
+  });
+
+  test('returns when its document is undeleted', async () => {
+    const { phoneA, phoneB, id } = shared;
+    await phoneA.dispatch(deleteDocument(id));
+    await phoneB.dispatch(markSent(id, { channel: 'share' }));
+
+    await syncInOrder(phoneA, phoneB, phoneA);
+
+    expect(await readPayments(phoneA)).toMatchObject([
+      { amount: 800, note: NOTE },
+    ]);
+  });
+
+  test('returns from a third phone when the undeleting phone never had it', async () => {
+    const { server, phoneA, phoneB, id } = shared;
+    const phoneC = await createPhone(server);
+    await phoneA.dispatch(correctPayment(id, { id: 'payment', note: 'Cash' }));
+    await syncInOrder(phoneA, phoneC);
+    await phoneA.dispatch(deleteDocument(id));
+    await phoneB.dispatch(markSent(id, { channel: 'share' }));
+
+    await syncInOrder(phoneA, phoneB, phoneC, phoneB);
+
+    expect(await readPayments(phoneB)).toMatchObject([{ note: 'Cash' }]);
+  });
 });
 
 test("a deletion removes the job's files from the other phone", async () => {

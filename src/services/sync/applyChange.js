@@ -45,8 +45,8 @@ export const applyChange = async (transaction, { collection, record }) => {
   if (collection === 'documents') {
     updateDuplicateNotice(transaction, merged);
   }
-  // A local edit is already queued. An undeletion is the one change made here.
-  const shouldQueue = record.deleted === true && !merged.deleted;
+  // The merge can recover what a deletion took from the server: content or payment notes.
+  const shouldQueue = local !== null && !isSameVersion(merged, record);
   await transaction.putRecord(collection, merged, { shouldQueue });
   return local?.deleted ? null : local;
 };
