@@ -16,14 +16,13 @@ import { usePaidGate } from './usePaidGate.js';
 const ACTIONS = { clearPendingRequest, generateDraft };
 
 /** Runs one generation at a time. `progress` is `{stages, stage}`, or null while idle. */
-export const useGeneration = ({ onTranscript, onDraft }) => {
+export const useGeneration = ({ onTranscript, onDraft, onError }) => {
   const store = useStore();
   const dispatch = useDispatch();
   const actions = useAccountActions(ACTIONS);
   const { ensureConsent } = useAiConsent();
   const { ensureAccess, openPaywall } = usePaidGate();
   const [progress, setProgress] = useState(null);
-  const [error, setError] = useState(null);
   const abortControllerRef = useRef(null);
 
   const ensurePreconditions = async job => {
@@ -50,9 +49,9 @@ export const useGeneration = ({ onTranscript, onDraft }) => {
       });
       await onDraft(draft);
       await actions.clearPendingRequest();
-    } catch (generationError) {
-      if (generationError.code !== 'free-limit' || signal.aborted) {
-        throw generationError;
+    } catch (error) {
+      if (error.code !== 'free-limit' || signal.aborted) {
+        throw error;
       }
       setProgress(null);
       if (await openPaywall('generation')) {
@@ -76,14 +75,13 @@ export const useGeneration = ({ onTranscript, onDraft }) => {
     }
     abortControllerRef.current = new AbortController();
     const { signal } = abortControllerRef.current;
-    setError(null);
     try {
       if (await ensurePreconditions(job)) {
         await runGeneration(job, signal);
       }
-    } catch (generationError) {
+    } catch (error) {
       if (!signal.aborted) {
-        setError(generationError);
+        onError(error);
       }
     }
     if (!signal.aborted) {
@@ -93,11 +91,5 @@ export const useGeneration = ({ onTranscript, onDraft }) => {
 
   useEffect(() => () => abortControllerRef.current?.abort(), []);
 
-  return {
-    progress,
-    error,
-    startGeneration,
-    stopGeneration,
-    dismissError: () => setError(null),
-  };
+  return { progress, startGeneration, stopGeneration };
 };

@@ -14,7 +14,7 @@ import { useUnsavedInput } from './useUnsavedInput.js';
 const ACTIONS = { removeJobMedia, saveJobMedia };
 
 /** The job being captured. It stays on the phone, files included, until a draft takes it. */
-export const useJob = ({ type, clientId }) => {
+export const useJob = ({ type, clientId, onChange }) => {
   const actions = useAccountActions(ACTIONS);
   const { showError } = useSnackbar();
   const { initialInput, saveInput, clearInput } =
@@ -33,6 +33,7 @@ export const useJob = ({ type, clientId }) => {
     const nextJob = { ...previousJob, ...changes };
     latestJobRef.current = nextJob;
     setJob(nextJob);
+    onChange();
     saveInput(hasJobInput(nextJob) ? nextJob : null);
 
     const keptIds = listJobMediaIds(nextJob);

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { useSnackbar } from '../context/index.js';
 import {
   buildJobDraft,
   getJobErrors,
@@ -21,9 +21,13 @@ const ACTIONS = { buildJobDraft };
 /** Connects New document's inputs to the job, and the job to the Editor. */
 export const useNewDocument = initialFields => {
   const actions = useAccountActions(ACTIONS);
-  const { showError } = useSnackbar();
   const { openDraft } = useDraftLauncher();
-  const { job: storedJob, ...jobActions } = useJob(initialFields);
+  const [submitError, setSubmitError] = useState(null);
+  const dismissSubmitError = () => setSubmitError(null);
+  const { job: storedJob, ...jobActions } = useJob({
+    ...initialFields,
+    onChange: dismissSubmitError,
+  });
 
   // The client of a job that was kept for later may have been deleted since.
   const { client, isLoading: isClientLoading } = useClient(storedJob.clientId);
@@ -49,10 +53,11 @@ export const useNewDocument = initialFields => {
   const generation = useGeneration({
     onTranscript: jobActions.setTranscript,
     onDraft: openInEditor,
+    onError: setSubmitError,
   });
   const blankDraft = useMutation({
     mutationFn: () => openInEditor({ document: actions.buildJobDraft(job) }),
-    onError: error => showError(error),
+    onError: error => setSubmitError(error),
   });
 
   const errors = getJobErrors(job);
@@ -67,18 +72,17 @@ export const useNewDocument = initialFields => {
     generation,
     canClear: hasJobInput(job) && !isBusy,
     canSubmit: !isBusy && !errors.text && !errors.transcript,
-    updateJob: changes => {
-      generation.dismissError();
-      jobActions.updateJob(changes);
-    },
+    submitError,
+    dismissSubmitError,
+    updateJob: jobActions.updateJob,
     clearJob: () => {
-      generation.dismissError();
       photos.dismissError();
       voiceNote.deleteRecording();
       jobActions.clearJob();
     },
     generateDraft: () => {
       Keyboard.dismiss();
+      dismissSubmitError();
       generation.startGeneration(job);
     },
     startBlankDraft: () => blankDraft.mutate(),

@@ -11,7 +11,7 @@ const describeFailure = error =>
     ? `${error.message} Try again, or delete the voice note and type instead.`
     : getErrorMessage(error);
 
-const GenerationStatus = ({ generation, isOnline }) => {
+const GenerationStatus = ({ isOnline, error, onDismissError }) => {
   const { isPro, remainingGenerations } = useAllowance();
 
   if (!isOnline) {
@@ -24,12 +24,12 @@ const GenerationStatus = ({ generation, isOnline }) => {
       />
     );
   }
-  if (generation.error) {
+  if (error) {
     return (
       <Banner
         tone="danger"
-        message={describeFailure(generation.error)}
-        onDismiss={generation.dismissError}
+        message={describeFailure(error)}
+        onDismiss={onDismissError}
       />
     );
   }
@@ -42,12 +42,22 @@ const GenerationStatus = ({ generation, isOnline }) => {
   );
 };
 
-const GenerateFooter = ({ generation, disabled, onGenerate, onStartBlank }) => {
+const GenerateFooter = ({
+  error,
+  disabled,
+  onDismissError,
+  onGenerate,
+  onStartBlank,
+}) => {
   const isOnline = useIsOnline();
 
   return (
     <>
-      <GenerationStatus generation={generation} isOnline={isOnline} />
+      <GenerationStatus
+        isOnline={isOnline}
+        error={error}
+        onDismissError={onDismissError}
+      />
       <View style={styles.actions}>
         <Button
           label="Start blank"

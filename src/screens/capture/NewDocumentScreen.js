@@ -56,7 +56,8 @@ const NewDocumentScreen = ({ navigation, route }) => {
       }
       footer={
         <GenerateFooter
-          generation={generation}
+          error={newDocument.submitError}
+          onDismissError={newDocument.dismissSubmitError}
           disabled={!newDocument.canSubmit}
           onGenerate={newDocument.generateDraft}
           onStartBlank={newDocument.startBlankDraft}
