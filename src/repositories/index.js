@@ -7,7 +7,6 @@ export { createDeviceRepository } from './deviceRepository.js';
 export {
   INDEXED_COLLECTIONS,
   createSearchText,
-  listAttachmentIds,
   listJobFileIds,
   sortInIndexOrder,
 } from './indexDefinitions.js';

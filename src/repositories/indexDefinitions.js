@@ -14,11 +14,10 @@ export const createSearchText = (...texts) =>
 const createAlphabeticalSortKey = (text, id) =>
   `${createSearchText(text).slice(0, SORT_TEXT_LENGTH)}\t${id}`;
 
-export const listJobFileIds = ({ jobInput }) =>
-  [jobInput?.audioId, ...(jobInput?.photoIds ?? [])].filter(Boolean);
-
-export const listAttachmentIds = document =>
-  document ? [...document.printedPhotoIds, ...listJobFileIds(document)] : [];
+export const listJobFileIds = document => {
+  const { audioId, photoIds = [] } = document?.jobInput ?? {};
+  return [audioId, ...photoIds].filter(Boolean);
+};
 
 /** `getSortKey` gives the same key for a record and for its summary. */
 export const INDEX_DEFINITIONS = {
@@ -42,7 +41,10 @@ export const INDEX_DEFINITIONS = {
       // Not a spread: frozen spread copies share no hidden class, which slows search.
       return Object.assign(summary, {
         searchText: createSearchText(summary.clientName, summary.number),
-        attachmentIds: listAttachmentIds(document),
+        attachmentIds: [
+          ...document.printedPhotoIds,
+          ...listJobFileIds(document),
+        ],
       });
     },
   },

@@ -62,6 +62,10 @@ export const createTransaction = ({
     return current === UNREADABLE ? null : current;
   };
 
+  /** Excludes this transaction's writes. Await `account.loadSummaries` first. */
+  const listStoredSummaries = collection =>
+    indexes[collection].pages.flatMap(page => page.summaries);
+
   /** Like getRecord, and Redux holds the record from then on. */
   const loadRecord = async (collection, id) => {
     const entry = await recordCache.getEntry(collection, id);
@@ -142,8 +146,10 @@ export const createTransaction = ({
     getClock,
     getLocal,
     setLocal,
+    listLocalNames: () => Object.keys(localDraft),
     getRecord,
     getRecordCount: collection => indexes[collection].count,
+    listStoredSummaries,
     getReadableRecord,
     loadRecord,
     findLiveRecord,

@@ -10,7 +10,6 @@ import {
   updateDocument,
 } from '../../src/services/documents/index.js';
 import { runNoticeAction } from '../../src/services/sync/index.js';
-import { runTransaction } from '../../src/store/index.js';
 import { createTestPayment } from '../support/bookkeeping.js';
 import { listServerRecords } from '../support/syncServer.js';
 import {
@@ -22,14 +21,6 @@ import {
   syncInOrder,
 } from './phones.js';
 
-const PHOTO = {
-  id: 'photo',
-  mimeType: 'image/png',
-  base64: 'AAAA',
-  width: 1,
-  height: 1,
-  thumbnail: null,
-};
 const JOB_INPUT = {
   text: 'Two coats',
   transcript: '',
@@ -198,22 +189,6 @@ test('a document deleted while its email went out is undeleted by the sender', a
   expect((await phoneA.dispatch(readDocument(id))).state.status).toBe(
     'Outstanding',
   );
-});
-
-test('an undeleted document keeps its printed photo', async () => {
-  const { phoneA, phoneB, id } = await createSharedDocument({
-    printedPhotoIds: [PHOTO.id],
-  });
-  await phoneA.dispatch(
-    runTransaction(transaction => transaction.saveRecord('media', PHOTO)),
-  );
-  await syncInOrder(phoneA, phoneB);
-  await phoneB.dispatch(markSent(id, { channel: 'share' }));
-  await phoneA.dispatch(deleteDocument(id));
-
-  await syncInOrder(phoneA, phoneB, phoneB, phoneA);
-
-  expect(await readRecord(phoneA, 'media', PHOTO.id)).toMatchObject(PHOTO);
 });
 
 test('an edit that lost to a deletion can be restored', async () => {

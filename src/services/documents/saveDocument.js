@@ -23,7 +23,7 @@ import {
   getUnsavedInputName,
 } from '../records/index.js';
 import { listSendingLocalNames } from '../sending/localNames.js';
-import { removeUnusedAttachments } from './attachments.js';
+import { releasePhotos, removeUnusedAttachments } from './attachments.js';
 import { loadLiveDocument, readDocumentContext } from './documentContext.js';
 
 /** An unsaved Draft with an id and the profile's defaults. It takes no number. */
@@ -100,14 +100,21 @@ export const writeDocument = async (transaction, edited) => {
   );
 };
 
+const listRemovedPhotoIds = ({ previous, next }) =>
+  (previous?.printedPhotoIds ?? []).filter(
+    photoId => !next?.printedPhotoIds.includes(photoId),
+  );
+
 const editDocument = (id, applyEdit) => async dispatch => {
   const account = dispatch(getOpenAccount());
-  const { previous, next } = await account.runTransaction(
-    async transaction => ({
+  const { previous, next } = await account.runTransaction(async transaction => {
+    const versions = {
       previous: await transaction.findLiveRecord('documents', id),
       next: await applyEdit(transaction),
-    }),
-  );
+    };
+    releasePhotos(transaction, listRemovedPhotoIds(versions));
+    return versions;
+  });
   await dispatch(removeUnusedAttachments(account, previous, next));
   return next;
 };

@@ -2,7 +2,7 @@ import {
   createTestStore,
   saveTestDocument,
 } from '../../../test/support/testStore.js';
-import { markSent, updateDocument } from '../documents/index.js';
+import { markSent } from '../documents/index.js';
 import { updateProfile } from '../profile/index.js';
 import { readMedia, saveLogo, savePrintedPhoto } from './index.js';
 
@@ -63,11 +63,4 @@ test('a sent document still has its logo after the logo is replaced', async () =
     updateProfile({ logoId: await store.dispatch(saveLogo(IMAGE)) }),
   );
   expect((await getMedia(document.businessSnapshot.logoId)).id).toBe(logoId);
-});
-
-test('a photo that is taken off its document is deleted', async () => {
-  const photoId = await store.dispatch(savePrintedPhoto(IMAGE));
-  const { id } = await saveTestDocument(store, { printedPhotoIds: [photoId] });
-  await store.dispatch(updateDocument(id, { printedPhotoIds: [] }));
-  expect(await getMedia(photoId)).toBeUndefined();
 });

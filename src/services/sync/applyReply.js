@@ -6,6 +6,7 @@ import {
   removeNotice,
   updateDuplicateNotice,
 } from './notices.js';
+import { undeleteUsedPhotos } from './printedPhotos.js';
 
 // The server read its clock between `sentAt` and `receivedAt`, which bounds the
 // offset. A reply that a suspended app handles late therefore cannot skew it.
@@ -87,7 +88,7 @@ const updateRestoreProgress = (transaction, { request, reply }) => {
 
 /**
  * `exchange` is `{request, entries, reply, sentAt, receivedAt}`. Resolves to the
- * local versions that the reply replaced, as `{collection, record}`.
+ * local versions of the documents that the reply replaced.
  */
 export const applyReply = async (transaction, exchange) => {
   const { reply, receivedAt } = exchange;
@@ -100,6 +101,10 @@ export const applyReply = async (transaction, exchange) => {
       replacedVersions.push({ collection: change.collection, record });
     }
   }
+  await undeleteUsedPhotos(transaction, {
+    changes: reply.changes,
+    replacedVersions,
+  });
   for (const key of reply.unreadable) {
     await repairServerRecord(transaction, key);
   }
@@ -110,5 +115,7 @@ export const applyReply = async (transaction, exchange) => {
   if (!reply.hasMore) {
     transaction.setLocal(LOCAL_NAMES.lastSyncedAt, receivedAt);
   }
-  return replacedVersions;
+  return replacedVersions
+    .filter(({ collection }) => collection === 'documents')
+    .map(({ record }) => record);
 };

@@ -6,6 +6,7 @@ export const LOCAL_NAMES = Object.freeze({
   hasCheckedProfile: 'hasCheckedProfile',
   lastSyncedAt: 'lastSyncedAt',
   pendingExportEvents: 'pendingExportEvents',
+  releasedPhotoIds: 'releasedPhotoIds',
   restoreProgress: 'restoreProgress',
   usage: 'usage',
 });

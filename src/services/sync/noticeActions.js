@@ -5,18 +5,23 @@ import {
   runTransaction,
   selectLocalValue,
 } from '../../store/index.js';
-import { releaseLostDocument } from './attachments.js';
+import { releasePhotos } from '../documents/attachments.js';
+import { removeJobFiles } from './attachments.js';
 import { renumberDocument, syncNow } from './runSync.js';
 
 export const dismissNotice = noticeId => async dispatch => {
   const account = dispatch(getOpenAccount());
-  const notice = await account.runTransaction(transaction => {
-    const storedNotice = transaction.getLocal(noticeId);
+  const lostDocument = await account.runTransaction(transaction => {
+    const notice = transaction.getLocal(noticeId);
     transaction.setLocal(noticeId, null);
-    return storedNotice;
+    if (notice?.kind !== 'lostEdit' || notice.collection !== 'documents') {
+      return null;
+    }
+    releasePhotos(transaction, notice.record.printedPhotoIds);
+    return notice.record;
   });
-  if (notice?.kind === 'lostEdit' && notice.collection === 'documents') {
-    await dispatch(releaseLostDocument(account, notice.record));
+  if (lostDocument) {
+    await dispatch(removeJobFiles(account, [lostDocument]));
   }
 };
 

@@ -46,6 +46,12 @@ export const addUnreadableNotice = (transaction, collection) => {
   });
 };
 
+export const listLostDocuments = transaction =>
+  transaction
+    .listLocalNames()
+    .filter(name => name.startsWith(getNoticeId('lostEdit', 'documents', '')))
+    .map(name => transaction.getLocal(name).record);
+
 export const removeNotice = (transaction, kind, collection, recordId) =>
   transaction.setLocal(getNoticeId(kind, collection, recordId), null);
 

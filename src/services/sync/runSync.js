@@ -11,9 +11,10 @@ import {
 } from '../../store/index.js';
 import { eraseAccount } from '../session/index.js';
 import { applyReply } from './applyReply.js';
-import { reconcileAttachments } from './attachments.js';
+import { removeJobFiles } from './attachments.js';
 import { buildRequest, listPushableEntries } from './buildRequest.js';
 import { LOCAL_NAMES } from './localNames.js';
+import { deleteReleasedPhotos, hasPhotoDeletion } from './printedPhotos.js';
 
 // Keyed by the account's handle, so that nothing outlives a sign-out.
 const runnersByAccount = new WeakMap();
@@ -51,13 +52,21 @@ const exchangePage =
     const sentAt = getTime();
     const reply = await api.sync({ ...request, renumberIds });
     const exchange = { request, entries, reply, sentAt, receivedAt: getTime() };
-    const { replacedVersions, hasPushableEntries } =
+    if (hasPhotoDeletion(reply.changes)) {
+      // applyReply looks for each deleted photo in every document's summary.
+      await account.loadSummaries('documents');
+    }
+    const { replacedDocuments, hasPushableEntries } =
       await account.runTransaction(async transaction => ({
-        replacedVersions: await applyReply(transaction, exchange),
+        replacedDocuments: await applyReply(transaction, exchange),
         hasPushableEntries: listPushableEntries(transaction).length > 0,
       }));
-    await dispatch(reconcileAttachments(account, replacedVersions));
-    return reply.hasMore || hasPushableEntries;
+    await dispatch(removeJobFiles(account, replacedDocuments));
+    return (
+      reply.hasMore ||
+      hasPushableEntries ||
+      dispatch(deleteReleasedPhotos(account))
+    );
   };
 
 const exchangeAllPages =

@@ -48,14 +48,6 @@ export const selectSyncNotices = createSelector(
   notices => notices.map(describeNotice),
 );
 
-export const selectLostDocuments = state =>
-  selectStoredNotices(state)
-    .filter(
-      ({ kind, collection }) =>
-        kind === 'lostEdit' && collection === 'documents',
-    )
-    .map(notice => notice.record);
-
 const selectStatus = state => {
   const error = selectSyncError(state);
   if (
