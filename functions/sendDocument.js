@@ -1,8 +1,8 @@
 import {
   buildFileName,
-  computeTotals,
   createSentEntry,
   getBase64Length,
+  getPrintedVersion,
   getTemplate,
   isDraft,
   isPro,
@@ -61,9 +61,11 @@ const readSendableDocument = async ({ data, uid, services }) => {
     );
   }
 
-  const { number } = document;
-  const { total } = computeTotals(document);
-  if ((data.number ?? number) !== number || (data.total ?? total) !== total) {
+  const storedVersion = getPrintedVersion(document);
+  const hasChanged = ['number', 'total', 'contentHash'].some(
+    field => (data[field] ?? storedVersion[field]) !== storedVersion[field],
+  );
+  if (hasChanged) {
     throw new UserFacingError(
       'document-changed',
       'This document just changed on another phone. Check it and send again.',

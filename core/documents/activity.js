@@ -1,5 +1,5 @@
 import { createId } from '../ids/index.js';
-import { computeTotals } from '../money/index.js';
+import { getPrintedVersion } from './printedVersion.js';
 
 // Ids break ties so that every device derives the same order.
 export const compareEntries = (left, right) =>
@@ -36,15 +36,15 @@ export const createEntry = (
   };
 };
 
-export const createSentEntry = (document, { id, channel, now, deviceId }) => {
-  const { number, currency } = document;
-  const { total } = computeTotals(document);
-  return createEntry(
+export const createSentEntry = (
+  document,
+  { id, channel, printedVersion = getPrintedVersion(document), now, deviceId },
+) =>
+  createEntry(
     document,
-    { id, kind: 'sent', number, currency, total, channel },
+    { id, kind: 'sent', ...printedVersion, channel },
     { now, deviceId },
   );
-};
 
 /** Applies `changes` to each of `entries`. The document's own stamp is unaffected. */
 export const updateEntries = (

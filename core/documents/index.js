@@ -33,6 +33,7 @@ export {
   undoReceived,
   withdrawPayment,
 } from './payments.js';
+export { getPrintedVersion } from './printedVersion.js';
 export {
   applyLiveSnapshots,
   createBusinessSnapshot,

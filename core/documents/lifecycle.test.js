@@ -10,8 +10,10 @@ import {
   applyLiveSnapshots,
   assignNumber,
   changeCurrency,
+  createClientSnapshot,
   deriveDocumentState,
   duplicateDocument,
+  getPrintedVersion,
   listDocumentActions,
   markAccepted,
   markDeclined,
@@ -84,10 +86,50 @@ describe('sending', () => {
     ['total', { discount: 1 }],
     ['number', { number: 'INV-0099' }],
     ['currency', { currency: 'CAD' }],
+    ['due date', { dueDate: '2027-12-24' }],
+    ['notes', { notes: 'Paint is extra.' }],
+    ['client', { clientSnapshot: createClientSnapshot({ name: 'Bo Chen' }) }],
+    [
+      'description',
+      { lines: [{ ...createTestLine(1, 50000), description: 'Materials' }] },
+    ],
   ])('labels a later change to the %s', (_, fields) => {
     expect(getLabels({ ...createSentDocument(), ...fields })).toEqual([
       'Changed since sent',
     ]);
+  });
+
+  test.each([
+    ['template', { templateId: 'minimal' }],
+    [
+      'price source',
+      { lines: [{ ...createTestLine(1, 50000), priceSource: 'priceBook' }] },
+    ],
+  ])('does not label a later change to the %s', (_, fields) => {
+    expect(getLabels({ ...createSentDocument(), ...fields })).toEqual([]);
+  });
+
+  test("does not label a change to the client's details made before the send", () => {
+    const client = { ...TEST_CONTEXT.client, address: '2 Orchard Way' };
+
+    const sent = markSent(createTestDraft(), MANUAL, {
+      ...TEST_CONTEXT,
+      client,
+    });
+
+    expect(getLabels(sent)).toEqual([]);
+  });
+
+  test('labels a change made between printing and recording the send', () => {
+    const printed = createTestDraft();
+
+    const sent = markSent(
+      { ...printed, notes: 'Paint is extra.' },
+      { channel: 'share', printedVersion: getPrintedVersion(printed) },
+      TEST_CONTEXT,
+    );
+
+    expect(getLabels(sent)).toEqual(['Changed since sent']);
   });
 
   test('again clears the label', () => {

@@ -2,6 +2,7 @@ import { computeDeposit, computeTotals } from '../money/index.js';
 import { isDraft, listActiveEntries } from './activity.js';
 import { listLabels } from './labels.js';
 import { listPayments, listSettlingMarks, sumPayments } from './ledger.js';
+import { getContentHash } from './printedVersion.js';
 
 // Paying a deposit accepts the estimate.
 const OUTCOME_BY_KIND = {
@@ -51,11 +52,12 @@ const deriveStatus = (document, settlement) => {
   return settlement ? 'Received' : 'Outstanding';
 };
 
-const differsFromSent = (sent, { number, currency }, total) =>
+const differsFromSent = (sent, document, total) =>
   sent !== null &&
-  (sent.number !== number ||
-    sent.currency !== currency ||
-    sent.total !== total);
+  (sent.number !== document.number ||
+    sent.currency !== document.currency ||
+    sent.total !== total ||
+    ('contentHash' in sent && sent.contentHash !== getContentHash(document)));
 
 /**
  * Derives status, balance and labels from a document's content and activity.

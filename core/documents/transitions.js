@@ -6,21 +6,24 @@ import {
   listActiveEntries,
   withdrawEntries,
 } from './activity.js';
-import { appendEntry } from './snapshots.js';
+import { appendEntry, applyLiveSnapshots } from './snapshots.js';
 import { deriveDocumentState } from './state.js';
 
-export const markSent = (document, { channel }, context) => {
+/** Pass `printedVersion` if the document may have changed since it was printed. */
+export const markSent = (document, { channel, printedVersion }, context) => {
   assertComplete(document);
   const { lastSent, changedSinceSent } = deriveDocumentState(document, context);
   if (channel === 'manual' && lastSent && !changedSinceSent) {
     return document;
   }
   const { now, deviceId } = context;
-  return appendEntry(
-    document,
-    createSentEntry(document, { channel, now, deviceId }),
-    context,
-  );
+  const entry = createSentEntry(applyLiveSnapshots(document, context), {
+    channel,
+    printedVersion,
+    now,
+    deviceId,
+  });
+  return appendEntry(document, entry, context);
 };
 
 /** Records a reminder that has already gone out, so no state can refuse it. */

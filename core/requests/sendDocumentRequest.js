@@ -39,4 +39,5 @@ export const sendDocumentRequestSchema = z.strictObject({
   // What the PDF shows, so that the server can detect a concurrent edit.
   number: z.string().max(LIMITS.shortTextLength).nullish(),
   total: amountSchema.nullish(),
+  contentHash: idSchema.nullish(),
 });

@@ -38,6 +38,7 @@ export const activityEntrySchema = z.discriminatedUnion('kind', [
     number: shortTextSchema,
     currency: currencySchema,
     total: amountSchema,
+    contentHash: idSchema.optional(),
     channel: channelSchema,
   }),
   createEntrySchema('accepted'),

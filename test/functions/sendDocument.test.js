@@ -280,6 +280,7 @@ describe('a refused request', () => {
     ['not-found', { documentId: 'missing' }],
     ['document-changed', { number: 'INV-0002' }],
     ['document-changed', { total: 29999 }],
+    ['document-changed', { contentHash: 'other-content' }],
     ['invalid-argument', { purpose: 'reminder' }],
     ['invalid-argument', { to: 'dana@' }],
     ['invalid-argument', { documentId: '../profile/profile' }],

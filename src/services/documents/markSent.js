@@ -19,7 +19,7 @@ const countSends = ({ activity }) =>
  * 'email' channel, `entry` is the activity entry in the server's reply.
  */
 export const markSent =
-  (id, { channel, entry }) =>
+  (id, { channel, entry, printedVersion }) =>
   async (dispatch, getState, { getTime }) => {
     const account = dispatch(getOpenAccount());
     let isFirstSend;
@@ -31,7 +31,7 @@ export const markSent =
           return emailed;
         }
         isFirstSend = countSends(stored) === 0;
-        return core.markSent(stored, { channel }, context);
+        return core.markSent(stored, { channel, printedVersion }, context);
       }),
     );
     if (!isFirstSend) {
