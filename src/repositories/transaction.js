@@ -120,11 +120,12 @@ export const createTransaction = ({
     );
   };
 
-  const deleteRecord = async (collection, id) => {
+  /** `versionVector` is that of the version the user saw, if it may be out of date. */
+  const deleteRecord = async (collection, id, { versionVector } = {}) => {
     const previous = await getRecord(collection, id);
     if (isLiveRecord(previous)) {
       const tombstone = stampRecord(
-        createTombstone(previous),
+        { ...createTombstone(previous), versionVector },
         previous,
         getClock(),
       );

@@ -9,7 +9,10 @@ import {
   writeInBatches,
 } from '../records/index.js';
 
-/** A price's id derives from its description, unit and currency, so an edit can change it. */
+/**
+ * A price's id derives from its description, unit and currency, so an edit can change it.
+ * A form's `fields` include the `versionVector` of the record that it was filled from.
+ */
 const writePrice = async (transaction, fields) => {
   const price = createPrice(fields, transaction.getClock().now);
   const stored = await transaction.getRecord('prices', fields.id ?? price.id);
@@ -17,16 +20,22 @@ const writePrice = async (transaction, fields) => {
     assertWithinRecordLimit(transaction, 'prices');
   }
   const previous = isLiveRecord(stored) ? stored : price;
-  if (previous.id !== price.id) {
-    await transaction.deleteRecord('prices', previous.id);
+  const { versionVector } = fields;
+  const isRenamed = previous.id !== price.id;
+  if (isRenamed) {
+    await transaction.deleteRecord('prices', previous.id, { versionVector });
   }
   return transaction.saveRecord('prices', {
     ...price,
+    ...(!isRenamed && { versionVector }),
     aliases: price.aliases.length > 0 ? price.aliases : previous.aliases,
     useCount: Math.max(fields.useCount ?? 0, previous.useCount),
     lastUsedAt: fields.lastUsedAt ?? previous.lastUsedAt,
   });
 };
+
+export const readPrice = id =>
+  runTransaction(transaction => transaction.getRecord('prices', id));
 
 export const savePrice = fields =>
   runTransaction(transaction => writePrice(transaction, fields));

@@ -1,4 +1,5 @@
 import * as core from '@chalkbill/core';
+import isEqual from 'fast-deep-equal';
 
 import { isLiveRecord } from '../../repositories/index.js';
 import { runTransaction, selectLocaleSettings } from '../../store/index.js';
@@ -35,7 +36,18 @@ export const createProfile = fields => (dispatch, getState) =>
     }),
   );
 
-export const updateProfile = changes =>
+// Where both phones changed a field, the save descends from the opened version
+// alone, so that sync keeps the other phone's change as a lost edit.
+const selectBaseVersion = (changes, { openedProfile, profile }) =>
+  openedProfile &&
+  Object.keys(changes).some(
+    field => !isEqual(profile[field], openedProfile[field]),
+  )
+    ? openedProfile
+    : profile;
+
+/** A form passes `openedProfile`, the version that it was filled from. */
+export const updateProfile = (changes, { openedProfile } = {}) =>
   runTransaction(async transaction => {
     const profile = await transaction.getRecord('profile', core.PROFILE_ID);
     const loweredField = COUNTER_FIELDS.find(
@@ -47,5 +59,13 @@ export const updateProfile = changes =>
         `The next number can't go back below ${profile[loweredField]}, because numbers are never reused.`,
       );
     }
-    return transaction.saveRecord('profile', { ...profile, ...changes });
+    const { versionVector = {} } = selectBaseVersion(changes, {
+      openedProfile,
+      profile,
+    });
+    return transaction.saveRecord('profile', {
+      ...profile,
+      ...changes,
+      versionVector,
+    });
   });
