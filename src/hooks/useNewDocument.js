@@ -65,7 +65,6 @@ export const useNewDocument = initialFields => {
 
   return {
     job,
-    client,
     errors,
     voiceNote,
     photos,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from '../support/fixtures.js';
-import { getAdmin, model } from '../support/index.js';
+import { createBusiness, getAdmin, model } from '../support/index.js';
 import { openNewDocument } from '../support/newDocumentPage.js';
 
 // The stand-in model selects scripts and requests by a unique word.
@@ -37,6 +37,20 @@ test('creates a client and starts a blank invoice for them', async ({
     page.getByRole('heading', { name: 'New invoice' }),
   ).toBeVisible();
   await expect(screen.getButton(/Ann Lee/)).toBeVisible();
+});
+
+test('shows the chip of a client found by search', async ({ phone, page }) => {
+  const names = ['Ann Lee', 'Northfield Property Management Ltd', 'Zoë Park'];
+  const account = await createBusiness({
+    clients: names.map(name => ({ name })),
+  });
+  const screen = await describeJob(phone, account, '');
+  await screen.getButton('Find or add').click();
+  await page.getByRole('searchbox', { name: 'Search clients' }).fill('zoe');
+  await screen.getButton(/Zoë Park/).click();
+  await expect(
+    page.getByRole('checkbox', { name: 'Zoë Park', checked: true }),
+  ).toBeInViewport();
 });
 
 test('sends nothing to the model until the owner consents', async ({

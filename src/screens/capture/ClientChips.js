@@ -1,22 +1,29 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow, SectionHeader } from '../../components/index.js';
+import { useClient } from '../../hooks/useClient.js';
 import { useRecentClients } from '../../hooks/useRecentClients.js';
 import { spacing } from '../../theme/index.js';
 import ClientPickerSheet from '../clients/ClientPickerSheet.js';
 
-const RECENT_CLIENT_COUNT = 4;
+const RECENT_CLIENT_COUNT = 6;
 
-/** The chips wrap, so that the chosen client is never scrolled out of view. */
-const ClientChips = ({ clientId, client, onChange }) => {
+const ClientChips = ({ clientId, onChange }) => {
   const recentClients = useRecentClients(RECENT_CLIENT_COUNT);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const isRecent = recentClients.some(({ id }) => id === clientId);
-  const clients =
-    client && !isRecent
-      ? [client, ...recentClients].slice(0, RECENT_CLIENT_COUNT)
-      : recentClients;
+  // A client chosen other than by chip goes first, and `key` scrolls back to it.
+  const [pinnedId, setPinnedId] = useState(clientId);
+  const { client: pinnedClient } = useClient(pinnedId);
+  const clients = pinnedClient
+    ? [pinnedClient, ...recentClients.filter(({ id }) => id !== pinnedId)]
+    : recentClients;
+
   const handleOpenPicker = () => setIsPickerOpen(true);
+
+  const handlePick = ({ id }) => {
+    setPinnedId(id);
+    onChange(id);
+  };
 
   return (
     <View style={styles.section}>
@@ -26,7 +33,7 @@ const ClientChips = ({ clientId, client, onChange }) => {
         actionLabel={clients.length > 0 ? 'Find or add' : null}
         onAction={handleOpenPicker}
       />
-      <ChipRow wrap label="Recent clients">
+      <ChipRow key={pinnedId} label="Recent clients">
         {clients.map(({ id, name }) => (
           <Chip
             key={id}
@@ -45,7 +52,7 @@ const ClientChips = ({ clientId, client, onChange }) => {
       </ChipRow>
       <ClientPickerSheet
         visible={isPickerOpen}
-        onSelect={({ id }) => onChange(id)}
+        onSelect={handlePick}
         onClose={() => setIsPickerOpen(false)}
       />
     </View>

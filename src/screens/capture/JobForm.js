@@ -12,7 +12,7 @@ const TYPE_OPTIONS = [
 ];
 
 const JobForm = ({ newDocument }) => {
-  const { job, client, errors, voiceNote, photos, updateJob } = newDocument;
+  const { job, errors, voiceNote, photos, updateJob } = newDocument;
   const { trade } = useProfile();
 
   return (
@@ -26,7 +26,6 @@ const JobForm = ({ newDocument }) => {
       />
       <ClientChips
         clientId={job.clientId}
-        client={client}
         onChange={clientId => updateJob({ clientId })}
       />
       <TextField

@@ -13,53 +13,61 @@ const QuickClientForm = ({ name, onCreated, onBack }) => {
   const fieldProps = { control, autoComplete: 'off' };
 
   return (
-    <BottomSheetScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.form}
-    >
-      <FormTextField
-        {...fieldProps}
-        name="name"
-        label="Name"
-        icon="person-outline"
-        autoCapitalize="words"
+    <>
+      <BottomSheetScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.form}
+      >
+        <FormTextField
+          {...fieldProps}
+          name="name"
+          label="Name"
+          icon="person-outline"
+          autoCapitalize="words"
+        />
+        <FormTextField
+          {...fieldProps}
+          name="email"
+          label="Email"
+          icon="mail-outline"
+          placeholder="Optional"
+          inputMode="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+        <FormTextField
+          {...fieldProps}
+          name="phone"
+          label="Phone"
+          icon="call-outline"
+          placeholder="Optional"
+          inputMode="tel"
+        />
+        <FormTextField
+          {...fieldProps}
+          name="address"
+          label="Address"
+          placeholder="Optional"
+          multiline
+          autoCapitalize="words"
+        />
+        {onBack && (
+          <Button label="Back to clients" variant="ghost" onPress={onBack} />
+        )}
+      </BottomSheetScrollView>
+      <Button
+        label="Add client"
+        loading={isSaving}
+        onPress={submitClient}
+        style={styles.submit}
       />
-      <FormTextField
-        {...fieldProps}
-        name="email"
-        label="Email"
-        icon="mail-outline"
-        placeholder="Optional"
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
-      <FormTextField
-        {...fieldProps}
-        name="phone"
-        label="Phone"
-        icon="call-outline"
-        placeholder="Optional"
-        inputMode="tel"
-      />
-      <FormTextField
-        {...fieldProps}
-        name="address"
-        label="Address"
-        placeholder="Optional"
-        multiline
-        autoCapitalize="words"
-      />
-      <Button label="Add client" loading={isSaving} onPress={submitClient} />
-      {onBack && (
-        <Button label="Back to clients" variant="ghost" onPress={onBack} />
-      )}
-    </BottomSheetScrollView>
+    </>
   );
 };
 
 const styles = StyleSheet.create({
   form: { gap: spacing.lg, padding: spacing.gutter },
+  submit: { marginHorizontal: spacing.gutter, marginVertical: spacing.md },
 });
 
 export default QuickClientForm;
