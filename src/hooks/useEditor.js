@@ -16,7 +16,7 @@ import { useScrollTargets } from './useScrollTargets.js';
 export const useEditor = ({ storedView, unsavedInput }) => {
   const { document: storedDocument, state } = storedView;
   const navigation = useNavigation();
-  const { showSnackbar, showError } = useSnackbar();
+  const { showSnackbar, hideSnackbar, showError } = useSnackbar();
   const { convertEstimate } = useDocumentActions();
   const { runTask } = useExclusiveTask();
   const [sheetName, setSheetName] = useState(null);
@@ -43,13 +43,16 @@ export const useEditor = ({ storedView, unsavedInput }) => {
   const openSheet = useCallback(
     name => {
       collapseLine();
+      hideSnackbar();
       setSheetName(name);
     },
-    [collapseLine],
+    [collapseLine, hideSnackbar],
   );
 
   const runAfterSave = (callback, options) =>
     runTask(async () => {
+      // A pending Undo would change the form behind the saved document.
+      hideSnackbar();
       const saved = await saveDocument(options);
       if (saved) {
         await callback(saved);

@@ -34,7 +34,9 @@ export const useEditorExit = ({ draft, isDraft, isSheetOpen }) => {
   const handleRemove = useEffectEvent(() => {
     if (draft.hasKeptInput()) {
       showSnackbar({
-        message: 'Not saved yet. Your changes are kept for when you come back.',
+        message: draft.isStored
+          ? 'Not saved yet. Your changes are kept for when you come back.'
+          : 'Not saved yet. Tap New to pick it up again.',
         tone: 'info',
       });
     }

@@ -1,41 +1,29 @@
-import { completeDescription, formatAmountInput } from '@chalkbill/core';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { formatAmountInput } from '@chalkbill/core';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { isSuggestedLine, parseFormLine } from '../services/editor/index.js';
-import { usePriceBook } from './usePriceBook.js';
-import { useProfile } from './useProfile.js';
-
-const MIN_QUERY_LENGTH = 2;
 
 /** The field that the owner most likely opened the line to change, or null. */
 const getInitialFieldName = line => {
   if (line.description === '') {
     return 'description';
   }
+  if (line.quantity === null) {
+    return 'quantity';
+  }
   return line.unitPrice === null || isSuggestedLine(line) ? 'unitPrice' : null;
 };
 
-/** The expanded line at `index`: its parsed values, completions and price source rules. */
+/** Edits the expanded line at `index`, keeping its price source accurate. */
 export const useLineEditor = ({ form, index, format }) => {
   const { control, setValue } = form;
-  const formLine = useWatch({ control, name: `lines.${index}` });
-  const line = parseFormLine(formLine, format);
-  const [initialFieldName] = useState(() => getInitialFieldName(line));
-
-  const { prices } = usePriceBook();
-  const { trade } = useProfile();
-  const [typedText, setTypedText] = useState('');
-  const query = useDeferredValue(typedText.trim());
-  const completions = useMemo(
-    () =>
-      query.length < MIN_QUERY_LENGTH
-        ? []
-        : completeDescription(prices, query, { trade, ...format }),
-    [format, prices, query, trade],
-  );
-
   const getPath = fieldName => `lines.${index}.${fieldName}`;
+  const getFormLine = () => form.getValues(`lines.${index}`);
+  const [initialFieldName] = useState(() =>
+    getInitialFieldName(parseFormLine(getFormLine(), format)),
+  );
+  const basePrice = useWatch({ control, name: getPath('basePrice') });
 
   const setFields = fields =>
     Object.entries(fields)
@@ -43,16 +31,12 @@ export const useLineEditor = ({ form, index, format }) => {
       .forEach(([name, value]) => setValue(getPath(name), value));
 
   return {
-    line,
-    hasOwnTaxRate: formLine.taxRatePct !== '',
+    basePrice,
+    hasOwnTaxRate: getFormLine().taxRatePct !== '',
     initialFieldName,
-    completions,
     getPath,
 
-    changeDescription: description => {
-      setFields({ description });
-      setTypedText(description);
-    },
+    changeDescription: description => setFields({ description }),
 
     changeUnitPrice: unitPrice =>
       setFields({ unitPrice, priceSource: 'stated', basePrice: null }),
@@ -61,6 +45,7 @@ export const useLineEditor = ({ form, index, format }) => {
 
     /** A price that the owner stated is never replaced. */
     applyCompletion: ({ description, unit, unitPrice, priceSource }) => {
+      const line = parseFormLine(getFormLine(), format);
       const hasStatedPrice =
         line.priceSource === 'stated' && line.unitPrice !== null;
       setFields({ description, unit });
@@ -72,7 +57,6 @@ export const useLineEditor = ({ form, index, format }) => {
           basePrice: null,
         });
       }
-      setTypedText('');
       form.setFocus(getPath('quantity'));
     },
   };

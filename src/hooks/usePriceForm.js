@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useDialog, useSnackbar } from '../context/index.js';
+import { useDamagedRecord } from './useDamagedRecord.js';
 import { useFormatters } from './useFormatters.js';
 import { usePriceActions } from './usePriceActions.js';
 import { useProfile } from './useProfile.js';
@@ -23,6 +24,7 @@ export const usePriceForm = () => {
   const { savePrice, deletePrice, listPrices } = usePriceActions();
   const { confirm } = useDialog();
   const { showSnackbar, showError } = useSnackbar();
+  const { removeDamagedRecord } = useDamagedRecord();
   const [isOpen, setIsOpen] = useState(false);
   const [price, setPrice] = useState(null);
   const form = useForm({ resolver: resolveValues, context: { locale } });
@@ -65,6 +67,14 @@ export const usePriceForm = () => {
     });
   };
 
+  const handleWriteError = async error => {
+    if (error.code !== 'unreadable-record' || price === null) {
+      showError(error);
+    } else if (await removeDamagedRecord('prices', price.id)) {
+      setIsOpen(false);
+    }
+  };
+
   const confirmDiscard = () =>
     confirm({
       title: 'Discard your changes?',
@@ -100,8 +110,8 @@ export const usePriceForm = () => {
       }
     },
 
-    submitForm: () => form.handleSubmit(storePrice)().catch(showError),
+    submitForm: () => form.handleSubmit(storePrice)().catch(handleWriteError),
 
-    forgetPrice: () => forgetPrice().catch(showError),
+    forgetPrice: () => forgetPrice().catch(handleWriteError),
   };
 };

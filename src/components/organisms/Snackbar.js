@@ -84,7 +84,7 @@ const useStyles = createThemedStyles(({ colors, shadows, tones }) => ({
     padding: spacing.md,
     pointerEvents: 'none',
   },
-  message: { flex: 1 },
+  message: { flex: 1, minWidth: 0 },
   action: { maxWidth: '45%' },
 }));
 

@@ -17,6 +17,7 @@ const SnackbarProvider = ({ children }) => {
     () => ({
       showSnackbar: ({ message, tone = 'success', action }) =>
         setNotice({ message, tone, action }),
+      hideSnackbar: () => setNotice(null),
       showError: error =>
         setNotice({ message: getErrorMessage(error), tone: 'danger' }),
     }),

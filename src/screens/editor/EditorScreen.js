@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { LoadingState, Screen, TopBar } from '../../components/index.js';
 import { useDocument } from '../../hooks/useDocument.js';
 import { useUnsavedInput } from '../../hooks/useUnsavedInput.js';
 import { getEditorInputKey } from '../../services/records/index.js';
-import RecordErrorState from '../sync/RecordErrorState.js';
+import UnavailableDocument from '../documents/UnavailableDocument.js';
 import EditorForm from './EditorForm.js';
 import ReadOnlyDocument from './ReadOnlyDocument.js';
 
@@ -25,19 +24,11 @@ const DocumentEditor = ({ documentId, onBack }) => {
     return <EditorForm storedView={storedView} unsavedInput={unsavedInput} />;
   }
   return (
-    <Screen header={<TopBar title="Document" onBack={onBack} />}>
-      {isLoading ? (
-        <LoadingState label="Opening the document" />
-      ) : (
-        <RecordErrorState
-          title="Couldn't open this document"
-          collection="documents"
-          id={documentId}
-          error={error}
-          onRemoved={onBack}
-        />
-      )}
-    </Screen>
+    <UnavailableDocument
+      documentId={documentId}
+      view={storedView}
+      onBack={onBack}
+    />
   );
 };
 

@@ -1,58 +1,41 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { getCurrencySymbol } from '@chalkbill/core';
-import {
-  Button,
-  FormTextField,
-  IconButton,
-  Text,
-} from '../../components/index.js';
-import DraftLineChips from '../../components/organisms/editor/DraftLineChips.js';
+import { Button, FormTextField, IconButton } from '../../components/index.js';
 import FieldRow from '../../components/organisms/editor/FieldRow.js';
-import PriceSourcePill from '../../components/organisms/editor/PriceSourcePill.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useLineEditor } from '../../hooks/useLineEditor.js';
-import { getLineTotal, isSuggestedLine } from '../../services/editor/index.js';
 import { createThemedStyles, spacing } from '../../theme/index.js';
+import DescriptionField from './DescriptionField.js';
 import LineTaxFields from './LineTaxFields.js';
+import LineTotalRow from './LineTotalRow.js';
 import NumberField from './NumberField.js';
 
 const LineEditor = ({ form, index, format, onDone, onDelete }) => {
   const styles = useStyles();
   const { control, setFocus } = form;
   const { formatAmount } = useFormatters();
-  const { line, initialFieldName, completions, getPath, ...lineEditor } =
-    useLineEditor({ form, index, format });
+  const { basePrice, initialFieldName, getPath, ...lineEditor } = useLineEditor(
+    { form, index, format },
+  );
   const [isTaxShown, setIsTaxShown] = useState(lineEditor.hasOwnTaxRate);
-  const total = getLineTotal(line);
 
   return (
     <View role="group" aria-label={`Item ${index + 1}`} style={styles.editor}>
-      <FormTextField
+      <DescriptionField
         control={control}
         name={getPath('description')}
-        label="Description"
-        placeholder="What is it?"
-        multiline
+        format={format}
         autoFocus={initialFieldName === 'description'}
         onChangeText={lineEditor.changeDescription}
-        inputStyle={styles.description}
+        onComplete={lineEditor.applyCompletion}
       />
-      {completions.length > 0 && (
-        <DraftLineChips
-          label="Matching items"
-          draftLines={completions}
-          icon="return-down-forward"
-          format={format}
-          onSelect={lineEditor.applyCompletion}
-          style={styles.completions}
-        />
-      )}
       <FieldRow minWidths={[80, 72, 128]}>
         <NumberField
           control={control}
           name={getPath('quantity')}
           label="Quantity"
+          autoFocus={initialFieldName === 'quantity'}
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => setFocus(getPath('unitPrice'))}
@@ -74,9 +57,9 @@ const LineEditor = ({ form, index, format, onDone, onDelete }) => {
           label="Unit price"
           prefix={getCurrencySymbol(format.currency, format)}
           hint={
-            line.basePrice === null
+            basePrice === null
               ? undefined
-              : `${formatAmount(line.basePrice, format.currency)} before markup`
+              : `${formatAmount(basePrice, format.currency)} before markup`
           }
           autoFocus={initialFieldName === 'unitPrice'}
           onChangeText={lineEditor.changeUnitPrice}
@@ -86,24 +69,12 @@ const LineEditor = ({ form, index, format, onDone, onDelete }) => {
       {isTaxShown && (
         <LineTaxFields control={control} name={getPath('taxRatePct')} />
       )}
-      {total !== null && (
-        <View style={styles.row}>
-          <PriceSourcePill priceSource={line.priceSource} style={styles.pill} />
-          {isSuggestedLine(line) && (
-            <Button
-              label="Confirm"
-              accessibilityLabel="Confirm price"
-              variant="ghost"
-              size="small"
-              onPress={lineEditor.confirmPrice}
-              style={styles.confirm}
-            />
-          )}
-          <Text variant="heading" tabular style={styles.trailing}>
-            {formatAmount(total, format.currency)}
-          </Text>
-        </View>
-      )}
+      <LineTotalRow
+        control={control}
+        index={index}
+        format={format}
+        onConfirmPrice={lineEditor.confirmPrice}
+      />
       <View style={styles.row}>
         <IconButton
           icon="trash-outline"
@@ -125,7 +96,7 @@ const LineEditor = ({ form, index, format, onDone, onDelete }) => {
           variant="tinted"
           size="small"
           onPress={onDone}
-          style={styles.trailing}
+          style={styles.done}
         />
       </View>
     </View>
@@ -138,18 +109,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     padding: spacing.lg,
     backgroundColor: colors.raised,
   },
-  description: { minHeight: 0 },
-  completions: { marginVertical: -spacing.xs },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.xs,
   },
-  pill: { alignSelf: 'center' },
-  // The row keeps its height when the button goes, so nothing moves while typing.
-  confirm: { marginVertical: -10 },
-  trailing: { marginStart: 'auto' },
+  done: { marginStart: 'auto' },
 }));
 
 export default LineEditor;

@@ -25,7 +25,12 @@ const ReviewCard = ({ review, currency, onAddLines, onChange }) => {
         <View style={styles.group}>
           <SectionHeader title="This draft assumes" variant="eyebrow" />
           {assumptions.map((assumption, index) => (
-            <Text key={index}>{assumption}</Text>
+            <View key={index} style={styles.assumption}>
+              <Text aria-hidden color="primaryText">
+                •
+              </Text>
+              <Text style={styles.assumptionText}>{assumption}</Text>
+            </View>
           ))}
         </View>
       )}
@@ -48,6 +53,8 @@ const ReviewCard = ({ review, currency, onAddLines, onChange }) => {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
+  assumption: { flexDirection: 'row', gap: spacing.sm },
+  assumptionText: { flex: 1 },
   group: { gap: spacing.xs },
 });
 

@@ -1,10 +1,19 @@
 import { StyleSheet, View } from 'react-native';
-import { formatAmount } from '@chalkbill/core';
+import { formatAmount, formatDecimal } from '@chalkbill/core';
 import { spacing } from '../../../theme/index.js';
 import StatusPill from '../../atoms/StatusPill.js';
 import Text from '../../atoms/Text.js';
 import { formatLinePricing } from './formatLinePricing.js';
 import PriceSourcePill from './PriceSourcePill.js';
+
+const formatOwnTax = ({ taxRatePct = null }, format) => {
+  if (taxRatePct === null) {
+    return '';
+  }
+  return taxRatePct === 0
+    ? ' · No tax'
+    : ` · ${formatDecimal(taxRatePct, format)}% tax`;
+};
 
 const LineStatus = ({ line, error }) => {
   if (error) {
@@ -32,7 +41,7 @@ const LineSummary = ({ line, total, error, format, detailsStyle, style }) => (
     </View>
     <View style={[styles.details, detailsStyle]}>
       <Text variant="caption" color="textSecondary" tabular>
-        {formatLinePricing(line, format)}
+        {formatLinePricing(line, format) + formatOwnTax(line, format)}
       </Text>
       <LineStatus line={line} error={error} />
     </View>
