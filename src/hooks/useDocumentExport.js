@@ -15,13 +15,13 @@ export const useDocumentExport = () => {
     exportDocument: async options => {
       const templateId = await authorizeExport(options.templateId);
       if (templateId === null) {
-        return 'cancelled';
+        return { result: 'cancelled', printedVersion: null };
       }
-      const result = await actions.shareDocument({ ...options, templateId });
-      if (result !== 'cancelled') {
+      const share = await actions.shareDocument({ ...options, templateId });
+      if (share.result !== 'cancelled') {
         await recordExport();
       }
-      return result;
+      return share;
     },
   };
 };

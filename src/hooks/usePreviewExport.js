@@ -16,13 +16,13 @@ export const usePreviewExport = ({ document, state }, templateId) => {
   const { isRunning, runTask } = useExclusiveTask();
   const target = { documentId: document.id, purpose: 'document' };
 
-  const markSent = async () => {
-    await actions.recordShare(target);
+  const markSent = async printedVersion => {
+    await actions.recordShare(target, printedVersion);
     showSnackbar({ message: `${document.number} marked as sent` });
   };
 
   const exportFiles = async ({ fileType, format }) => {
-    const result = await exportDocument({
+    const { result, printedVersion } = await exportDocument({
       ...target,
       templateId,
       fileType,
@@ -36,7 +36,10 @@ export const usePreviewExport = ({ document, state }, templateId) => {
     showSnackbar({
       message: `${document.number} exported`,
       action: canMarkSent
-        ? { label: 'Mark as sent', onPress: () => markSent().catch(showError) }
+        ? {
+            label: 'Mark as sent',
+            onPress: () => markSent(printedVersion).catch(showError),
+          }
         : undefined,
     });
   };

@@ -128,7 +128,7 @@ export const useSendFlow = ({
     });
 
   const sharePdf = async () => {
-    const result = await exportDocument({
+    const { result, printedVersion } = await exportDocument({
       ...target,
       templateId,
       format: getFormat(),
@@ -139,7 +139,7 @@ export const useSendFlow = ({
       result === 'shared' ||
       (result === 'unknown' && (await confirmShared()))
     ) {
-      await actions.recordShare(target);
+      await actions.recordShare(target, printedVersion);
       await finishSending({ message: `${document.number} shared` });
     }
   };

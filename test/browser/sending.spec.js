@@ -169,3 +169,22 @@ test('a price changed on a sent document can update the price book', async ({
     .poll(async () => (await priceRef.get()).get('unitPrice'))
     .toBe(50000);
 });
+
+test('a document edited after sending says so until it is sent again', async ({
+  phone,
+}) => {
+  const screen = await openClientDocument(phone, {
+    steps: [{ action: 'send' }],
+  });
+  await screen.runMenuAction('Edit');
+  await screen.tapButton('Edit anyway');
+  await screen.getField('Notes').fill('Paint is included.');
+  await screen.tapButton(/^Save/);
+  await expect(screen.status).toContainText('Changed since sent');
+
+  await screen.tapButton('Send the new version');
+  await screen.tapButton(/^Share PDF/);
+
+  await expect(screen.activity).toContainText('Shared');
+  await expect(screen.status).not.toContainText('Changed since sent');
+});

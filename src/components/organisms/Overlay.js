@@ -1,5 +1,6 @@
 import { useContext, useId, useLayoutEffect } from 'react';
 import { Keyboard } from 'react-native';
+import { useSnackbar } from '../../context/index.js';
 import HardwareBackHandler from '../atoms/HardwareBackHandler.js';
 import { OverlayContext } from './OverlayHost.js';
 
@@ -7,6 +8,12 @@ import { OverlayContext } from './OverlayHost.js';
 const Overlay = ({ active = true, onClose, children }) => {
   const id = useId();
   const { setOverlay, removeOverlay } = useContext(OverlayContext);
+  const { hideSnackbar } = useSnackbar();
+
+  // An earlier snackbar would cover the overlay's buttons.
+  useLayoutEffect(() => {
+    hideSnackbar();
+  }, [hideSnackbar]);
 
   useLayoutEffect(() => {
     Keyboard.dismiss();

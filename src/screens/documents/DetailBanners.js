@@ -24,10 +24,9 @@ const DetailBanners = ({ document, state, sendAction }) => {
         <Banner
           tone="warning"
           title="Your client has an older version"
-          message={`It went out as ${lastSent.number} for ${formatAmount(
-            lastSent.total,
-            lastSent.currency,
-          )}.`}
+          message={`This ${document.type} has changed since it went out as ${
+            lastSent.number
+          } for ${formatAmount(lastSent.total, lastSent.currency)}.`}
           actionLabel="Send the new version"
           onAction={sendAction.onPress}
         />

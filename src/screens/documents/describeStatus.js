@@ -101,7 +101,8 @@ export const describeStatus = (
   const formatMoney = amount => formatAmount(amount, document.currency);
   const isVoid = outcome === 'void';
   const isOwed = status === 'Outstanding' && !isVoid;
-  const isPartPaid = paid > 0 && balance > 0;
+  // A converted estimate does not know what has been paid on its invoice.
+  const isPartPaid = paid > 0 && balance > 0 && outcome !== 'converted';
 
   return {
     ...describeStage({ document, state, today, formatMoney, formatDate }),

@@ -9,7 +9,7 @@ import {
 import ButtonPair from '../../components/organisms/sending/ButtonPair.js';
 import { getErrorMessage } from '../../config/errorMessages.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
-import { spacing } from '../../theme/index.js';
+import { spacing, useIsCompactHeight } from '../../theme/index.js';
 import PdfFormatField from './PdfFormatField.js';
 
 const ATTEMPT_MESSAGES = {
@@ -23,6 +23,8 @@ const EmailStep = ({ flow, isSending, onBack }) => {
   const { emailForm, attemptStatus, error } = flow;
   const { control } = emailForm.form;
   const isOnline = useIsOnline();
+  // Keeps Send in view on a short screen; the previous step offers the format too.
+  const isCompact = useIsCompactHeight();
 
   return (
     <>
@@ -48,7 +50,7 @@ const EmailStep = ({ flow, isSending, onBack }) => {
         label="Message"
         multiline
         readOnly={isSending}
-        inputStyle={styles.body}
+        inputStyle={isCompact ? styles.compactBody : styles.body}
       />
       {emailForm.isMessageStale && (
         <Banner
@@ -58,7 +60,7 @@ const EmailStep = ({ flow, isSending, onBack }) => {
           onAction={emailForm.resetMessage}
         />
       )}
-      <PdfFormatField control={control} />
+      {!isCompact && <PdfFormatField control={control} />}
       <FormField
         control={control}
         name="copyToSelf"
@@ -107,6 +109,7 @@ const EmailStep = ({ flow, isSending, onBack }) => {
 
 const styles = StyleSheet.create({
   body: { height: 168 },
+  compactBody: { height: 104 },
   copySwitch: { paddingHorizontal: spacing.xs, marginVertical: -spacing.sm },
 });
 

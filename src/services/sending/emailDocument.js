@@ -1,7 +1,7 @@
 import {
   UserFacingError,
   composeMessage,
-  computeTotals,
+  getPrintedVersion,
 } from '@chalkbill/core';
 import isEqual from 'fast-deep-equal';
 
@@ -52,11 +52,11 @@ export const emailDocument =
     await dispatchForAccount(syncDocument(documentId));
     const request = await dispatchForAccount(readPrintRequest(printOptions));
     assertUnchanged(request, defaultMessage);
-    const { document } = request;
+    const { number, total, contentHash } = getPrintedVersion(request.document);
     const { base64 } = await createPdf(services, request);
 
     const fingerprint = JSON.stringify([
-      document.updatedAt,
+      contentHash,
       defaultMessage,
       message.to,
       message.subject,
@@ -75,8 +75,9 @@ export const emailDocument =
         templateId,
         requestId: attempt.requestId,
         pdfBase64: base64,
-        number: document.number,
-        total: computeTotals(document).total,
+        number,
+        total,
+        contentHash,
       });
     } catch (error) {
       if (isDefiniteFailure(error)) {

@@ -14,10 +14,12 @@ export const recordSend = (documentId, delivery) => async dispatch => {
 
 /** A receipt has no activity entry. */
 export const recordShare =
-  ({ documentId, purpose }) =>
+  ({ documentId, purpose }, printedVersion) =>
   async dispatch => {
     if (purpose === 'document') {
-      await dispatch(recordSend(documentId, { channel: 'share' }));
+      await dispatch(
+        recordSend(documentId, { channel: 'share', printedVersion }),
+      );
     } else if (purpose === 'reminder') {
       await dispatch(markReminded(documentId, { channel: 'share' }));
     }

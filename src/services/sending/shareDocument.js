@@ -1,3 +1,5 @@
+import { getPrintedVersion } from '@chalkbill/core';
+
 import { createPageImages, createPdf } from '../pdf/index.js';
 import { readPrintRequest } from './printRequest.js';
 
@@ -11,12 +13,13 @@ const createFiles = async (services, request, fileType) => {
 
 /**
  * Prints a document and opens the share sheet. `fileType` is 'pdf' or 'image'.
- * Resolves to 'shared', 'cancelled' or 'unknown', and records nothing.
+ * `result` is 'shared', 'cancelled' or 'unknown'. Nothing is recorded.
  */
 export const shareDocument =
   ({ fileType, message, ...printOptions }) =>
   async (dispatch, getState, services) => {
     const request = await dispatch(readPrintRequest(printOptions));
     const files = await createFiles(services, request, fileType);
-    return services.share.shareFiles({ files, message });
+    const result = await services.share.shareFiles({ files, message });
+    return { result, printedVersion: getPrintedVersion(request.document) };
   };

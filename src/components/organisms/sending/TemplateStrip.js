@@ -2,23 +2,24 @@ import { renderTemplateThumbnail, templates } from '@chalkbill/core';
 import { useRef } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
-import { createThemedStyles, radii, spacing } from '../../../theme/index.js';
+import {
+  createThemedStyles,
+  radii,
+  spacing,
+  useIsCompactHeight,
+} from '../../../theme/index.js';
 import Icon from '../../atoms/Icon.js';
 import Text from '../../atoms/Text.js';
 import Touchable from '../../atoms/Touchable.js';
 
 const THUMBNAIL_SIZE = { width: 60, height: 84 };
 const COMPACT_THUMBNAIL_SIZE = { width: 35, height: 49 };
-const COMPACT_WINDOW_HEIGHT = 700;
 
 const TemplateStrip = ({ value, brandColor, isTemplateLocked, onChange }) => {
   const styles = useStyles();
   const window = useWindowDimensions();
   const scrollRef = useRef(null);
-  const size =
-    window.height < COMPACT_WINDOW_HEIGHT
-      ? COMPACT_THUMBNAIL_SIZE
-      : THUMBNAIL_SIZE;
+  const size = useIsCompactHeight() ? COMPACT_THUMBNAIL_SIZE : THUMBNAIL_SIZE;
 
   const handleOptionLayout = (id, { x, width }) => {
     if (id === value) {

@@ -1,0 +1,6 @@
+import { useWindowDimensions } from 'react-native';
+
+const MIN_REGULAR_HEIGHT = 700;
+
+export const useIsCompactHeight = () =>
+  useWindowDimensions().height < MIN_REGULAR_HEIGHT;
