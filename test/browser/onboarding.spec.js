@@ -1,38 +1,16 @@
 import { expect, test } from '../support/fixtures.js';
-import { createEmailAddress, getAdmin, waitUntil } from '../support/index.js';
+import { getAdmin, waitUntil } from '../support/index.js';
+import {
+  BUSINESS_NAME,
+  advanceToMoneyStep,
+  advanceToTradeStep,
+  finishFromMoneyStep,
+  signUp,
+} from '../support/onboardingPage.js';
 import { createSampleLogo } from '../support/sampleImages.js';
-
-const BUSINESS_NAME = 'Rivera Painting';
 
 const pressButton = (page, name) => page.getByRole('button', { name }).click();
 const getField = (page, name) => page.getByRole('textbox', { name });
-
-const signUp = async page => {
-  const email = createEmailAddress();
-  await getField(page, 'Email').fill(email);
-  await getField(page, 'Password').fill('first-password');
-  await pressButton(page, 'Continue');
-  await getField(page, 'Business name').waitFor();
-  return email;
-};
-
-const advanceToTradeStep = async page => {
-  await getField(page, 'Business name').fill(BUSINESS_NAME);
-  await pressButton(page, 'Next');
-  await page.getByText('Step 2 of 4').waitFor();
-};
-
-const advanceToMoneyStep = async page => {
-  await advanceToTradeStep(page);
-  await page.getByRole('radio', { name: 'Painting' }).click();
-  await pressButton(page, 'Next');
-  await page.getByText('Step 3 of 4').waitFor();
-};
-
-const finishFromMoneyStep = async page => {
-  await pressButton(page, 'Next');
-  await pressButton(page, 'Finish');
-};
 
 const readSyncedProfile = async email => {
   const { auth, firestore } = getAdmin();
