@@ -12,7 +12,7 @@ export const SYNC_STATUSES = {
       'Backing up your changes and fetching any from your other phones.',
   },
   savedLocally: {
-    icon: 'phone-portrait-outline',
+    icon: 'save-outline',
     tone: 'neutral',
     description:
       'Keep working. Chalkbill syncs by itself when it has a connection.',
@@ -20,6 +20,6 @@ export const SYNC_STATUSES = {
   needsAttention: {
     icon: 'alert-circle',
     tone: 'warning',
-    description: 'Your work is safe on this phone, but something needs a look.',
+    description: 'Something below needs a look.',
   },
 };

@@ -79,6 +79,7 @@ test('a swipe deletes only after confirmation', async ({ phone, page }) => {
 
   await swipeToDelete(page, 'INV-0001');
   await pressButton(page.getByRole('dialog'), 'Cancel');
+  await expect(page.getByText('Delete', { exact: true })).toHaveCount(0);
   await swipeToDelete(page, 'INV-0002');
   await pressButton(page.getByRole('dialog'), 'Delete');
 

@@ -9,6 +9,7 @@ import {
 import DocumentFilters from '../../components/organisms/lists/DocumentFilters.js';
 import { useDashboard } from '../../hooks/useDashboard.js';
 import { useDocumentList } from '../../hooks/useDocumentList.js';
+import { useSyncRefresh } from '../../hooks/useSyncRefresh.js';
 import { spacing } from '../../theme/index.js';
 import RestoreBanner from '../sync/RestoreBanner.js';
 import SyncStatusButton from '../sync/SyncStatusButton.js';
@@ -31,13 +32,14 @@ const NoMatchesState = ({ isLoading, onClear }) =>
 const DocumentsScreen = ({ route }) => {
   const list = useDocumentList(route.params?.filter);
   const { overdueCount } = useDashboard();
+  const { isRefreshing, refresh } = useSyncRefresh();
   const header = (
     <TopBar large title="Documents" actions={<SyncStatusButton compact />} />
   );
 
   if (list.totalCount === 0) {
     return (
-      <Screen header={header}>
+      <Screen header={header} refreshing={isRefreshing} onRefresh={refresh}>
         <RestoreBanner />
         <NoDocumentsState />
       </Screen>
