@@ -1,2 +1,3 @@
+export { formatUnit } from './formatUnit.js';
 export { memoizeFactory } from './memoizeFactory.js';
 export { createSearchMatcher, normalizeForSearch } from './search.js';

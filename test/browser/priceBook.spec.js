@@ -37,7 +37,9 @@ test('adds a price', async ({ page }) => {
 
   await savePrice(page, { Description: 'Call-out', 'Unit price': '75' });
 
-  await expect(getPriceRows(page).first()).toContainText(/Call-out.*\$75\.00/);
+  await expect(
+    getPriceRows(page).filter({ hasText: 'Call-out' }),
+  ).toContainText('$75.00');
 });
 
 test('asks before a new entry replaces a known one', async ({ page }) => {

@@ -3,7 +3,7 @@ import Icon from '../../atoms/Icon.js';
 import Text from '../../atoms/Text.js';
 import Touchable from '../../atoms/Touchable.js';
 
-/** An icon above its label. A `tinted` one is a tile that shares its row's width. */
+/** An icon above its label, sharing its row's width. A `tinted` one is a tile. */
 const ToolButton = ({ icon, label, tinted = false, ...touchableProps }) => {
   const styles = useStyles();
   const color = tinted ? 'primaryText' : 'text';
@@ -23,13 +23,13 @@ const ToolButton = ({ icon, label, tinted = false, ...touchableProps }) => {
 
 const useStyles = createThemedStyles(({ tones }) => ({
   button: {
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.sm,
   },
   tinted: {
-    flexGrow: 1,
     paddingVertical: 10,
     borderRadius: radii.control,
     backgroundColor: tones.primary.tint,

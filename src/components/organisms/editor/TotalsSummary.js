@@ -12,7 +12,11 @@ const AmountRow = ({ label, amount, format, emphasized = false }) => (
     >
       {label}
     </Text>
-    <Text variant={emphasized ? 'headline' : 'bodyStrong'} tabular>
+    <Text
+      variant={emphasized ? 'headline' : 'bodyStrong'}
+      tabular
+      style={styles.amount}
+    >
       {formatAmount(amount, format)}
     </Text>
   </View>
@@ -61,6 +65,7 @@ const TotalsSummary = ({ totals, paid, locale }) => {
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.sm },
+  amount: { marginStart: 'auto' },
   divider: { marginVertical: spacing.xs },
   row: {
     flexDirection: 'row',
