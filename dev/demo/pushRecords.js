@@ -1,6 +1,6 @@
 import { SYNC_FORMAT_VERSION, SYNC_PAGE } from '@chalkbill/core';
 
-/** Stores records, given as arrays by collection, through the real `sync` function. */
+/** Stores records, given as arrays by collection, through `sync`, and returns its cursor. */
 export const pushRecords = async (client, user, recordsByCollection) => {
   const changes = Object.entries(recordsByCollection).flatMap(
     ([collection, records]) =>
@@ -24,4 +24,5 @@ export const pushRecords = async (client, user, recordsByCollection) => {
     }
     cursor = reply.cursor;
   }
+  return cursor;
 };
