@@ -33,6 +33,7 @@ export const usePaywall = () => {
   const actions = useAccountActions(ACTIONS);
   const allowance = useAllowance();
   const isOnline = useIsOnline();
+  const { hideSnackbar } = useSnackbar();
   const request = useStoreRequest();
   const [selectedPlanId, selectPlan] = useState(null);
   const plansQuery = useQuery({
@@ -50,7 +51,11 @@ export const usePaywall = () => {
     actions.syncNow();
   }, [actions]);
 
-  useEffect(() => Keyboard.dismiss(), []);
+  // Either would cover the price and the renewal terms.
+  useEffect(() => {
+    Keyboard.dismiss();
+    hideSnackbar();
+  }, [hideSnackbar]);
 
   useCloseOnUpgrade({ isPro: allowance.isPro, isBusy });
 

@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { getErrorMessage } from '../config/errorMessages.js';
 import { BillingService } from '../services/billing/index.js';
 import { useAccountActions } from './useAccountActions.js';
+import { useExclusiveTask } from './useExclusiveTask.js';
 
 const NOTICES_BY_OUTCOME = {
   pending: {
@@ -25,10 +26,15 @@ export const useStoreRequest = () => {
   const restoring = useMutation({ mutationFn: () => restore() });
   const { data: outcome, error } =
     purchasing.submittedAt > restoring.submittedAt ? purchasing : restoring;
+  const { runTask } = useExclusiveTask();
+
+  // `isPending` disables a button one render late, so a double tap would buy twice.
+  const runRequest = (mutation, planId) =>
+    runTask(() => Promise.allSettled([mutation.mutateAsync(planId)]));
 
   return {
-    purchase: purchasing.mutate,
-    restore: () => restoring.mutate(),
+    purchase: planId => runRequest(purchasing, planId),
+    restore: () => runRequest(restoring),
     isPurchasing: purchasing.isPending,
     isRestoring: restoring.isPending,
     notice: error

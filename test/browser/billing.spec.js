@@ -8,6 +8,12 @@ const pressButton = (page, name) =>
   page.getByRole('button', { name, exact: true }).click();
 const getPlanName = (page, name) => page.getByText(name, { exact: true });
 
+// Both taps arrive before the app renders again.
+const tapTwice = button => {
+  button.click();
+  button.click();
+};
+
 const openSettings = async (phone, account) => {
   await phone.signIn(account);
   await phone.page.getByRole('tab', { name: 'Settings' }).click();
@@ -44,6 +50,25 @@ test('buying the weekly plan starts its trial', async ({ page }) => {
 
   await expect(getPlanName(page, 'Pro, weekly')).toBeVisible();
   await expect(page.getByText(/^Free trial ends/)).toBeVisible();
+});
+
+test('a double tap makes one request to the store', async ({ page }) => {
+  await page.evaluate(() => {
+    const { billingClient } = window.devPhone.services;
+    const { requestPurchase } = billingClient;
+    window.purchaseRequestCount = 0;
+    billingClient.requestPurchase = (...args) => {
+      window.purchaseRequestCount += 1;
+      return requestPurchase(...args);
+    };
+  });
+
+  await page
+    .getByRole('button', { name: 'Start free trial' })
+    .evaluate(tapTwice);
+
+  await expect(getPlanName(page, 'Pro, yearly')).toBeVisible();
+  expect(await page.evaluate(() => window.purchaseRequestCount)).toBe(1);
 });
 
 test('a failed purchase shows an error', async ({ phone, page }) => {

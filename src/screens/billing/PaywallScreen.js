@@ -14,7 +14,13 @@ const PaywallScreen = ({ navigation, route }) => {
   const paywall = usePaywall();
   const { height, fontScale } = useWindowDimensions();
   const isTall = height / fontScale >= MIN_STICKY_CHECKOUT_WINDOW_HEIGHT;
-  const handleClose = () => navigation.goBack();
+
+  const handleClose = () => {
+    // The second tap of a double tap would also close the interrupted screen.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  };
 
   const header = (
     <TopBar
