@@ -18,12 +18,18 @@ const getSeenStamp = (record, deviceId) =>
 const hasEqualContent = (left, right, omittedFields) =>
   isEqual(getContent(left, omittedFields), getContent(right, omittedFields));
 
+/** The fields of `local`'s content that have another value in `merged`. */
+export const listChangedFields = (local, merged) =>
+  Object.keys(getContent(local, METADATA_FIELDS)).filter(
+    field => !isEqual(local[field], merged[field]),
+  );
+
 /** Whether `local` is an edit by `deviceId` that the author of `merged` never saw. */
 export const isLostEdit = (local, merged, deviceId) =>
   !local.deleted &&
   local.deviceId === deviceId &&
   getSeenStamp(merged, deviceId) < getSeenStamp(local, deviceId) &&
-  !hasEqualContent(local, merged, METADATA_FIELDS);
+  listChangedFields(local, merged).length > 0;
 
 /** Whether `merged` overrides the deletion by `deviceId`, or is `local` undeleted. */
 export const isUndeletion = (local, merged, deviceId) =>

@@ -1,4 +1,9 @@
-export { isLostEdit, isSameVersion, isUndeletion } from './conflicts.js';
+export {
+  isLostEdit,
+  isSameVersion,
+  isUndeletion,
+  listChangedFields,
+} from './conflicts.js';
 export { getContent, getNumbering, mergeRecords } from './mergeRecords.js';
 export {
   SYNC_FORMAT_VERSION,

@@ -7,6 +7,8 @@ import {
   saveTestDocument,
 } from '../../test/support/testStore.js';
 import { saveClient } from '../services/clients/index.js';
+import { setLocalValue } from '../services/records/index.js';
+import { LOCAL_NAMES } from '../services/sync/index.js';
 import { useDocument } from './useDocument.js';
 
 let storage;
@@ -54,4 +56,16 @@ test('an unreadable document gives an error', async () => {
   storage.values.set('account/owner/record/documents/draft', '{');
   const { result } = await launchAndLoad('draft');
   expect(result.current.error.code).toBe('unreadable-record');
+});
+
+test('an unreadable document opens once a sync has replaced it', async () => {
+  const key = 'account/owner/record/documents/draft';
+  const storedText = storage.values.get(key);
+  storage.values.set(key, '{');
+  const { store, result } = await launchAndLoad('draft');
+
+  storage.values.set(key, storedText);
+  await act(() => store.dispatch(setLocalValue(LOCAL_NAMES.lastSyncedAt, 1)));
+
+  await waitFor(() => expect(result.current.document?.number).toBe('INV-0001'));
 });

@@ -1,10 +1,16 @@
 import { useEffect, useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
-/** Dispatches `load(id)` whenever `isMissing` turns true. */
+import { selectLastSyncedAt } from '../services/sync/index.js';
+
+/** Dispatches `load(id)` when `isMissing` turns true, and after each sync while it stays true. */
 export const useLoader = (load, id, isMissing) => {
   const dispatch = useDispatch();
   const [outcome, setOutcome] = useState(null);
+  // A sync replaces an unreadable record with the server's copy.
+  const lastSyncedAt = useSelector(state =>
+    isMissing ? selectLastSyncedAt(state) : null,
+  );
 
   useEffect(() => {
     if (isMissing) {
@@ -13,7 +19,7 @@ export const useLoader = (load, id, isMissing) => {
         error => setOutcome({ id, error }),
       );
     }
-  }, [dispatch, id, isMissing, load]);
+  }, [dispatch, id, isMissing, lastSyncedAt, load]);
 
   const isSettled = outcome?.id === id;
   return {

@@ -1,6 +1,6 @@
-import { createBusiness } from '../support/business.js';
 import { createEditorPage } from '../support/editorPage.js';
 import { expect, test } from '../support/fixtures.js';
+import { callFunction, createBusiness } from '../support/index.js';
 import {
   describeInvoice,
   getDashboardTotal,
@@ -148,4 +148,20 @@ test('the phone whose edit lost can restore it', async ({ openPhone }) => {
   await expect(createEditorPage(phoneB.page).getField('Notes')).toHaveValue(
     'Earlier',
   );
+});
+
+test('a phone says why it signs out of an account deleted elsewhere', async ({
+  phone,
+  page,
+  account,
+}) => {
+  phone.allowConsoleError(/status of 40/);
+  await phone.signIn(account);
+  await phone.setAirplaneMode(true);
+  await callFunction('deleteAccount', {}, account);
+
+  await phone.setAirplaneMode(false);
+
+  await expect(page.getByRole('textbox', { name: 'Password' })).toBeVisible();
+  await expect(page.getByText(/^This account was deleted/)).toBeVisible();
 });

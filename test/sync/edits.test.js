@@ -62,6 +62,15 @@ describe.each([
   });
 });
 
+test('a lost edit says what restoring it would replace', async () => {
+  const { phoneA, phoneB, id } = await editConcurrently();
+  await phoneB.dispatch(updateDocument(id, { dueDate: '2027-12-24' }));
+
+  await syncInOrder(phoneB, phoneA);
+
+  expect(listNotices(phoneA)[0].message).toContain('replaces: dates, notes.');
+});
+
 test('restoring a lost edit reaches the other phone and keeps its payment', async () => {
   const { phoneA, phoneB, id } = await editConcurrently();
   await phoneB.dispatch(markReceived(id));

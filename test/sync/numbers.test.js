@@ -1,3 +1,5 @@
+import { getPrintedVersion } from '@chalkbill/core';
+
 import {
   deleteDocument,
   markReceived,
@@ -117,6 +119,21 @@ test('a document sent before its phone heard of a renumbering is flagged under t
   expect(await readRecord(phoneA, 'documents', documentA.id)).toMatchObject({
     number: 'INV-0007',
     hasDuplicateNumber: true,
+  });
+});
+
+test('a document renumbered while its share sheet is open keeps the printed number', async () => {
+  const printedVersion = getPrintedVersion(documentB);
+  await syncInOrder(phoneA, phoneB);
+
+  await phoneB.dispatch(
+    markSent(documentB.id, { channel: 'share', printedVersion }),
+  );
+  await syncInOrder(phoneB);
+
+  expect(await readNumbers(phoneB)).toEqual({
+    documentA: 'INV-0009',
+    documentB: 'INV-0007',
   });
 });
 

@@ -22,7 +22,7 @@ const getRecordRoute = ({ collection, recordId }) =>
 const NoticeBanner = ({ notice }) => {
   const navigation = useNavigation();
   const { resolveNotice, discardNotice } = useNoticeCommands();
-  const recordRoute = getRecordRoute(notice);
+  const recordRoute = notice.canOpenRecord && getRecordRoute(notice);
 
   return (
     <Banner

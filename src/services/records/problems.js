@@ -3,7 +3,7 @@ import { problemReported } from '../../store/index.js';
 
 const PROBLEM_MESSAGES = {
   record:
-    "Something saved on this phone is damaged and couldn't be read. It has been set aside, and syncing will bring back its last backup.",
+    'Something saved on this phone was damaged and has been set aside. Syncing puts its last backup in its place.',
   index:
     'A list on this phone was damaged and has been rebuilt from your records. Nothing was lost.',
   local:

@@ -2,6 +2,7 @@ import {
   isLostEdit,
   isSameVersion,
   isUndeletion,
+  listChangedFields,
   reconcileRecords,
 } from '@chalkbill/core';
 
@@ -15,6 +16,7 @@ const addConflictNotices = (transaction, collection, local, merged) => {
       // One notice for each version: a second loss must not replace the first.
       id: `${getNoticeId('lostEdit', collection, local.id)}:${local.updatedAt}`,
       record: local,
+      changedFields: listChangedFields(local, merged),
       wasDeleted: merged.deleted === true,
     });
   }

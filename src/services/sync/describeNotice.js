@@ -1,3 +1,5 @@
+import { describeFields } from './describeFields.js';
+
 const UNREADABLE_SUBJECTS = {
   profile: 'Your business profile',
   clients: 'A client',
@@ -7,14 +9,17 @@ const UNREADABLE_SUBJECTS = {
 };
 
 const DESCRIBERS = {
-  lostEdit: ({ recordLabel, wasDeleted }) => ({
+  lostEdit: ({ recordLabel, wasDeleted, changedFields }) => ({
     title: `${recordLabel} was ${
       wasDeleted ? 'deleted' : 'changed'
     } on another phone`,
     message: wasDeleted
       ? "That phone hadn't seen your changes. Your version is kept here until you restore or dismiss it."
-      : "That phone hadn't seen your changes, and its version is the one in use. Restoring yours replaces it.",
+      : `That phone hadn't seen your changes, and its version is the one in use. Restoring yours replaces: ${describeFields(
+          changedFields,
+        )}.`,
     actionLabel: 'Restore my version',
+    canOpenRecord: !wasDeleted,
   }),
   duplicateNumber: ({ recordLabel, clientName }) => ({
     title: `${recordLabel} went out twice`,
@@ -51,6 +56,7 @@ export const describeNotice = notice => ({
   collection: notice.collection,
   recordId: notice.recordId,
   actionLabel: null,
+  canOpenRecord: true,
   isDismissible: true,
   ...DESCRIBERS[notice.kind](notice),
 });

@@ -5,6 +5,7 @@ export { renumberDocument, syncNow } from './runSync.js';
 export { startSyncScheduler } from './scheduler.js';
 export {
   isConnectionError,
+  selectLastSyncedAt,
   selectRestoreProgress,
   selectSyncNotices,
   selectSyncStatus,

@@ -8,6 +8,7 @@ import {
   selectLocalValues,
   selectQueuedCount,
   selectSession,
+  selectStorageProblems,
   selectSyncError,
 } from '../../store/index.js';
 import { describeNotice } from './describeNotice.js';
@@ -34,7 +35,7 @@ const createSelector = createSelectorCreator({
 
 const createLocalSelector = name => state => selectLocalValue(state, name);
 
-const selectLastSyncedAt = createLocalSelector(LOCAL_NAMES.lastSyncedAt);
+export const selectLastSyncedAt = createLocalSelector(LOCAL_NAMES.lastSyncedAt);
 
 const selectStoredNotices = createSelector([selectLocalValues], values =>
   Object.keys(values)
@@ -52,6 +53,7 @@ const selectStatus = state => {
   const error = selectSyncError(state);
   if (
     selectSession(state).isSignInLost ||
+    selectStorageProblems(state).length > 0 ||
     (error && !isConnectionError(error)) ||
     selectSyncNotices(state).some(notice => notice.actionLabel !== null)
   ) {
