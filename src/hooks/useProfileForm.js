@@ -74,7 +74,7 @@ export const useProfileForm = (
       if (!(await confirmChanges(changes))) {
         return;
       }
-      await updateProfile(changes);
+      await updateProfile(changes, { openedProfile });
       showSnackbar({ message: 'Settings saved' });
     }
     setIsSaved(true);
