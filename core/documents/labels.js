@@ -1,6 +1,8 @@
-/** A void invoice matches no status, so it is absent from every count and status filter. */
+const CLOSED_OUTCOMES = ['void', 'converted', 'declined'];
+
+/** A closed document keeps its `status`, but is absent from every count and status filter. */
 export const matchesStatus = (summary, status) =>
-  summary.status === status && summary.outcome !== 'void';
+  summary.status === status && !CLOSED_OUTCOMES.includes(summary.outcome);
 
 export const hasBalanceDue = summary =>
   matchesStatus(summary, 'Outstanding') && summary.balance > 0;

@@ -77,6 +77,20 @@ describe('getDashboardFigures', () => {
   });
 
   test.each([
+    [null, 1],
+    ['accepted', 1],
+    ['declined', 0],
+    ['converted', 0],
+  ])('an estimate with outcome %s adds %d to Pending', (outcome, expected) => {
+    const summary = summarizeDocument(createSentDocument({ type: 'estimate' }));
+    const { statusCounts } = getDashboardFigures(
+      createRollup([{ ...summary, outcome }]),
+      { today: TEST_CONTEXT.today, defaultCurrency },
+    );
+    expect(statusCounts.Pending).toBe(expected);
+  });
+
+  test.each([
     ['2027-03-24', 0],
     ['2027-03-25', 29000],
   ])('on %s the overdue balance is %d', (today, expected) => {
