@@ -41,6 +41,12 @@ const getTimeContext = (now, daysAgo) => ({
   today: addDays(getToday(now), -daysAgo),
 });
 
+// Every record that the app saves has one; sync needs it to detect a concurrent edit.
+const addVersionVector = record => ({
+  versionVector: { [DEVICE_ID]: record.updatedAt },
+  ...record,
+});
+
 const findClient = (clients, name) => {
   const client = clients.find(candidate => candidate.name === name);
   if (!client) {
@@ -112,5 +118,10 @@ export const buildRecords = (business, { userId, now }) => {
     profile = result.profile;
     documents.push(...result.documents);
   }
-  return { profile: [profile], clients, prices, documents };
+  return {
+    profile: [profile],
+    clients: clients.map(addVersionVector),
+    prices: prices.map(addVersionVector),
+    documents: documents.map(addVersionVector),
+  };
 };

@@ -1,11 +1,12 @@
 import {
   deletePrice,
   listPrices,
+  readPrice,
   savePrice,
   savePrices,
 } from '../services/prices/index.js';
 import { useAccountActions } from './useAccountActions.js';
 
-const ACTIONS = { deletePrice, listPrices, savePrice, savePrices };
+const ACTIONS = { deletePrice, listPrices, readPrice, savePrice, savePrices };
 
 export const usePriceActions = () => useAccountActions(ACTIONS);

@@ -21,7 +21,7 @@ const resolveValues = (values, context, options) =>
 export const usePriceForm = () => {
   const { locale, formatAmount, formatAmountInput } = useFormatters();
   const { currency: defaultCurrency } = useProfile();
-  const { savePrice, deletePrice, listPrices } = usePriceActions();
+  const { savePrice, deletePrice, listPrices, readPrice } = usePriceActions();
   const { confirm } = useDialog();
   const { showSnackbar, showError } = useSnackbar();
   const { removeDamagedRecord } = useDamagedRecord();
@@ -47,6 +47,11 @@ export const usePriceForm = () => {
   };
 
   const storePrice = async parsedFields => {
+    // An untouched form must not overwrite an edit that has since synced.
+    if (!isDirty) {
+      setIsOpen(false);
+      return;
+    }
     const currency = form.getValues('currency');
     const fields = { ...price, ...parsedFields, currency };
     if (await confirmReplacement(fields)) {
@@ -67,11 +72,28 @@ export const usePriceForm = () => {
     });
   };
 
-  const handleWriteError = async error => {
-    if (error.code !== 'unreadable-record' || price === null) {
-      showError(error);
-    } else if (await removeDamagedRecord('prices', price.id)) {
-      setIsOpen(false);
+  const fillForm = record => {
+    const currency = record?.currency ?? defaultCurrency;
+    form.reset({
+      description: record?.description ?? '',
+      unit: record?.unit ?? '',
+      unitPrice: record ? formatAmountInput(record.unitPrice, currency) : '',
+      currency,
+    });
+    setPrice(record);
+    setIsOpen(true);
+  };
+
+  // Unlike a list row, the record has the versionVector that exposes a concurrent edit.
+  const openStoredPrice = async id => {
+    try {
+      fillForm(await readPrice(id));
+    } catch (error) {
+      if (error.code === 'unreadable-record') {
+        await removeDamagedRecord('prices', id);
+      } else {
+        showError(error);
+      }
     }
   };
 
@@ -90,19 +112,8 @@ export const usePriceForm = () => {
     isSubmitting,
 
     /** A null `selectedPrice` opens a blank form. */
-    openForm: selectedPrice => {
-      const currency = selectedPrice?.currency ?? defaultCurrency;
-      form.reset({
-        description: selectedPrice?.description ?? '',
-        unit: selectedPrice?.unit ?? '',
-        unitPrice: selectedPrice
-          ? formatAmountInput(selectedPrice.unitPrice, currency)
-          : '',
-        currency,
-      });
-      setPrice(selectedPrice);
-      setIsOpen(true);
-    },
+    openForm: selectedPrice =>
+      selectedPrice ? openStoredPrice(selectedPrice.id) : fillForm(null),
 
     closeForm: async () => {
       if (!isDirty || (await confirmDiscard())) {
@@ -110,8 +121,8 @@ export const usePriceForm = () => {
       }
     },
 
-    submitForm: () => form.handleSubmit(storePrice)().catch(handleWriteError),
+    submitForm: () => form.handleSubmit(storePrice)().catch(showError),
 
-    forgetPrice: () => forgetPrice().catch(handleWriteError),
+    forgetPrice: () => forgetPrice().catch(showError),
   };
 };

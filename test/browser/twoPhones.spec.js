@@ -6,6 +6,7 @@ import {
   getDashboardTotal,
   getDocumentRow,
   getSyncStatus,
+  openTab,
   pressButton,
   waitForSync,
 } from '../support/tabsPage.js';
@@ -64,6 +65,20 @@ const saveNotes = async (page, notes) => {
   await createEditorPage(page).getField('Notes').fill(notes);
   await page.getByRole('button', { name: /^Save/ }).click();
   await expect(page.getByText(/^Saved/).last()).toBeVisible();
+};
+
+const openPriceForm = async (page, description) => {
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Price book/);
+  await page.getByRole('button', { name: description }).click();
+};
+
+/** Needs the price form open, and ends on the Dashboard. */
+const saveUnitPrice = async (page, unitPrice) => {
+  await page.getByRole('textbox', { name: 'Unit price' }).fill(unitPrice);
+  await pressButton(page, 'Save price');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Dashboard');
 };
 
 test('two offline phones that each save INV-0007 end with different numbers', async ({
@@ -148,6 +163,28 @@ test('the phone whose edit lost can restore it', async ({ openPhone }) => {
   await expect(createEditorPage(phoneB.page).getField('Notes')).toHaveValue(
     'Earlier',
   );
+});
+
+test('a price overwritten from a form left open on another phone can be restored', async ({
+  openPhone,
+}) => {
+  const [phoneA, phoneB] = await openTwoPhones(openPhone, {
+    prices: [{ description: 'Ceiling', unit: 'room', unitPrice: 9000 }],
+  });
+  await openPriceForm(phoneA.page, 'Ceiling');
+  await openPriceForm(phoneB.page, 'Ceiling');
+  await saveUnitPrice(phoneB.page, '95');
+  await syncInOrder(phoneB);
+  await phoneA.setAirplaneMode(false);
+  await expect(phoneA.page.getByText('$95.00')).toBeAttached();
+
+  await saveUnitPrice(phoneA.page, '99');
+  await waitForSync(phoneA.page);
+  await phoneB.setAirplaneMode(false);
+
+  await expect(
+    phoneB.page.getByText('Ceiling was changed on another phone'),
+  ).toBeVisible();
 });
 
 test('a phone says why it signs out of an account deleted elsewhere', async ({
