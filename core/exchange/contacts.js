@@ -8,6 +8,7 @@ import { assertMaxLength, createExcerpt, createRowError } from './rows.js';
 
 // A spreadsheet saves a long number as "4.47701E+11", which loses its last digits.
 const SCIENTIFIC_NOTATION = /^\d(?:[.,]\d+)?e\+\d+$/i;
+const MAX_DETAIL_COUNT = 50;
 const NON_VOICE_LABEL = /fax|pager/i;
 const PREFERRED_LABELS = [/pref|main/i, /cell|mobile/i];
 
@@ -90,6 +91,11 @@ export const convertContact = contact => {
   const name = contact.name.replace(/\s+/g, ' ').trim();
   if (!/[\p{L}\d]/u.test(name)) {
     throw createRowError('It has no name.');
+  }
+  if (contact.emails.length + contact.phones.length > MAX_DETAIL_COUNT) {
+    throw createRowError(
+      `It has more than ${MAX_DETAIL_COUNT} email addresses and phone numbers.`,
+    );
   }
   const { address, taxId } = contact;
   const emails = contact.emails.map(extractEmailAddress);

@@ -3,6 +3,9 @@ import { LIMITS } from '../schemas/limits.js';
 import { formatLimit } from '../schemas/values.js';
 
 const BYTES_PER_MEGABYTE = 1000000;
+// Some iPhone exports end lines with CR CR LF.
+const LINE_ENDING = /\r{0,2}\n|\r/;
+const EMPTY_ROW_CHARACTERS = new Set(',;|\t \r\n');
 
 export const createImportError = (message, options) =>
   new UserFacingError('invalid-import-file', message, options);
@@ -31,6 +34,29 @@ export const assertImportRowCount = rowCount => {
   }
 };
 
+const splitLines = text => {
+  const lines = text.split(LINE_ENDING, LIMITS.importLineCount + 1);
+  if (lines.length > LIMITS.importLineCount) {
+    const limit = formatLimit(LIMITS.importLineCount);
+    throw createImportError(
+      `This file has more than ${limit} lines, counting empty ones. Save the entries you need as a smaller file.`,
+    );
+  }
+  return lines;
+};
+
+// A spreadsheet with a formatted column exports all of its million empty rows.
+const trimTrailingEmptyRows = text => {
+  let contentLength = text.length;
+  while (EMPTY_ROW_CHARACTERS.has(text[contentLength - 1])) {
+    contentLength -= 1;
+  }
+  const lineEndOffset = text.slice(contentLength).search(/[\r\n]/);
+  return lineEndOffset === -1
+    ? text
+    : text.slice(0, contentLength + lineEndOffset);
+};
+
 /** Validates `text`, and returns it with "\n" line endings and no byte-order marks. */
 export const normalizeImportText = text => {
   assertImportFileSize(text.length);
@@ -38,11 +64,11 @@ export const normalizeImportText = text => {
   if (text.includes('\0')) {
     throw createEncodingError();
   }
-  if (text.trim() === '') {
+  const content = trimTrailingEmptyRows(text).replace(/\ufeff/g, '');
+  if (content.trim() === '') {
     throw createImportError('This file is empty. Choose another one.');
   }
-  // Some iPhone exports end lines with CR CR LF.
-  return text.replace(/\ufeff/g, '').replace(/\r{1,2}\n|\r/g, '\n');
+  return splitLines(content).join('\n');
 };
 
 export const decodeImportFile = bytes => {

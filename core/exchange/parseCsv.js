@@ -1,51 +1,75 @@
 import Papa from 'papaparse';
+import { LENGTH_ERROR, MAX_ROW_LENGTH } from './rows.js';
 
-// Each unclosed quote costs a scan to the end of the text, so their number is bounded.
-const MAX_QUOTE_ERRORS = 20;
+// Each unreadable row costs a scan of up to two chunks, so their number is bounded.
+const MAX_ROW_ERRORS = 20;
 // After a quoted row Papa Parse scans for the next delimiter, which a one-column file lacks.
 const CHUNK_LENGTH = 100000;
+
+const QUOTE_ERROR = 'A quotation mark is unclosed or out of place.';
 
 // Papa Parse keeps the quotes of a cell that has a space before its opening quote.
 const trimCell = cell => cell.replace(/^ +"([^"]*)" *$/, '$1').trim();
 
 /**
- * Returns up to `maxRowCount` non-empty rows as {number, cells, hasQuoteError}, numbered
- * as in a spreadsheet. `text` has "\n" line endings. After a quote error, parsing resumes
- * on the next line; `isAbandoned` is true if MAX_QUOTE_ERRORS ended it.
+ * Returns up to `maxRowCount` non-empty rows as {number, cells, error}, numbered as in a
+ * spreadsheet. `text` has "\n" line endings. After an unreadable row, parsing resumes on
+ * the next line; `isAbandoned` is true if MAX_ROW_ERRORS ended it.
  */
 export const parseCsv = (text, { delimiter, maxRowCount }) => {
   const rows = [];
   let rowNumber = 0;
-  let quoteErrorCount = 0;
+  let errorCount = 0;
 
-  const addRow = (rawCells, hasQuoteError) => {
+  const addRow = (rawCells, error) => {
     rowNumber += 1;
     const cells = rawCells.map(trimCell);
     if (cells.some(Boolean)) {
-      rows.push({ number: rowNumber, cells, hasQuoteError });
+      rows.push({ number: rowNumber, cells, error });
     }
   };
 
-  /** Returns the text after the line with the first quote error, or '' if there is none. */
-  const parseUntilQuoteError = input => {
+  /** Returns the text after the first line of the first unreadable row, or '' if there is none. */
+  const parseUntilError = input => {
     let rowOffset = 0;
+    let parsedLength = 0;
     let remainingText = '';
+
+    const skipLine = parser => {
+      const [line] = input.slice(rowOffset).split('\n', 1);
+      addRow(
+        [line],
+        line.length >= MAX_ROW_LENGTH ? LENGTH_ERROR : QUOTE_ERROR,
+      );
+      errorCount += 1;
+      remainingText = input.slice(rowOffset + line.length + 1);
+      parser.abort();
+    };
+
     Papa.parse(input, {
       delimiter,
       newline: '\n',
       chunkSize: CHUNK_LENGTH,
       step: ({ data, errors, meta }, parser) => {
         if (errors.length > 0) {
-          const [line] = input.slice(rowOffset).split('\n', 1);
-          addRow([line], true);
-          quoteErrorCount += 1;
-          remainingText = input.slice(rowOffset + line.length + 1);
-        } else {
-          addRow(data, false);
-          rowOffset = meta.cursor;
+          skipLine(parser);
+          return;
         }
-        if (errors.length > 0 || rows.length >= maxRowCount) {
+        if (meta.cursor - rowOffset > MAX_ROW_LENGTH) {
+          addRow([input.slice(rowOffset, meta.cursor)], LENGTH_ERROR);
+        } else {
+          addRow(data, null);
+        }
+        rowOffset = meta.cursor;
+        if (rows.length >= maxRowCount) {
           parser.abort();
+        }
+      },
+      // Papa Parse parses an unfinished row again with every chunk, which takes quadratic time.
+      chunk: (_, parser) => {
+        parsedLength = Math.min(parsedLength + CHUNK_LENGTH, input.length);
+        if (parsedLength - rowOffset > CHUNK_LENGTH) {
+          skipLine(parser);
         }
       },
     });
@@ -54,10 +78,10 @@ export const parseCsv = (text, { delimiter, maxRowCount }) => {
 
   let input = text;
   while (input !== '' && rows.length < maxRowCount) {
-    if (quoteErrorCount >= MAX_QUOTE_ERRORS) {
+    if (errorCount >= MAX_ROW_ERRORS) {
       return { rows, isAbandoned: true };
     }
-    input = parseUntilQuoteError(input);
+    input = parseUntilError(input);
   }
   return { rows, isAbandoned: false };
 };

@@ -38,6 +38,12 @@ test.each([
     'Name,Email,Phone\nAnn Lee,ann@example.com,0113 496 0001,',
   ],
   [
+    'a million trailing empty rows',
+    `Name,Email,Phone\r\nAnn Lee,ann@example.com,0113 496 0001${'\r\n,,'.repeat(
+      1048574,
+    )}`,
+  ],
+  [
     'a repeated header',
     'Name,Email,Phone\nAnn Lee,ann@example.com,0113 496 0001\nName,Email,Phone',
   ],
@@ -124,6 +130,9 @@ test.each([
   ['Ray, Bo,bo@example.com', /more columns/],
   ['"Bo Ray,bo@example.com', /quotation mark/],
   ['Total,2', /totals/],
+  [`Bo Ray,${'bo@example.com;'.repeat(51)}`, /more than 50 email/],
+  ['x,'.repeat(15000), /too long/],
+  ['x,'.repeat(150000), /too long/],
   [`${'x'.repeat(LIMITS.nameLength + 1)},`, /name is longer/],
 ])(
   'skips only the unreadable row (%#), with its number and cause',
@@ -145,6 +154,11 @@ test.each([
     'has too many rows',
     `Name\n${'Ann\n'.repeat(LIMITS.importRowCount + 1)}`,
     /more than 50,000/,
+  ],
+  [
+    'has too many lines',
+    `Name${'\n'.repeat(LIMITS.importLineCount)}Ann`,
+    /more than 500,000 lines/,
   ],
   [
     'has many quote errors',

@@ -11,7 +11,6 @@ const HEADER_SEARCH_LENGTH = 50000;
 const MAX_HEADING_LENGTH = 100;
 const TOTAL_LABEL = /^(?:grand |sub-?)?totals?:?$/i;
 
-const QUOTE_ERROR = 'A quotation mark is unclosed or out of place.';
 const WIDTH_ERROR =
   'It has more columns than the headings. Put quotation marks around any value that contains the separator.';
 const TOTAL_ERROR = 'It is a row of totals.';
@@ -62,9 +61,9 @@ const findHeader = (text, { headingsByField, hasRequiredColumns }) => {
     .at(0);
 };
 
-const findRowError = ({ cells, hasQuoteError }, { headerWidth, maxWidth }) => {
-  if (hasQuoteError) {
-    return QUOTE_ERROR;
+const findRowError = ({ cells, error }, { headerWidth, maxWidth }) => {
+  if (error) {
+    return error;
   }
   if (cells.length > maxWidth || cells.slice(headerWidth).some(Boolean)) {
     return WIDTH_ERROR;
@@ -78,9 +77,9 @@ const parseDataRows = (text, header) => {
     maxRowCount: HEADER_SEARCH_ROW_COUNT + LIMITS.importRowCount + 1,
   });
   if (isAbandoned) {
-    const { number } = rows.find(row => row.hasQuoteError);
+    const { number, error } = rows.find(row => row.error);
     throw createImportError(
-      `Many rows have a quotation mark out of place, starting with row ${number}. Open the file in a spreadsheet and save it as “CSV UTF-8”.`,
+      `Many rows can't be read, starting with row ${number}. ${error} Open the file in a spreadsheet and save it as “CSV UTF-8”.`,
     );
   }
   const dataRows = rows.filter(row => row.number > header.number);
@@ -100,7 +99,9 @@ export const readTable = (text, layout) => {
   const rows = parseDataRows(text, header);
   const headerWidth = header.cells.length;
   // A surplus cell means a split value, unless every row ends with a delimiter.
-  const maxWidth = rows.every(row => row.cells.length > headerWidth)
+  const maxWidth = rows.every(
+    row => row.error || row.cells.length > headerWidth,
+  )
     ? headerWidth + 1
     : headerWidth;
   return {

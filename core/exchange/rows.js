@@ -1,5 +1,8 @@
 import { UserFacingError } from '../errors/index.js';
 
+export const MAX_ROW_LENGTH = 20000;
+export const LENGTH_ERROR = 'It is too long.';
+
 const MAX_EXCERPT_LENGTH = 60;
 
 export const createExcerpt = text => {

@@ -5,7 +5,8 @@ import {
   listPreferredValues,
 } from './contacts.js';
 import { assertImportRowCount } from './importFile.js';
-import { listContentLines } from './vcardLines.js';
+import { LENGTH_ERROR, MAX_ROW_LENGTH } from './rows.js';
+import { listContentLines, upgradeLine } from './vcardLines.js';
 
 const CARD_START = /^BEGIN:VCARD[ \t]*$/im;
 const CARD_END = /^END:VCARD/im;
@@ -47,9 +48,9 @@ const toCompany = value => toComponents(value)[0];
 
 const toPhone = value => toText(value).replace(/^tel:/i, '');
 
-const parseContact = cardText => {
-  const properties = listContentLines(cardText).map(line =>
-    ICAL.parse.property(line, ICAL.design.vcard),
+const parseContact = contentLines => {
+  const properties = contentLines.map(line =>
+    ICAL.parse.property(upgradeLine(line), ICAL.design.vcard),
   );
   const listValues = (propertyName, convertValue) =>
     listPreferredValues(
@@ -81,8 +82,12 @@ const parseCard = cardText => {
   if (!CARD_END.test(cardText)) {
     return { label: rawName, error: 'It is cut short. Export it again.' };
   }
+  const contentLines = listContentLines(cardText);
+  if (contentLines.join('').length > MAX_ROW_LENGTH) {
+    return { label: rawName, error: LENGTH_ERROR };
+  }
   try {
-    const contact = parseContact(cardText);
+    const contact = parseContact(contentLines);
     const { name, emails, phones } = contact;
     return { label: name || emails[0] || phones[0] || '', contact };
   } catch {

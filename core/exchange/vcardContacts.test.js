@@ -86,3 +86,10 @@ test.each([
     });
   },
 );
+
+test('skips a card whose fields are too long', () => {
+  const card = createCard('3.0', 'FN:Ann', `NOTE:${'x,'.repeat(15000)}`);
+  expect(readClients(card).skipped).toEqual([
+    { row: 1, label: 'Ann', reason: 'It is too long.' },
+  ]);
+});

@@ -35,7 +35,8 @@ const decodeQuotedPrintable = (value, charset) => {
   });
 };
 
-const upgradeLine = line => {
+/** Returns `line` in vCard 3.0 syntax. */
+export const upgradeLine = line => {
   const [head] = line.split(':', 1);
   const tail = line.slice(head.length);
   const charset = /CHARSET=([\w-]+)/i.exec(head)?.[1] ?? 'utf-8';
@@ -47,8 +48,6 @@ const upgradeLine = line => {
   );
 };
 
-/** Returns the content lines of one card that a client needs, in vCard 3.0 syntax. */
+/** Returns the content lines of one card that a client needs. */
 export const listContentLines = cardText =>
-  unfoldLines(cardText)
-    .filter(line => USED_PROPERTY.test(line))
-    .map(upgradeLine);
+  unfoldLines(cardText).filter(line => USED_PROPERTY.test(line));

@@ -16,6 +16,7 @@ export const LIMITS = Object.freeze({
   pdfBytes: 6000000,
   importFileBytes: 10000000,
   importRowCount: 50000,
+  importLineCount: 500000,
   quantity: 99999,
   lineCount: 500,
   activityCount: 500,
