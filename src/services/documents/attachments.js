@@ -20,7 +20,7 @@ export const releasePhotos = (transaction, photoIds) => {
  * may be null), unless a conversion or duplicate still uses them. The document is
  * already saved or deleted, so a failure here is reported instead of thrown.
  */
-export const removeUnusedAttachments =
+export const removeUnusedJobFiles =
   (account, previous, next) =>
   async (dispatch, getState, { mediaStore }) => {
     const unusedIds = new Set(listJobFileIds(previous));

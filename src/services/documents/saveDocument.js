@@ -23,7 +23,7 @@ import {
   getUnsavedInputName,
 } from '../records/index.js';
 import { listSendingLocalNames } from '../sending/localNames.js';
-import { releasePhotos, removeUnusedAttachments } from './attachments.js';
+import { releasePhotos, removeUnusedJobFiles } from './attachments.js';
 import { loadLiveDocument, readDocumentContext } from './documentContext.js';
 
 /** An unsaved Draft with an id and the profile's defaults. It takes no number. */
@@ -115,7 +115,7 @@ const editDocument = (id, applyEdit) => async dispatch => {
     releasePhotos(transaction, listRemovedPhotoIds(versions));
     return versions;
   });
-  await dispatch(removeUnusedAttachments(account, previous, next));
+  await dispatch(removeUnusedJobFiles(account, previous, next));
   return next;
 };
 

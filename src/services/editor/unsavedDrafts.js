@@ -6,7 +6,7 @@ import {
   selectLocalValues,
   selectLocaleSettings,
 } from '../../store/index.js';
-import { removeUnusedAttachments } from '../documents/attachments.js';
+import { removeUnusedJobFiles } from '../documents/attachments.js';
 import {
   getEditorInputKey,
   getUnsavedInputName,
@@ -49,9 +49,7 @@ export const discardUnsavedDraft = documentId => async (dispatch, getState) => {
   const account = dispatch(getOpenAccount());
   const input = selectLocalValue(getState(), getLocalName(documentId));
   await dispatch(setLocalValue(getLocalName(documentId), null));
-  await dispatch(
-    removeUnusedAttachments(account, input?.document ?? null, null),
-  );
+  await dispatch(removeUnusedJobFiles(account, input?.document ?? null, null));
 };
 
 /** Lists the drafts that were never saved, newest first. */

@@ -1,12 +1,13 @@
-import { removeUnusedAttachments } from '../documents/attachments.js';
+import { removeUnusedJobFiles } from '../documents/attachments.js';
 import { listLostDocuments } from './notices.js';
 
 /** Removes the job files that only `documents` used, unless a lost edit needs them. */
-export const removeJobFiles = (account, documents) => async dispatch => {
-  const lostDocuments = await account.runTransaction(listLostDocuments);
-  for (const document of documents) {
-    if (!lostDocuments.some(({ id }) => id === document.id)) {
-      await dispatch(removeUnusedAttachments(account, document, null));
+export const removeReplacedJobFiles =
+  (account, documents) => async dispatch => {
+    const lostDocuments = await account.runTransaction(listLostDocuments);
+    for (const document of documents) {
+      if (!lostDocuments.some(({ id }) => id === document.id)) {
+        await dispatch(removeUnusedJobFiles(account, document, null));
+      }
     }
-  }
-};
+  };

@@ -6,7 +6,7 @@ import {
   selectLocalValue,
 } from '../../store/index.js';
 import { releasePhotos } from '../documents/attachments.js';
-import { removeJobFiles } from './attachments.js';
+import { removeReplacedJobFiles } from './attachments.js';
 import { renumberDocument, syncNow } from './runSync.js';
 
 export const dismissNotice = noticeId => async dispatch => {
@@ -21,7 +21,7 @@ export const dismissNotice = noticeId => async dispatch => {
     return notice.record;
   });
   if (lostDocument) {
-    await dispatch(removeJobFiles(account, [lostDocument]));
+    await dispatch(removeReplacedJobFiles(account, [lostDocument]));
   }
 };
 

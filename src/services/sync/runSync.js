@@ -11,7 +11,7 @@ import {
 } from '../../store/index.js';
 import { eraseAccount } from '../session/index.js';
 import { applyReply } from './applyReply.js';
-import { removeJobFiles } from './attachments.js';
+import { removeReplacedJobFiles } from './attachments.js';
 import { buildRequest, listPushableEntries } from './buildRequest.js';
 import { LOCAL_NAMES } from './localNames.js';
 import { deleteReleasedPhotos, hasPhotoDeletion } from './printedPhotos.js';
@@ -61,7 +61,7 @@ const exchangePage =
         replacedDocuments: await applyReply(transaction, exchange),
         hasPushableEntries: listPushableEntries(transaction).length > 0,
       }));
-    await dispatch(removeJobFiles(account, replacedDocuments));
+    await dispatch(removeReplacedJobFiles(account, replacedDocuments));
     return (
       reply.hasMore ||
       hasPushableEntries ||
