@@ -23,7 +23,7 @@ beforeEach(() => {
 test('returns a readable local copy', async () => {
   const file = await filePicker.pickFile();
 
-  expect(await files.readText(file.uri)).toBe('name,email');
+  expect(await files.readBase64(file.uri)).toBe(btoa('name,email'));
 });
 
 test('measures the size that the provider did not report', async () => {

@@ -1,17 +1,8 @@
-import { createDeviceError, withErrorCode } from './errors.js';
+import { withErrorCode } from './errors.js';
 import { fs, removePath, toPath, toUri } from './fileSystem.js';
 import { createTemporaryPath } from './temporaryFiles.js';
 
 const readBase64 = uri => fs.readFile(toPath(uri), 'base64');
-
-const readText = async uri => {
-  const text = await fs.readFile(toPath(uri), 'utf8');
-  // iOS resolves with no value when the bytes are not UTF-8.
-  if (typeof text !== 'string') {
-    throw createDeviceError('file-unreadable');
-  }
-  return text;
-};
 
 const writeTemporaryFile = async ({ fileName, mimeType, base64, text }) => {
   const path = await createTemporaryPath(fileName);
@@ -27,7 +18,6 @@ const removeFile = uri => removePath(toPath(uri));
 
 export const files = {
   readBase64: withErrorCode('file-unreadable', readBase64),
-  readText: withErrorCode('file-unreadable', readText),
   writeTemporaryFile: withErrorCode('file-not-saved', writeTemporaryFile),
   removeFile: withErrorCode('file-not-removed', removeFile),
 };

@@ -27,7 +27,9 @@ test('keeps a copy that outlives the source', async () => {
 
   await files.removeFile(source.uri);
 
-  expect(await files.readText(await mediaStore.getUri(id))).toBe('audio');
+  expect(await files.readBase64(await mediaStore.getUri(id))).toBe(
+    btoa('audio'),
+  );
 });
 
 test('returns a valid record id that ends in the extension', async () => {

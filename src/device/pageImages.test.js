@@ -27,8 +27,8 @@ test('returns the pages in order, in files that survive closing the PDF', async 
   const pages = await pageImages.renderPages(PDF_FILE);
 
   expect(
-    await Promise.all(pages.map(page => files.readText(page.uri))),
-  ).toEqual(['page 1', 'page 2']);
+    await Promise.all(pages.map(page => files.readBase64(page.uri))),
+  ).toEqual([btoa('page 1'), btoa('page 2')]);
 });
 
 test('rejects when the library cannot open the PDF', async () => {

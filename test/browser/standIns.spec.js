@@ -150,7 +150,7 @@ test('saved media survives a restart', async ({ phone, page }) => {
 
   const content = await page.evaluate(async id => {
     const { files, mediaStore } = window.devPhone.services;
-    return files.readText(await mediaStore.getUri(id));
+    return files.readBase64(await mediaStore.getUri(id));
   }, mediaId);
-  expect(content).toBe('audio bytes');
+  expect(content).toBe(btoa('audio bytes'));
 });

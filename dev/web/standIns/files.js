@@ -35,7 +35,6 @@ const decodeBase64 = base64 =>
 
 export const files = {
   readBase64: async uri => encodeBase64(await readBlob(uri)),
-  readText: async uri => (await readBlob(uri)).text(),
   writeTemporaryFile: async ({ fileName, mimeType, base64, text }) =>
     createFile(
       new Blob([text ?? decodeBase64(base64)], { type: mimeType }),
