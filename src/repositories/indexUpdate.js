@@ -25,11 +25,12 @@ const listAffectedEntries = async (recordCache, collection) => {
   const writtenEntries = recordCache
     .listEntries()
     .filter(entry => entry.collection === collection && entry.isWritten);
-  const invoiceEntries = await Promise.all(
+  const invoiceEntries = await recordCache.getEntries(
+    collection,
     writtenEntries
       // A dropped unreadable record is null, and may have been an estimate.
       .filter(({ current }) => current === null || current.type === 'estimate')
-      .map(({ id }) => recordCache.getEntry(collection, deriveInvoiceId(id))),
+      .map(({ id }) => deriveInvoiceId(id)),
   );
   return [...new Set([...writtenEntries, ...invoiceEntries])].filter(
     entry => entry.current !== UNREADABLE,

@@ -1,4 +1,4 @@
-import { readRecord } from './records.js';
+import { readRecords } from './records.js';
 
 /**
  * The records that one transaction has touched. An entry holds the `stored`
@@ -8,8 +8,7 @@ export const createRecordCache = database => {
   const pendingEntries = new Map();
   const entries = [];
 
-  const readEntry = async (collection, id) => {
-    const stored = await readRecord(database, collection, id);
+  const addEntry = (collection, id, stored) => {
     const entry = {
       collection,
       id,
@@ -22,13 +21,26 @@ export const createRecordCache = database => {
     return entry;
   };
 
-  const getEntry = (collection, id) => {
-    const key = database.keys.getRecordKey(collection, id);
-    if (!pendingEntries.has(key)) {
-      pendingEntries.set(key, readEntry(collection, id));
-    }
-    return pendingEntries.get(key);
+  /** Reads those of `ids` that are not cached yet in one storage call. */
+  const getEntries = (collection, ids) => {
+    const getKey = id => database.keys.getRecordKey(collection, id);
+    const newIds = [...new Set(ids)].filter(
+      id => !pendingEntries.has(getKey(id)),
+    );
+    const pendingRecords = readRecords(database, collection, newIds);
+    newIds.forEach((id, index) =>
+      pendingEntries.set(
+        getKey(id),
+        pendingRecords.then(records =>
+          addEntry(collection, id, records[index]),
+        ),
+      ),
+    );
+    return Promise.all(ids.map(id => pendingEntries.get(getKey(id))));
   };
 
-  return { getEntry, listEntries: () => entries };
+  const getEntry = async (collection, id) =>
+    (await getEntries(collection, [id]))[0];
+
+  return { getEntry, getEntries, listEntries: () => entries };
 };

@@ -49,6 +49,16 @@ export const createTransaction = ({
     deviceId,
   });
 
+  /** Reads `keys` ({collection, id}) with one storage call for each collection, not each record. */
+  const preloadRecords = async keys => {
+    for (const collection of new Set(keys.map(key => key.collection))) {
+      await recordCache.getEntries(
+        collection,
+        keys.filter(key => key.collection === collection).map(key => key.id),
+      );
+    }
+  };
+
   const getRecord = async (collection, id) => {
     const { current } = await recordCache.getEntry(collection, id);
     if (current === UNREADABLE) {
@@ -148,6 +158,7 @@ export const createTransaction = ({
     getLocal,
     setLocal,
     listLocalNames: () => Object.keys(localDraft),
+    preloadRecords,
     getRecord,
     getRecordCount: collection => indexes[collection].count,
     listStoredSummaries,

@@ -197,3 +197,15 @@ test('launch has complete totals after reading one page of documents', async () 
     selectDashboardFigures(relaunched.store.getState()).currencies,
   ).toMatchObject([{ received: 475 * 234000, outstanding: 25 * 234000 }]);
 });
+
+test('an import reads each batch of records in one storage call', async () => {
+  const { store, storage } = await createTestStore();
+  const getMany = jest.spyOn(storage, 'getMany');
+
+  await store.dispatch(saveClients(Array(150).fill({ name: 'Ann' })));
+
+  const recordReads = getMany.mock.calls
+    .flat()
+    .filter(([key]) => key.includes('/record/'));
+  expect(recordReads.map(keys => keys.length)).toEqual([100, 50]);
+});

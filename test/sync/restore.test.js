@@ -117,3 +117,22 @@ test('large pictures are pushed and pulled in pages within the byte limit', asyn
   ).toBeLessThan(SYNC_PAGE.byteCount);
   expect(await readRecord(phoneB, 'media', 'logo-7')).toMatchObject(picture);
 });
+
+test('a restore reads the stored clients once for each page', async () => {
+  const server = await createMemoryServer();
+  const oldPhone = await createPhone(server, { profile: {} });
+  await oldPhone.dispatch(
+    saveClients(Array(CLIENT_COUNT).fill({ name: 'Ann' })),
+  );
+  const newPhone = await createPhone(server);
+  const getMany = jest.spyOn(newPhone.storage, 'getMany');
+
+  await syncInOrder(oldPhone, newPhone);
+
+  const clientReads = getMany.mock.calls
+    .flat()
+    .filter(([key]) => key.includes('/record/clients/'));
+  expect(clientReads).toHaveLength(
+    Math.ceil(CLIENT_COUNT / SYNC_PAGE.recordCount),
+  );
+});

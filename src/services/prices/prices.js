@@ -1,4 +1,4 @@
-import { createPrice, learnPrices } from '@chalkbill/core';
+import { createPrice, derivePriceId, learnPrices } from '@chalkbill/core';
 
 import { isLiveRecord } from '../../repositories/index.js';
 import { runTransaction } from '../../store/index.js';
@@ -40,8 +40,13 @@ export const readPrice = id =>
 export const savePrice = fields =>
   runTransaction(transaction => writePrice(transaction, fields));
 
+const assignId = fields => ({
+  ...fields,
+  id: fields.id ?? derivePriceId(fields),
+});
+
 export const savePrices = (prices, options) =>
-  importRecords('prices', prices, writePrice, options);
+  importRecords('prices', prices.map(assignId), writePrice, options);
 
 export const deletePrice = id =>
   runTransaction(transaction => transaction.deleteRecord('prices', id));

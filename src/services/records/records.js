@@ -21,23 +21,27 @@ const mapBatches = async (items, mapBatch, { onProgress } = {}) => {
   return results;
 };
 
+const writeItems = async (transaction, items, writeItem) => {
+  const results = [];
+  for (const item of items) {
+    results.push(await writeItem(transaction, item));
+  }
+  return results;
+};
+
 /** Calls `writeItem(transaction, item)` for each item, in as few transactions as fit. */
 export const writeInBatches = (account, items, writeItem, options) =>
   mapBatches(
     items,
     batch =>
-      account.runTransaction(async transaction => {
-        const results = [];
-        for (const item of batch) {
-          results.push(await writeItem(transaction, item));
-        }
-        return results;
-      }),
+      account.runTransaction(transaction =>
+        writeItems(transaction, batch, writeItem),
+      ),
     options,
   );
 
 /**
- * Writes `items` in index order, so that each batch rewrites only a few pages.
+ * Writes `items`, which have ids, in index order, so that each batch rewrites only a few pages.
  * Pass `options.addedCount` when some of them replace stored records.
  */
 export const importRecords =
@@ -50,12 +54,14 @@ export const importRecords =
         options?.addedCount ?? items.length,
       ),
     );
-    return writeInBatches(
-      account,
-      sortInIndexOrder(collection, items),
-      writeItem,
-      options,
-    );
+    const writeBatch = batch =>
+      account.runTransaction(async transaction => {
+        await transaction.preloadRecords(
+          batch.map(({ id }) => ({ collection, id })),
+        );
+        return writeItems(transaction, batch, writeItem);
+      });
+    return mapBatches(sortInIndexOrder(collection, items), writeBatch, options);
   };
 
 export const loadRecord = (collection, id) =>

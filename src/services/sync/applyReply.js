@@ -93,6 +93,12 @@ const updateRestoreProgress = (transaction, { request, reply }) => {
 export const applyReply = async (transaction, exchange) => {
   const { reply, receivedAt } = exchange;
   updateClockOffset(transaction, exchange);
+  await transaction.preloadRecords(
+    reply.changes.map(({ collection, record }) => ({
+      collection,
+      id: record.id,
+    })),
+  );
   await acknowledgeChanges(transaction, exchange);
   const replacedVersions = [];
   for (const change of reply.changes) {
