@@ -2,6 +2,7 @@ export { default as Announcement } from './atoms/Announcement.js';
 export { default as Avatar } from './atoms/Avatar.js';
 export { default as Button } from './atoms/Button.js';
 export { default as Chip } from './atoms/Chip.js';
+export { default as Deferred } from './atoms/Deferred.js';
 export { default as Divider } from './atoms/Divider.js';
 export { default as Fade } from './atoms/Fade.js';
 export { default as Gradient } from './atoms/Gradient.js';

@@ -1,18 +1,12 @@
 import { getMonth, getMonthlyReceived } from '@chalkbill/core';
-import { shallowEqual, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
 import {
   selectDashboardFigures,
-  selectDocumentRows,
   selectProfile,
   selectRollup,
   selectToday,
 } from '../store/index.js';
-
-const RECENT_CRITERIA = { limit: 5 };
-
-const selectRecentDocuments = state =>
-  selectDocumentRows(state, RECENT_CRITERIA).rows;
 
 const selectMonthReceived = state =>
   getMonthlyReceived(selectRollup(state), {
@@ -23,7 +17,6 @@ const selectMonthReceived = state =>
 
 export const useDashboard = () => ({
   ...useSelector(selectDashboardFigures),
-  recentDocuments: useSelector(selectRecentDocuments, shallowEqual),
   monthReceived: useSelector(selectMonthReceived),
   rollup: useSelector(selectRollup),
 });

@@ -9,7 +9,7 @@ import { useEditorCommands } from './useEditorCommands.js';
 import { useEditorDraft } from './useEditorDraft.js';
 import { useEditorExit } from './useEditorExit.js';
 import { useEditorLines } from './useEditorLines.js';
-import { useExclusiveTask } from './useExclusiveTask.js';
+import { useExclusiveRunner } from './useExclusiveRunner.js';
 import { useScrollTargets } from './useScrollTargets.js';
 
 /** The Editor's state and actions. Preview, Send, Convert and the menu save first. */
@@ -18,7 +18,7 @@ export const useEditor = ({ storedView, unsavedInput }) => {
   const navigation = useNavigation();
   const { showSnackbar, hideSnackbar, showError } = useSnackbar();
   const { convertEstimate } = useDocumentActions();
-  const { runTask } = useExclusiveTask();
+  const runTask = useExclusiveRunner();
   const [sheetName, setSheetName] = useState(null);
   const isDraft = (state?.status ?? 'Draft') === 'Draft';
 

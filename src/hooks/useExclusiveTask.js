@@ -1,23 +1,21 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
-/** Runs one async task at a time. A call made meanwhile, such as a double tap, is ignored. */
+import { useExclusiveRunner } from './useExclusiveRunner.js';
+
+/** useExclusiveRunner with `isRunning`, which re-renders the caller twice for each task. */
 export const useExclusiveTask = () => {
-  const isRunningRef = useRef(false);
+  const runExclusive = useExclusiveRunner();
   const [isRunning, setIsRunning] = useState(false);
 
-  const runTask = async task => {
-    if (isRunningRef.current) {
-      return;
-    }
-    isRunningRef.current = true;
-    setIsRunning(true);
-    try {
-      await task();
-    } finally {
-      isRunningRef.current = false;
-      setIsRunning(false);
-    }
-  };
+  const runTask = task =>
+    runExclusive(async () => {
+      setIsRunning(true);
+      try {
+        await task();
+      } finally {
+        setIsRunning(false);
+      }
+    });
 
   return { isRunning, runTask };
 };

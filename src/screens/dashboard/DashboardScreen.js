@@ -15,13 +15,8 @@ import RecentDocuments from './RecentDocuments.js';
 import UnsavedDrafts from './UnsavedDrafts.js';
 
 const DashboardScreen = ({ navigation }) => {
-  const {
-    currencies,
-    monthReceived,
-    statusCounts,
-    documentCount,
-    recentDocuments,
-  } = useDashboard();
+  const { currencies, monthReceived, statusCounts, documentCount } =
+    useDashboard();
   const { locale, formatAmount } = useFormatters();
   const { isRestoring } = useRestoreProgress();
   const { isRefreshing, refresh } = useSyncRefresh();
@@ -67,10 +62,7 @@ const DashboardScreen = ({ navigation }) => {
             locale={locale}
             onSelect={status => openDocuments({ status })}
           />
-          <RecentDocuments
-            summaries={recentDocuments}
-            onSeeAll={() => openDocuments({})}
-          />
+          <RecentDocuments onSeeAll={() => openDocuments({})} />
         </>
       ) : (
         <NoDocumentsState />

@@ -1,26 +1,35 @@
+import { memo } from 'react';
 import { ListGroup, SectionHeader } from '../../components/index.js';
 import DocumentRow from '../../components/organisms/lists/DocumentRow.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useOpenDocument } from '../../hooks/useOpenDocument.js';
+import { useRecentDocuments } from '../../hooks/useRecentDocuments.js';
 import { useToday } from '../../hooks/useToday.js';
 
-const RecentDocuments = ({ summaries, onSeeAll }) => {
+const RecentDocumentRow = memo(({ summary }) => {
   const today = useToday();
   const formatters = useFormatters();
   const openDocument = useOpenDocument();
+
+  return (
+    <DocumentRow
+      summary={summary}
+      today={today}
+      formatters={formatters}
+      onPress={() => openDocument(summary)}
+    />
+  );
+});
+
+const RecentDocuments = ({ onSeeAll }) => {
+  const summaries = useRecentDocuments();
 
   return (
     <>
       <SectionHeader title="Recent" actionLabel="See all" onAction={onSeeAll} />
       <ListGroup label="Recent documents">
         {summaries.map(summary => (
-          <DocumentRow
-            key={summary.id}
-            summary={summary}
-            today={today}
-            formatters={formatters}
-            onPress={() => openDocument(summary)}
-          />
+          <RecentDocumentRow key={summary.id} summary={summary} />
         ))}
       </ListGroup>
     </>

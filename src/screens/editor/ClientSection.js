@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWatch } from 'react-hook-form';
 import { Avatar, ListGroup, ListRow } from '../../components/index.js';
@@ -41,4 +42,4 @@ const styles = StyleSheet.create({
   section: { gap: spacing.sm },
 });
 
-export default ClientSection;
+export default memo(ClientSection);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWatch } from 'react-hook-form';
 import {
@@ -16,42 +17,46 @@ const END_DATE_FIELDS = {
 
 const LOCKED_HINT = "A payment is recorded, so the currency can't change.";
 
+const DateFields = memo(({ control, type }) => {
+  const issueDate = useWatch({ control, name: 'issueDate' });
+
+  return (
+    <FieldRow minWidths={[156, 176]}>
+      <FormField
+        control={control}
+        component={DateField}
+        name="issueDate"
+        label="Issue date"
+      />
+      <FormField
+        control={control}
+        component={DateField}
+        minimumDate={issueDate}
+        clearable
+        {...END_DATE_FIELDS[type]}
+      />
+    </FieldRow>
+  );
+});
+
 const DatesSection = ({
   control,
   type,
   currency,
   isCurrencyLocked,
   onChangeCurrency,
-}) => {
-  const issueDate = useWatch({ control, name: 'issueDate' });
-
-  return (
-    <View style={styles.section}>
-      <SectionHeader title="Details" />
-      <FieldRow minWidths={[156, 176]}>
-        <FormField
-          control={control}
-          component={DateField}
-          name="issueDate"
-          label="Issue date"
-        />
-        <FormField
-          control={control}
-          component={DateField}
-          minimumDate={issueDate}
-          clearable
-          {...END_DATE_FIELDS[type]}
-        />
-      </FieldRow>
-      <CurrencyPicker
-        value={currency}
-        disabled={isCurrencyLocked}
-        hint={isCurrencyLocked ? LOCKED_HINT : undefined}
-        onChange={onChangeCurrency}
-      />
-    </View>
-  );
-};
+}) => (
+  <View style={styles.section}>
+    <SectionHeader title="Details" />
+    <DateFields control={control} type={type} />
+    <CurrencyPicker
+      value={currency}
+      disabled={isCurrencyLocked}
+      hint={isCurrencyLocked ? LOCKED_HINT : undefined}
+      onChange={onChangeCurrency}
+    />
+  </View>
+);
 
 const styles = StyleSheet.create({
   section: { gap: spacing.lg, marginTop: spacing.sm },

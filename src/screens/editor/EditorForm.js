@@ -1,7 +1,8 @@
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useWatch } from 'react-hook-form';
-import { FormTextField, Screen } from '../../components/index.js';
+import { Deferred, FormTextField, Screen } from '../../components/index.js';
 import { useEditor } from '../../hooks/useEditor.js';
 import { spacing } from '../../theme/index.js';
 import ClientSection from './ClientSection.js';
@@ -26,6 +27,7 @@ const EditorForm = ({ storedView, unsavedInput }) => {
   const { registerTarget } = scroll;
   const { state } = storedView;
   const currency = useWatch({ control, name: 'currency' });
+  const openClientSheet = useCallback(() => openSheet('client'), [openSheet]);
 
   return (
     <LiveTotalsProvider control={control}>
@@ -58,7 +60,7 @@ const EditorForm = ({ storedView, unsavedInput }) => {
               <ClientSection
                 control={control}
                 isDraft={editor.isDraft}
-                onPress={() => openSheet('client')}
+                onPress={openClientSheet}
               />
             </View>
             <View ref={registerTarget('lines')}>
@@ -69,45 +71,47 @@ const EditorForm = ({ storedView, unsavedInput }) => {
                 scroll={scroll}
               />
             </View>
-            <LineTools
-              currency={currency}
-              hasLines={lineList.lines.length > 0}
-              onAddLines={lineList.actions.addDraftLines}
-              onOpenSheet={openSheet}
-            />
-            <ReviewCard
-              review={draft.review}
-              currency={currency}
-              onAddLines={lineList.actions.addDraftLines}
-              onChange={draft.updateReview}
-            />
-            <View ref={registerTarget('totals')}>
-              <TotalsSection control={control} paid={state?.paid ?? 0} />
-            </View>
-            <View ref={registerTarget('dates')}>
-              <DatesSection
+            <Deferred>
+              <LineTools
+                currency={currency}
+                hasLines={lineList.lines.length > 0}
+                onAddLines={lineList.actions.addDraftLines}
+                onOpenSheet={openSheet}
+              />
+              <ReviewCard
+                review={draft.review}
+                currency={currency}
+                onAddLines={lineList.actions.addDraftLines}
+                onChange={draft.updateReview}
+              />
+              <View ref={registerTarget('totals')}>
+                <TotalsSection control={control} paid={state?.paid ?? 0} />
+              </View>
+              <View ref={registerTarget('dates')}>
+                <DatesSection
+                  control={control}
+                  type={document.type}
+                  currency={currency}
+                  isCurrencyLocked={state?.isCurrencyLocked ?? false}
+                  onChangeCurrency={editor.changeCurrency}
+                />
+              </View>
+              <View ref={registerTarget('notes')}>
+                <FormTextField
+                  control={control}
+                  name="notes"
+                  label="Notes"
+                  placeholder="Anything your client should know"
+                  multiline
+                />
+              </View>
+              <OptionalSections
                 control={control}
                 type={document.type}
-                currency={currency}
-                isCurrencyLocked={state?.isCurrencyLocked ?? false}
-                onChangeCurrency={editor.changeCurrency}
+                registerTarget={registerTarget}
               />
-            </View>
-            <View ref={registerTarget('notes')}>
-              <FormTextField
-                control={control}
-                name="notes"
-                label="Notes"
-                placeholder="Anything your client should know"
-                multiline
-              />
-            </View>
-            <OptionalSections
-              control={control}
-              type={document.type}
-              registerTarget={registerTarget}
-            />
-            <JobInputSection control={control} document={document} />
+              <JobInputSection control={control} document={document} />
+            </Deferred>
           </View>
         </Animated.ScrollView>
       </Screen>

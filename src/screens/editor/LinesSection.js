@@ -6,7 +6,7 @@ import {
   SectionHeader,
   Text,
 } from '../../components/index.js';
-import ReorderList from '../../components/organisms/editor/ReorderList.js';
+import { ReorderList } from '../../components/organisms/editor/ReorderList.js';
 import { LINE_PAGE_SIZE } from '../../hooks/useEditorLines.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { isSuggestedLine } from '../../services/editor/index.js';

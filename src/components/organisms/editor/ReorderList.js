@@ -92,4 +92,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   description: { flex: 1 },
 }));
 
-export default ReorderList;
+// Metro defers only named imports, which keeps the drag library out of the launch.
+export { ReorderList };
