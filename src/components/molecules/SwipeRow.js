@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { radii, spacing, useTheme } from '../../theme/index.js';
@@ -39,6 +39,9 @@ const SwipeAction = ({ action, onPress }) => {
 const SwipeRow = ({ actions, recyclingKey, children, style }) => {
   const swipeableRef = useRef(null);
   const [isRevealed, setIsRevealed] = useState(false);
+  // Swipeable rebuilds its gestures when one of these changes.
+  const handleOpen = useCallback(() => setIsRevealed(true), []);
+  const handleClose = useCallback(() => setIsRevealed(false), []);
 
   const previousKeyRef = useRef(recyclingKey);
   useEffect(() => {
@@ -82,9 +85,9 @@ const SwipeRow = ({ actions, recyclingKey, children, style }) => {
       overshootRight={false}
       rightThreshold={ACTION_WIDTH / 2}
       renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={() => setIsRevealed(true)}
-      onSwipeableWillOpen={() => setIsRevealed(true)}
-      onSwipeableClose={() => setIsRevealed(false)}
+      onSwipeableOpenStartDrag={handleOpen}
+      onSwipeableWillOpen={handleOpen}
+      onSwipeableClose={handleClose}
       containerStyle={style}
     >
       {children(rowProps)}

@@ -8,6 +8,9 @@ import PullToRefresh from '../atoms/PullToRefresh.js';
 // A new or re-sorted first row must appear, not be scrolled past.
 const SCROLL_ANCHORING = { disabled: true };
 
+// Points of rows that stay mounted beyond each edge of the list.
+const DRAW_DISTANCE = 250;
+
 const getItemId = item => item.id;
 
 /** A recycling list of items with ids. It scrolls to the top when `resetKey` changes. */
@@ -27,6 +30,7 @@ const RecordList = ({
   return (
     <FlashList
       ref={listRef}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={getItemId}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
