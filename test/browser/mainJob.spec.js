@@ -58,7 +58,7 @@ test('a new painter describes a job, sends the estimate and gets paid', async ({
     await newDocument.getButton('Generate').click();
     await newDocument.giveConsent();
 
-    await expect(editor.lineRows).toHaveText([/2 rooms? × \$[1-9]/]);
+    await expect(editor.lineRows).toHaveText([/2 rooms × \$[1-9]/]);
   });
 
   await test.step('edit the price', async () => {

@@ -1,3 +1,4 @@
+import { formatUnit } from '../../text/index.js';
 import { getMaxLength, joinNonEmpty } from '../plainText.js';
 import { isLongText, isolateDirection, trimText } from './formatters.js';
 
@@ -39,7 +40,7 @@ export function buildLineTable(document, { lineTotals }, formatters) {
       position: index + 1,
       description: trimText(line.description),
       quantity: formatters.formatDecimal(line.quantity),
-      unit: trimText(line.unit),
+      unit: formatUnit(trimText(line.unit), line.quantity),
       unitPrice: formatters.formatAmount(line.unitPrice),
       taxRate: formatters.formatPercent(ratesPct[index]),
       amount: formatters.formatAmount(lineTotals[index]),
