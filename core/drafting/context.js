@@ -13,14 +13,18 @@ export const createDraftingContext = request => {
   const jobText = [request.text, request.transcript, request.instruction]
     .filter(Boolean)
     .join('\n');
+  const items = parseNote(jobText, request);
   const mentions = addRefs(
     'S',
-    parseNote(jobText, request).filter(item => item.amounts.length > 0),
+    items.filter(item => item.amounts.length > 0),
   );
   return {
     ...request,
     jobText,
     mentions,
+    unpricedCounts: items
+      .filter(item => item.amounts.length === 0)
+      .flatMap(item => item.counts),
     statedPrices: mentions
       .filter(item => item.unitPrice !== null)
       .slice(0, MAX_DRAFT_LINES),

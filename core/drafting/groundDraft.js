@@ -15,9 +15,20 @@ import { listUnusedMentions } from './statedPrices.js';
 
 const MAX_ASSUMPTION_LENGTH = 200;
 const MAX_SCOPE_LENGTH = 1000;
+const COMPUTED_LINE =
+  /^((sales )?tax|vat|gst|hst|(sub|grand )?total|deposit|discount|balance)( due| paid)?\P{L}*$/iu;
 
 const truncateText = (text, maxLength) =>
   [...text.trim()].slice(0, maxLength).join('');
+
+/** True for a tax, total or deposit line that the model added; the app computes those. */
+const isComputedLine = ({ line, stated }) =>
+  !stated && COMPUTED_LINE.test(line.description);
+
+const namesWork = text => {
+  const { actions, subjects } = extractTerms(text);
+  return actions.size + subjects.size > 0;
+};
 
 /** Lists the lines of an invoice that nothing in the job's text calls for. */
 const listUndescribedWork = (
@@ -36,7 +47,7 @@ const listUndescribedWork = (
 
   return results.filter(({ modelLine, stated }) => {
     const quote = normalizeForSearch(modelLine.quote ?? '');
-    const isQuoted = quote !== '' && normalizedText.includes(quote);
+    const isQuoted = namesWork(quote) && normalizedText.includes(quote);
     const lineTerms = extractTerms(modelLine.description);
     return (
       !stated && !isQuoted && countShared(lineTerms.subjects, subjects) === 0
@@ -75,9 +86,11 @@ export const groundDraft = (content, context) => {
     value => readModelLine(value, context.currency) ?? [],
   );
   const truncatedCount = reply.lines.length - candidates.length;
-  const invalidCount = candidates.length - modelLines.length;
 
-  const allResults = groundLines(modelLines, context);
+  const groundedResults = groundLines(modelLines, context);
+  const allResults = groundedResults.filter(result => !isComputedLine(result));
+  const computedCount = groundedResults.length - allResults.length;
+  const invalidCount = candidates.length - modelLines.length + computedCount;
   const undescribed = listUndescribedWork(allResults, context);
   const results = allResults.filter(result => !undescribed.includes(result));
   const lines = results.map(result => result.line);

@@ -72,6 +72,53 @@ describe('a stated price', () => {
     expect(lines.map(line => line.unitPrice)).toEqual([18000, 7500]);
   });
 
+  test('is restored when the model swaps two prices and their citations', () => {
+    const { lines } = groundReply({ text: 'faucet 180, permit 75' }, [
+      { unitPrice: 75, statedPriceRef: 'S2' },
+      { description: 'Permit', unitPrice: 180, statedPriceRef: 'S1' },
+    ]);
+
+    expect(lines.map(line => line.unitPrice)).toEqual([18000, 7500]);
+  });
+
+  test.each([
+    ['a size', 50],
+    ['itself', 1450],
+  ])('is not multiplied by %s', (_name, quantity) => {
+    const { lines } = groundReply({ text: '50 gal water heater 1450' }, [
+      {
+        description: 'Heater',
+        quantity,
+        unitPrice: 1450,
+        statedPriceRef: 'S1',
+      },
+    ]);
+
+    expect(lines).toMatchObject([{ quantity: 1, unitPrice: 145000 }]);
+  });
+
+  test('that the model takes as the price of each raises a notice', () => {
+    const { notices } = groundReply({ text: '3 taps 135' }, [
+      { quantity: 3, unitPrice: 135 },
+    ]);
+
+    expect(notices).toMatchObject([{ code: 'amount-read-as-rate' }]);
+  });
+
+  test.each([
+    ['repeats the line', {}],
+    ['invents a count', { description: 'Washers', quantity: 50 }],
+  ])('for each item is billed once when the model %s', (_name, fields) => {
+    const taps = { quantity: 3, unitPrice: 45, statedPriceRef: 'S1' };
+
+    const { lines } = groundReply({ text: '3 taps at 45' }, [
+      taps,
+      { ...taps, ...fields },
+    ]);
+
+    expect(lines).toMatchObject([{ quantity: 3, unitPrice: 4500 }]);
+  });
+
   test('for several items is not multiplied', () => {
     const { lines } = groundReply({ text: '2 taps for 300' }, [
       { quantity: 2, unitPrice: 300 },
@@ -168,6 +215,10 @@ describe('the price book', () => {
 
   test.each([
     ['an unknown entry', { description: 'Permit', priceBookRef: 'P9' }],
+    [
+      'an entry for other work',
+      { description: 'Replace water heater', priceBookRef: 'P1' },
+    ],
     ['an entry in another unit', { unit: 'hr', priceBookRef: 'P1' }],
   ])('gives way to a suggestion when the model cites %s', (_name, fields) => {
     expect(groundReply({ priceBook: [FAUCET_PRICE] }, [fields])).toMatchObject({
@@ -191,6 +242,8 @@ test.each([
   { unitPrice: -5 },
   { unitPrice: 1e300 },
   { description: ' ' },
+  { description: 'Sales tax (8%)' },
+  { description: 'Total' },
 ])('drops a line with %j', fields => {
   expect(groundReply({}, [fields, {}])).toMatchObject({
     lines: [{ unitPrice: 25000 }],
@@ -220,6 +273,14 @@ describe('an invoice', () => {
       lines: [{ description: 'Replace faucet' }],
       notices: [{ code: 'line-not-described' }],
     });
+  });
+
+  test('drops a line whose quote names no work', () => {
+    const { lines } = groundReply({ documentType }, [
+      { description: 'Permit', quote: 'the' },
+    ]);
+
+    expect(lines).toEqual([]);
   });
 
   test('keeps a line that quotes the job', () => {

@@ -1,14 +1,18 @@
 import { createDraftLine } from '../pricing/draftLines.js';
-import { lookUpPrice } from '../pricing/lookUpPrice.js';
+import { canApplyPrice, lookUpPrice } from '../pricing/lookUpPrice.js';
+import { findPresetItem } from '../pricing/matching/presetMatcher.js';
+import { countShared, extractTerms } from '../pricing/matching/terms.js';
 import { areUnitsCompatible } from '../pricing/units.js';
 import { LIMITS } from '../schemas/index.js';
 import {
+  createReadAsRateNotice,
   createRestoredPriceNotice,
   createUnknownEntryNotice,
 } from './notices.js';
 import {
   enforceStatedPrice,
   hasOpenQuantity,
+  isReadAsRate,
   pairStatedPrices,
 } from './statedPrices.js';
 
@@ -20,20 +24,50 @@ const joinDescriptions = (first, second) =>
         LIMITS.descriptionLength,
       );
 
-const groundStatedLine = (modelLine, stated) => {
+const groundStatedLine = (modelLine, stated, context) => {
   const { line, wasAltered } = enforceStatedPrice(modelLine, stated);
   return {
     line: createDraftLine({ ...line, priceSource: 'stated' }),
-    notices: wasAltered ? [createRestoredPriceNotice(line)] : [],
+    notices: [
+      ...(wasAltered ? [createRestoredPriceNotice(line)] : []),
+      ...(isReadAsRate(line, stated)
+        ? [createReadAsRateNotice(line, context)]
+        : []),
+    ],
   };
 };
+
+/** True if the presets know both descriptions, as different jobs on different things. */
+const areUnrelatedJobs = (line, entry, { trade }) => {
+  const [lineTerms, entryTerms] = [line, entry].map(({ description }) =>
+    extractTerms(description),
+  );
+  const [lineItem, entryItem] = [lineTerms, entryTerms].map(terms =>
+    findPresetItem(terms, { trade }),
+  );
+  return (
+    lineItem !== null &&
+    entryItem !== null &&
+    lineItem !== entryItem &&
+    countShared(lineTerms.subjects, entryTerms.subjects) === 0
+  );
+};
+
+/** True if `modelLine` is another counted item of "2 taps and 6 valves at 22 each". */
+const sharesRate = (modelLine, sibling, { unpricedCounts }) =>
+  sibling.stated.basis === 'rate' &&
+  sibling.modelLine.quantity === sibling.stated.quantity &&
+  sibling.modelLine.description !== modelLine.description &&
+  [...unpricedCounts, ...sibling.stated.counts].includes(modelLine.quantity);
 
 /** Prices a line for which the owner stated nothing: price book first, then a suggestion. */
 export const groundUnstatedLine = (modelLine, context) => {
   const cited = context.priceBook.find(
     entry =>
       entry.ref === modelLine.priceBookRef &&
-      areUnitsCompatible(modelLine.unit, entry.unit),
+      areUnitsCompatible(modelLine.unit, entry.unit) &&
+      canApplyPrice(modelLine, entry) &&
+      !areUnrelatedJobs(modelLine, entry, context),
   );
   const known = cited
     ? { unit: cited.unit, unitPrice: cited.unitPrice, priceSource: 'priceBook' }
@@ -63,7 +97,7 @@ export const groundLines = (modelLines, context) => {
   const resultsByRef = new Map(
     [...statedByLine].map(([modelLine, stated]) => [
       stated.ref,
-      { modelLine, stated, ...groundStatedLine(modelLine, stated) },
+      { modelLine, stated, ...groundStatedLine(modelLine, stated, context) },
     ]),
   );
 
@@ -81,14 +115,19 @@ export const groundLines = (modelLines, context) => {
     }
     const { stated } = sibling;
     if (hasOpenQuantity(stated)) {
-      return { modelLine, stated, ...groundStatedLine(modelLine, stated) };
+      return {
+        modelLine,
+        stated,
+        ...groundStatedLine(modelLine, stated, context),
+      };
     }
-    // "12 outlets and 6 switches at 22 each" gives one rate to two lines.
-    const sharesRate =
-      stated.basis === 'rate' && sibling.modelLine.quantity === stated.quantity;
-    if (sharesRate) {
+    if (sharesRate(modelLine, sibling, context)) {
       const sharedRate = { ...stated, quantity: modelLine.quantity };
-      return { modelLine, stated, ...groundStatedLine(modelLine, sharedRate) };
+      return {
+        modelLine,
+        stated,
+        ...groundStatedLine(modelLine, sharedRate, context),
+      };
     }
     // The model split one stated amount over several lines; it is billed once.
     sibling.line.description = joinDescriptions(sibling.line, modelLine);

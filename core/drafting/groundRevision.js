@@ -1,4 +1,5 @@
 import { createDraftLine } from '../pricing/draftLines.js';
+import { countShared, extractTerms } from '../pricing/matching/terms.js';
 import { areUnitsCompatible } from '../pricing/units.js';
 import { LIMITS } from '../schemas/index.js';
 import { MAX_DRAFT_LINES } from './context.js';
@@ -6,6 +7,7 @@ import { groundLines, groundUnstatedLine } from './groundLines.js';
 import { readModelLine } from './modelLines.js';
 import {
   createInvalidChangesNotice,
+  createReplacedPriceNotice,
   createRestoredPriceNotice,
   createUnusedAmountNotice,
 } from './notices.js';
@@ -16,6 +18,17 @@ import {
   pairStatedPrices,
   usesAmount,
 } from './statedPrices.js';
+
+/** Lists the stated prices that can apply to `line`: all but those that name only other lines. */
+const listApplicablePrices = (line, { statedPrices, subjectsByLineRef }) =>
+  statedPrices.filter(stated => {
+    const { subjects } = extractTerms(stated.description);
+    const isNamed = lineSubjects => countShared(subjects, lineSubjects) > 0;
+    return (
+      isNamed(subjectsByLineRef.get(line.ref)) ||
+      ![...subjectsByLineRef.values()].some(isNamed)
+    );
+  });
 
 /** Decides the price of an updated line. Only the owner's words change the owner's price. */
 const priceUpdatedLine = (before, modelLine, context) => {
@@ -29,7 +42,8 @@ const priceUpdatedLine = (before, modelLine, context) => {
   if (keepsPrice && keepsUnit && !modelLine.statedPriceRef) {
     return { line: unchanged, notices: [] };
   }
-  const used = context.statedPrices.find(stated =>
+  const statedPrices = listApplicablePrices(before, context);
+  const used = statedPrices.find(stated =>
     stated.basis === 'total'
       ? isFaithful(modelLine, stated)
       : usesAmount(modelLine, stated),
@@ -41,16 +55,23 @@ const priceUpdatedLine = (before, modelLine, context) => {
       notices: [],
     };
   }
-  const stated = pairStatedPrices([modelLine], context).get(modelLine);
+  const stated = pairStatedPrices([modelLine], {
+    ...context,
+    statedPrices,
+  }).get(modelLine);
   if (stated) {
     const { quantity, unit } = stated.basis === 'total' ? stated : modelLine;
     const line = { ...withPrice(stated.unitPrice, 'stated'), quantity, unit };
     return { line, stated, notices };
   }
   const isOwnersPrice = ['stated', 'priceBook'].includes(before.priceSource);
-  return isOwnersPrice && keepsUnit
-    ? { line: unchanged, notices: keepsPrice ? [] : notices }
-    : groundUnstatedLine(modelLine, context);
+  if (isOwnersPrice && keepsUnit) {
+    return { line: unchanged, notices: keepsPrice ? [] : notices };
+  }
+  const result = groundUnstatedLine(modelLine, context);
+  return isOwnersPrice
+    ? { ...result, notices: [createReplacedPriceNotice(result.line)] }
+    : result;
 };
 
 /** Applies the non-null fields of an update to `before`; null if one is invalid. */
@@ -80,6 +101,13 @@ const readUpdatedLine = (value, before, currency) => {
 /** Grounds updates and removals. A line takes only the first valid change that names it. */
 const groundEdits = (values, context) => {
   const uneditedLines = new Map(context.lines.map(line => [line.ref, line]));
+  const subjectsByLineRef = new Map(
+    context.lines.map(line => [
+      line.ref,
+      extractTerms(line.description).subjects,
+    ]),
+  );
+  const editContext = { ...context, subjectsByLineRef };
   return values.flatMap(value => {
     const before = uneditedLines.get(value?.lineRef);
     if (before && value.kind === 'remove') {
@@ -94,7 +122,7 @@ const groundEdits = (values, context) => {
       return [];
     }
     uneditedLines.delete(before.ref);
-    return { before, ...priceUpdatedLine(before, modelLine, context) };
+    return { before, ...priceUpdatedLine(before, modelLine, editContext) };
   });
 };
 

@@ -71,6 +71,22 @@ test('an untouched line keeps its identity', () => {
   ).toBe(doors);
 });
 
+test('a price stated for one line does not reprice another', () => {
+  const { changes } = groundChanges('change the primer to 55', [
+    { kind: 'update', lineRef: 'L1', unitPrice: 55 },
+  ]);
+
+  expect(changes).toEqual([]);
+});
+
+test("a new unit that replaces the owner's price raises a notice", () => {
+  const { notices } = groundChanges('bill the doors by the hour', [
+    { kind: 'update', lineRef: 'L1', unit: 'hr', unitPrice: 60 },
+  ]);
+
+  expect(notices).toMatchObject([{ code: 'own-price-replaced' }]);
+});
+
 test('a new quantity changes nothing else', () => {
   const [line] = reviseLines('make the doors 6', [
     { kind: 'update', lineRef: 'L1', quantity: 6 },

@@ -50,6 +50,23 @@ export const createRestoredPriceNotice = line => ({
   )}. We kept yours.`,
 });
 
+export const createReadAsRateNotice = (line, { currency, locale }) => {
+  const amount = formatAmount(line.unitPrice, { currency, locale });
+  return {
+    code: 'amount-read-as-rate',
+    message: `We took ${amount} as the price of one for ${quote(
+      line.description,
+    )}. Change it if you meant the total.`,
+  };
+};
+
+export const createReplacedPriceNotice = line => ({
+  code: 'own-price-replaced',
+  message: `${quote(
+    line.description,
+  )} has a new unit, so your price no longer fits. Check the new one.`,
+});
+
 export const createUnknownEntryNotice = line => ({
   code: 'unknown-price-entry',
   message: `No saved price fits ${quote(line.description)}. Check its price.`,

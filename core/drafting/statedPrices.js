@@ -1,5 +1,5 @@
 import { computeLineTotal } from '../money/index.js';
-import { findPrice } from '../pricing/matching/priceMatcher.js';
+import { findSimilarPrice } from '../pricing/matching/priceMatcher.js';
 import { countShared, extractTerms } from '../pricing/matching/terms.js';
 import { areUnitsCompatible } from '../pricing/units.js';
 
@@ -17,15 +17,14 @@ const listPairings = (
   termsByStated,
 ) => {
   const terms = extractTerms(line.description);
-  const sameWork = findPrice(statedPrices, terms, {
-    trade,
-    currency,
-    acceptsUnit: () => true,
-  });
+  const sameWork = findSimilarPrice(statedPrices, terms, { trade, currency });
   return statedPrices.map(stated => {
     const { subjects } = termsByStated.get(stated);
-    const isCited = line.statedPriceRef === stated.ref;
-    const isRelated = isCited || countShared(terms.subjects, subjects) > 0;
+    const sharesSubject = countShared(terms.subjects, subjects) > 0;
+    const namesOtherWork =
+      sameWork !== null && sameWork !== stated && !sharesSubject;
+    const isCited = line.statedPriceRef === stated.ref && !namesOtherWork;
+    const isRelated = isCited || sharesSubject;
     const evidence = [
       isCited,
       stated === sameWork,
@@ -63,6 +62,13 @@ export const pairStatedPrices = (lines, context) => {
 export const hasOpenQuantity = ({ basis, quantity, unit, numbers }) =>
   basis === 'rate' && unit !== '' && quantity === 1 && !numbers.includes(1);
 
+/** "3 taps 45" may mean 45 each, as may words in a language that the reader lacks. */
+export const isReadAsRate = (line, stated) =>
+  stated.basis === 'unmarked' &&
+  line.quantity !== 1 &&
+  stated.amounts.includes(line.unitPrice) &&
+  stated.counts.includes(line.quantity);
+
 /** True if the figures of `line` are a fair reading of what the owner said. */
 export const isFaithful = (line, stated) => {
   if (line.unitPrice === null) {
@@ -75,13 +81,10 @@ export const isFaithful = (line, stated) => {
         (hasOpenQuantity(stated) && areUnitsCompatible(line.unit, stated.unit)))
     );
   }
-  // "3 taps 45" may mean 45 each, as may words in a language that the reader lacks.
-  const isReadAsRate =
-    stated.basis === 'unmarked' &&
-    stated.amounts.includes(line.unitPrice) &&
-    stated.numbers.length > 1 &&
-    stated.numbers.includes(line.quantity);
-  return isReadAsRate || stated.amounts.includes(computeLineTotal(line));
+  return (
+    isReadAsRate(line, stated) ||
+    stated.amounts.includes(computeLineTotal(line))
+  );
 };
 
 /** Returns `line` with the owner's figures, and whether the model had altered them. */

@@ -58,6 +58,25 @@ test.each([
   ['paid ads setup 300', 1, 30000],
   ['inspection no charge', 1, 0],
   ['٣ taps at ٤٥', 3, 4500],
+  ['22 windows $8 per', 22, 800],
+  ['carpets 25 a room x 3', 3, 2500],
+  ['1500 word article at 30 cents a word', 1500, 30],
+  ['clean the oven, fridge and microwave $30 each', 3, 3000],
+  ['supply and fit tap 45 each', 1, 4500],
+  ['bricks 2000 at $650 per thousand', 2000, 65],
+  ['$50 per 1000 words', 1000, 5],
+  ['$40 per half hour, 2 hours', 2, 8000],
+  ['labor $300 (4 hrs @ $75)', 1, 30000],
+  ['new tap $140 including the $45 tap', 1, 14000],
+  ['bathroom 2500 of which 900 is materials', 1, 250000],
+  ['fence was 500, now 450', 1, 45000],
+  ['faucet 150 instead of 180', 1, 15000],
+  ['fence 1.8 high 24 lm at $115 per lm', 24, 11500],
+  ['2 deep cleans at 150', 2, 15000],
+  ['getting 2 taps at 45', 2, 4500],
+  ['10 sessions $75 each less 10% discount', 10, 7500],
+  ['Paint ....... $900\nTOTAL ....... $900', 1, 90000],
+  ['labour 200\nVAT 40\nTotal due 240', 1, 20000],
 ])('reads "%s" as %d × %d', (text, quantity, unitPrice) => {
   expect(readStatedFigures(text)).toEqual([[quantity, unitPrice]]);
 });
@@ -85,6 +104,14 @@ test.each([
   'paint 12x14 room',
   'start Friday at 9',
   'house built in 1985',
+  'unit is a 2009 Trane',
+  'Unit 4/22 Beach Rd Bondi 2026',
+  'Sydney NSW 2000',
+  'ABN 51 824 753 556',
+  'maths for year 11',
+  'water pressure was 95',
+  'thermostat set to 72',
+  'net 30',
 ])('finds no price in "%s"', text => {
   expect(readStatedFigures(text)).toEqual([]);
 });
@@ -95,6 +122,12 @@ test.each([
   ['too many decimals', '2000 sq ft at 0.125'],
   ['another currency', 'Replace toilet €250'],
   ['a deposit', 'Deposit received 100'],
+  ['a waived fee', 'Diagnostic 99 waived'],
+  ['a balance', 'Balance due 250'],
+  ['tax', 'Sales tax 36'],
+  ['a payment', 'Gave me 100 cash'],
+  ["a competitor's price", 'Previous plumber quoted 3000'],
+  ['a batch rate finer than a cent', '900 flyers at $12.50 per 100'],
   ['a zero quantity', '0 taps at 45'],
   ['a quantity past the limit', '100000 screws at 1'],
 ])('keeps the words and leaves the price empty for %s', (_name, text) => {
@@ -113,6 +146,58 @@ test('splits dictation that has no punctuation', () => {
 
 test('does not bill a closing total again', () => {
   expect(readNote('replace tap 120, fix toilet 85. Total 205')).toHaveLength(2);
+});
+
+test('does not read the price before a plural fee as its count', () => {
+  expect(readStatedFigures('piano 350 stairs fee 75 per flight')).toEqual([
+    [1, 35000],
+    [1, 7500],
+  ]);
+});
+
+test('bills a parenthesized amount that adds to the price', () => {
+  expect(readStatedFigures('door 200 (plus 30 for the handle)')).toEqual([
+    [1, 20000],
+    [1, 3000],
+  ]);
+});
+
+describe('a rate after a list', () => {
+  test('prices each similar item', () => {
+    expect(
+      readStatedFigures('12 outlets and 6 switches at 22 each', {
+        trade: 'electrical',
+      }),
+    ).toEqual([
+      [12, 2200],
+      [6, 2200],
+    ]);
+  });
+
+  test('prices each entry of a time sheet', () => {
+    expect(readStatedFigures('prep 2 hrs, painting 6 hrs at 50')).toEqual([
+      [2, 5000],
+      [6, 5000],
+    ]);
+  });
+
+  test.each([
+    ['much larger work', 'paint 2 bedrooms and 3 doors at 85 each'],
+    ['another unit', '2 hours of prep and 3 doors at 85 each'],
+    ['another action', 'paint 2 windows and hang 3 doors at 85 each'],
+    ['an item before a comma', '2 windows, 3 doors at 85 each'],
+  ])('does not price %s', (_name, text) => {
+    expect(readStatedFigures(text, { trade: 'painting' })).toEqual([[3, 8500]]);
+  });
+});
+
+test.each([
+  ['unit price', 'Item\tQty\tPrice\nDog walk\t20\t$22.00'],
+  ['total', 'Qty | Item | Amount\n20 | Dog walk | 440'],
+])('reads a pasted table by its %s column', (_name, text) => {
+  expect(readNote(text)).toMatchObject([
+    { description: 'Dog walk', quantity: 20, unitPrice: 2200 },
+  ]);
 });
 
 describe('unpriced work', () => {
@@ -161,6 +246,42 @@ describe('unpriced work', () => {
     const [line] = readNote(text, { priceBook: [price] });
 
     expect(line.priceSource).not.toBe('priceBook');
+  });
+
+  test.each([
+    ['plumbing', 'Toilet', 'each', 'unclog toilet'],
+    ['plumbing', 'Labor', 'hr', 'overtime labor 2 hours'],
+    ['plumbing', 'Apprentice labour', 'hr', '3 hours labour'],
+    ['plumbing', '1/2" ball valve', 'each', '2" ball valve'],
+    ['hvac', '3 ton condenser', 'each', '3.5 ton condenser'],
+    ['landscaping', 'Remove small tree', 'each', 'remove large tree'],
+    ['landscaping', 'Mulch', 'bag', '2 pallets mulch'],
+    ['landscaping', 'Mulch', '', '10 bags mulch'],
+    ['cleaning', 'Clean windows', 'job', 'wash 10 windows'],
+    ['painting', 'Paint door', 'each', 'paint garage door'],
+    ['other', 'Logo design', 'job', 'website design'],
+  ])(
+    'in %s, ignores the entry "%s" per "%s" for "%s"',
+    (trade, description, unit, text) => {
+      const priceBook = [{ ...faucetPrice, description, unit }];
+
+      const [line] = readNote(text, { trade, priceBook });
+
+      expect(line.priceSource).not.toBe('priceBook');
+    },
+  );
+
+  test.each([
+    ['plumbing', 'Toilet', 'replace 2 toilets'],
+    ['cleaning', 'Conservatory', 'clean the conservatory'],
+    ['beauty', 'Bridal hair', 'wedding hair'],
+    ['coaching', '60 minute session', '60 min session'],
+  ])('in %s, takes the entry "%s" for "%s"', (trade, description, text) => {
+    const priceBook = [{ ...faucetPrice, description, unit: '' }];
+
+    const [line] = readNote(text, { trade, priceBook });
+
+    expect(line.priceSource).toBe('priceBook');
   });
 
   test('has no price when nothing matches', () => {

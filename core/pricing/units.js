@@ -34,27 +34,31 @@ const PHYSICAL_UNITS = {
   ton: 'ton, tons, tonne, tonnes',
 };
 
-const COUNTED_UNITS = {
-  each: 'pc, pcs, nos',
+const PACKAGE_UNITS = {
   bag: 'bag, bags',
   box: 'box, boxes',
   bundle: 'bundle, bundles',
-  flight: 'flight, flights',
   length: 'length, lengths',
   load: 'load, loads',
   pallet: 'pallet, pallets',
   roll: 'roll, rolls',
-  session: 'session, sessions',
   sheet: 'sheet, sheets',
   tin: 'tin, tins',
-  trip: 'trip, trips',
   tube: 'tube, tubes',
+};
+
+const COUNTED_UNITS = {
+  each: 'pc, pcs, nos',
+  flight: 'flight, flights',
+  session: 'session, sessions',
+  trip: 'trip, trips',
   visit: 'visit, visits',
 };
 
 export const UNIT_SPELLINGS = {
   ...TIME_UNITS,
   ...PHYSICAL_UNITS,
+  ...PACKAGE_UNITS,
   ...COUNTED_UNITS,
 };
 
@@ -73,6 +77,8 @@ export const isTimeUnit = unit => Object.hasOwn(TIME_UNITS, unit);
 
 export const isPhysicalUnit = unit => Object.hasOwn(PHYSICAL_UNITS, unit);
 
+export const isPackageUnit = unit => Object.hasOwn(PACKAGE_UNITS, unit);
+
 export const isMeasuredUnit = unit => isTimeUnit(unit) || isPhysicalUnit(unit);
 
 /** True if a price per `priceUnit` can multiply a quantity in `quantityUnit`. */
@@ -80,5 +86,6 @@ export const areUnitsCompatible = (quantityUnit, priceUnit) => {
   const units = [quantityUnit, priceUnit].map(normalizeUnit);
   // Bulk materials are ordered in "yards", meaning cubic yards.
   const isBulkYard = units.includes('yd') && units.includes('cu yd');
-  return units[0] === units[1] || isBulkYard || !units.some(isMeasuredUnit);
+  const areCounts = !units.some(isMeasuredUnit) && !units.every(isPackageUnit);
+  return units[0] === units[1] || isBulkYard || areCounts;
 };

@@ -9,13 +9,16 @@ import {
 
 const namesByTrade = new Map();
 
+export const listItemTerms = item =>
+  [item.description, ...item.aliases].map(extractTerms);
+
 const listItemNames = item => {
   const { actions: itemActions } = extractTerms(item.description);
   // An alias that only names a part ("flapper") also covers replacing it.
   const impliedActions =
     itemActions.size > 0 ? new Set([...itemActions, 'replace']) : itemActions;
 
-  return [item.description, ...item.aliases].map(extractTerms).map(terms => ({
+  return listItemTerms(item).map(terms => ({
     item,
     terms,
     allowedActions: terms.actions.size > 0 ? terms.actions : impliedActions,
@@ -36,10 +39,10 @@ const isMentioned = ({ terms, allowedActions }, query) =>
       areActionsCompatible(allowedActions, query.actions);
 
 /** Finds the preset item that `query` (extracted terms) is about, or null. */
-export const findPresetItem = (query, { trade, acceptsUnit = () => true }) =>
+export const findPresetItem = (query, { trade, acceptsPrice = () => true }) =>
   findBest(getNames(trade), name => {
     const hasHead = query.head === null || name.terms.subjects.has(query.head);
-    return hasHead && isMentioned(name, query) && acceptsUnit(name.item.unit)
+    return hasHead && isMentioned(name, query) && acceptsPrice(name.item)
       ? scoreOverlap(query, name.terms)
       : 0;
   })?.item ?? null;

@@ -1,12 +1,16 @@
 import { areUnitsCompatible } from '../units.js';
-import { findPresetItem, listMentionedItems } from './presetMatcher.js';
+import {
+  findPresetItem,
+  listItemTerms,
+  listMentionedItems,
+} from './presetMatcher.js';
 import {
   areActionsCompatible,
   countShared,
   extractTerms,
-  findBest,
   scoreOverlap,
 } from './terms.js';
+import { isDifferentVariant } from './variants.js';
 
 export const MAX_RELEVANT_PRICES = 40;
 export const MAX_PROMPT_DESCRIPTION_LENGTH = 200;
@@ -46,9 +50,6 @@ const listCandidates = (prices, queries, currency) => {
   );
 };
 
-const listItemTerms = item =>
-  [item.description, ...item.aliases].map(extractTerms);
-
 /** "40 gal" and "50 gal" are different products. */
 const haveDifferentSizes = (first, second) =>
   first.numerals.size > 0 &&
@@ -85,23 +86,35 @@ const scoreUsage = ({ useCount = 0 }) => useCount / (useCount + 1);
 const computeCoverage = (query, terms) =>
   scoreOverlap(query, terms) / scoreOverlap(terms, terms);
 
-/** Finds the owner's price for the work that `query` (extracted terms) describes, or null. */
-export const findPrice = (prices, query, { trade, currency, acceptsUnit }) => {
+/** Lists the names in `prices` that describe the work of `query`, best first. */
+const listSimilarNames = (prices, query, { trade, currency }) => {
   const queryItem = findPresetItem(query, { trade });
   const queries = [query, ...(queryItem ? listItemTerms(queryItem) : [])];
-  const matches = listCandidates(prices, queries, currency)
+  const getScore = ({ terms }) =>
+    scoreOverlap(query, terms) + computeCoverage(query, terms);
+
+  return listCandidates(prices, queries, currency)
     .filter(
-      ({ price, terms }) =>
+      ({ terms }) =>
         !haveDifferentSizes(query, terms) &&
-        acceptsUnit(price.unit) &&
         isSameWork(query, terms, { trade, queryItem }),
     )
-    .sort((a, b) => scoreUsage(b.price) - scoreUsage(a.price));
-
-  const getScore = ({ terms }) =>
-    1 + scoreOverlap(query, terms) + computeCoverage(query, terms);
-  return findBest(matches, getScore)?.price ?? null;
+    .map(name => ({ ...name, score: getScore(name) }))
+    .sort(
+      (a, b) => b.score - a.score || scoreUsage(b.price) - scoreUsage(a.price),
+    );
 };
+
+/** Finds the price whose wording is closest to `query` (extracted terms), or null. */
+export const findSimilarPrice = (prices, query, options) =>
+  listSimilarNames(prices, query, options)[0]?.price ?? null;
+
+/** Finds the owner's price for exactly the work of `query` (extracted terms), or null. */
+export const findPrice = (prices, query, { acceptsPrice, ...options }) =>
+  listSimilarNames(prices, query, options).find(
+    ({ price, terms }) =>
+      acceptsPrice(price) && !isDifferentVariant(query, terms, options.trade),
+  )?.price ?? null;
 
 const areSetsEqual = (first, second) =>
   first.size === second.size && countShared(first, second) === first.size;

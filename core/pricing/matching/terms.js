@@ -25,7 +25,8 @@ const CANONICAL_TERMS = new Map(
   }).map(([phrase, term]) => [stemPhrase(phrase), term]),
 );
 
-const WORD_PATTERN = /[\p{L}\p{M}][\p{L}\p{M}\d]*|\d+|[,;:.(\n]/gu;
+const WORD_PATTERN =
+  /[\p{L}\p{M}][\p{L}\p{M}\d]*|\d+(?: \d\/\d+|[./]\d+)?|[,;:.(\n]/gu;
 
 /** Lists canonical terms in order, with null for a stop word or punctuation. */
 const listTerms = text => {
@@ -49,12 +50,13 @@ const listTerms = text => {
 /**
  * Reduces a description to what identifies the work. `head` is the last
  * subject of the first noun phrase: "seat" in "replace toilet seat upstairs".
+ * `leadingSubjects` are all the subjects of that phrase.
  */
 export const extractTerms = text => {
   const actions = new Set();
   const subjects = new Set();
   const numerals = new Set();
-  let head = null;
+  const leadingSubjects = [];
   let isHeadFinal = false;
 
   for (const term of listTerms(text)) {
@@ -64,12 +66,15 @@ export const extractTerms = text => {
       numerals.add(term);
     } else if (term) {
       subjects.add(term);
-      head = isHeadFinal ? head : term;
+      if (!isHeadFinal) {
+        leadingSubjects.push(term);
+      }
       continue;
     }
-    isHeadFinal = head !== null;
+    isHeadFinal = leadingSubjects.length > 0;
   }
-  return { actions, subjects, numerals, head };
+  const head = leadingSubjects.at(-1) ?? null;
+  return { actions, subjects, numerals, leadingSubjects, head };
 };
 
 export const countShared = (first, second) =>

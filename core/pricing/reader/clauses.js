@@ -54,7 +54,9 @@ const findUnpricedItem = (rest, { continues, isRate }) => {
     token => token.type !== 'link',
   );
   const isCommand = isWorkVerb(first) && !first.word.endsWith('ed');
-  if (!continues && second && (isCommand || (isQuantity(first) && !isRate))) {
+  const isReduction = ['less', 'minus'].includes(first.word);
+  const startsItem = isCommand || isReduction || (isQuantity(first) && !isRate);
+  if (!continues && second && startsItem) {
     return 0;
   }
   const index = rest.findIndex(
@@ -191,7 +193,11 @@ export const splitClauses = tokens => {
 
   return splitAt(tokens, separatorIndexes).flatMap(segment => {
     startsSentence ||= segment[0].endsSentence === true;
-    const content = segment.filter(({ type }) => type !== 'separator');
+    const content = segment
+      .filter(({ type }) => type !== 'separator')
+      .map((token, index) =>
+        index === 0 ? { ...token, startsSegment: true } : token,
+      );
     return splitAtPrices(dropLeadingContact(content))
       .flatMap(splitAtConjunctions)
       .map((clauseTokens, index) => {

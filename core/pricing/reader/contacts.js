@@ -11,6 +11,8 @@ const AMBIGUOUS_STREET_TYPES = createWordSet(`
   drive way close court place terrace grove gardens circle trail row hill park`);
 const PHONE_PUNCTUATION = createWordSet('- ( ) +');
 const MIN_PHONE_DIGITS = 7;
+const AUSTRALIAN_STATES = createWordSet('NSW VIC QLD SA WA TAS NT ACT');
+const MAX_SUBURB_TOKENS = 3;
 
 const countPhoneTokens = peek => {
   const isDigitGroup = token => isBareNumber(token) && /^\d+$/.test(token.text);
@@ -26,6 +28,7 @@ const countPhoneTokens = peek => {
   const isPhoneNumber =
     groups.join('').length >= MIN_PHONE_DIGITS &&
     ((peek(-1).word === '+' && peek(0).isJoined) ||
+      ['abn', 'acn'].includes(peek(-1).word) ||
       /^0|\b\d{3} \d{4}$|\d{7}(?<!000)$/.test(groups.join(' ')));
   return isPhoneNumber ? tokens.findLastIndex(isDigitGroup) + 1 : 0;
 };
@@ -42,8 +45,16 @@ const countSpokenPhoneTokens = peek => {
 const isOrdinal = (token, next) =>
   isBareNumber(token) && next.isJoined && /^(st|nd|rd|th)$/.test(next.word);
 
+/** Counts the tokens of "22", "22b" or "4/22". */
+const countHouseNumberTokens = peek => {
+  if (peek(1).word === '/' && peek(2).isJoined && isBareNumber(peek(2))) {
+    return 3;
+  }
+  return peek(1).isJoined && /^[a-z]$/.test(peek(1).word) ? 2 : 1;
+};
+
 const countAddressTokens = peek => {
-  const offset = peek(1).isJoined && /^[a-z]$/.test(peek(1).word) ? 2 : 1;
+  const offset = countHouseNumberTokens(peek);
   const words = peekWhile(
     peek,
     { offset, maxCount: 4 },
@@ -64,8 +75,28 @@ const countAddressTokens = peek => {
   return peek(-1).word === 'at' && isStreetName ? offset + 1 : 0;
 };
 
-/** Counts the tokens of the phone number or street address that starts at `peek(0)`. */
+const followsSuburb = peek => {
+  for (let offset = -1; offset >= -MAX_SUBURB_TOKENS; offset -= 1) {
+    const token = peek(offset);
+    if ((!isCapitalized(token) && token.word !== ',') || isWorkVerb(token)) {
+      return false;
+    }
+    if (peek(offset - 1).isContact) {
+      return isCapitalized(peek(-1));
+    }
+  }
+  return false;
+};
+
+/** Matches "NSW 2000" and "22 Beach Rd, Bondi 2026", but not the round price in "22 Beach Rd Roof 4500". */
+const isPostcode = peek =>
+  /^\d{4}$/.test(peek(0).text) &&
+  (AUSTRALIAN_STATES.has(peek(-1).text) ||
+    (peek(0).value % 50 !== 0 && followsSuburb(peek)));
+
+/** Counts the tokens of the phone number, street address or postcode that starts at `peek(0)`. */
 export const countContactTokens = peek =>
   countPhoneTokens(peek) ||
   countSpokenPhoneTokens(peek) ||
-  countAddressTokens(peek);
+  countAddressTokens(peek) ||
+  (isPostcode(peek) ? 1 : 0);

@@ -1,6 +1,6 @@
 import { createWordSet } from '../words.js';
 import { isNumeric } from './tokenTypes.js';
-import { SCHEDULE_WORDS, isSubjectWord } from './vocabulary.js';
+import { BRANDS, SCHEDULE_WORDS, isSubjectWord } from './vocabulary.js';
 
 const MONTHS = createWordSet(`
   jan january feb february mar march apr april may jun june jul july aug august
@@ -37,7 +37,7 @@ const isDayOfMonth = peek => {
   );
 };
 
-/** Matches "built in 1985" and "March 2027", but not the round price in "March 2000". */
+/** Matches "built in 1985", "March 2027" and "2009 Trane", but not the round price in "March 2000". */
 const isYear = peek => {
   const { text, value } = peek(0);
   const followsDate =
@@ -45,7 +45,8 @@ const isYear = peek => {
     [-1, -2, -3].some(offset => MONTHS.has(peek(offset).word));
   return (
     /^(19|20)\d\d$/.test(text) &&
-    (YEAR_CUES.has(peek(-1).word) || (followsDate && value % 50 !== 0))
+    (YEAR_CUES.has(peek(-1).word) ||
+      ((followsDate || BRANDS.has(peek(1).word)) && value % 50 !== 0))
   );
 };
 

@@ -37,6 +37,7 @@ const trimTokens = tokens => {
   const start = tokens.findIndex(
     (token, index) =>
       !isEdgeNoise(token, LEADING_NAME_WORDS) ||
+      /^can lights?$/.test(`${token.word} ${tokens[index + 1]?.word}`) ||
       (token.type === 'word' &&
         (tokens[index + 1]?.isHyphenated || tokens[index + 1]?.word === '/')),
   );

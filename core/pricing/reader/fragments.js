@@ -201,10 +201,7 @@ export const joinFragments = fragments => {
       clauses.push({ ...fragment, tokens: [...fragment.tokens] });
     }
   }
-  return clauses
-    .filter(
-      clause =>
-        namesWork(clause.tokens) || hasType(clause, 'price', 'quantity'),
-    )
-    .map(clause => clause.tokens);
+  return clauses.filter(
+    clause => namesWork(clause.tokens) || hasType(clause, 'price', 'quantity'),
+  );
 };

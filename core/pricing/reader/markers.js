@@ -3,6 +3,7 @@ import { UNIT_SPELLINGS, isMeasuredUnit, isTimeUnit } from '../units.js';
 import { createWordSet } from '../words.js';
 import { createPhraseMatcher, peekWhile } from './rewrite.js';
 import { matchAddedFraction } from './spokenNumbers.js';
+import { isBareNumber } from './tokenTypes.js';
 import {
   SIZED_NOUNS,
   isPlural,
@@ -16,8 +17,9 @@ const matchMarker = createPhraseMatcher({
   at: 'at, @',
   times: 'x, ×, *, times, qty, quantity',
   equals: '=, equals, comes to, came to, works out at, works out to',
-  link: '-, –, —, :, ->, →, =>, ~, …, . . .',
-  total: `total, in total, totaling, totalling, grand total, subtotal, all in,
+  link: '-, –, —, :, ->, →, =>, ~, …',
+  total: `total, in total, totaling, totalling, grand total, subtotal,
+    total due, total amount, total to pay, all in,
     all up, all together, altogether, in all, the lot, the pair, for both, for the two,
     the whole job, the whole thing, the whole lot, for everything, for the job,
     flat rate, flat fee, fixed price, lump sum, combined`,
@@ -125,10 +127,17 @@ const readRate = peek => {
     const noun = stemmer(peek(1).word);
     return { type: 'rate', unit: unit.value, noun, length: 1 + unit.length };
   }
+  if (
+    word === 'per' &&
+    followsNumber &&
+    peek(1).type !== 'word' &&
+    peek(1).type !== 'number'
+  ) {
+    return { type: 'rate', unit: 'each', length: 1 };
+  }
   // "45 a door" is a rate; "45 a new door" and "45 / door 60" start an item.
-  const isRateNoun =
-    word === 'per' ||
-    (word === '/' ? peek(0).isJoined : !isSubjectWord(peek(2)));
+  const endsPhrase = !isSubjectWord(peek(2)) || peek(2).word === 'x';
+  const isRateNoun = word === 'per' || (word === '/' ? isJoined : endsPhrase);
   return isRateNoun && isSubjectWord(peek(1))
     ? {
         type: 'rate',
@@ -137,6 +146,24 @@ const readRate = peek => {
         length: 2,
       }
     : null;
+};
+
+/** Reads "per 100", "per thousand bricks" or "per half hour", but not "per 6 ft panel". */
+const readBatchRate = peek => {
+  if (peek(0).word !== 'per' || !isBareNumber(peek(1))) {
+    return null;
+  }
+  const rate = { type: 'rate', batchSize: peek(1).value };
+  const unit = matchUnit(peek, 2);
+  if (unit) {
+    const length = 2 + unit.length;
+    return isSubjectWord(peek(length))
+      ? null
+      : { ...rate, unit: unit.value, length };
+  }
+  return isSubjectWord(peek(2)) && !isPlural(peek(2))
+    ? null
+    : { ...rate, unit: 'each', length: 2 };
 };
 
 const readSeparator = peek => {
@@ -176,6 +203,7 @@ const readMarker = peek => {
 /** Rewrite rule: recognizes measures, rates, price markers and separators. */
 export const readGrammarToken = peek =>
   readMeasure(peek) ??
+  readBatchRate(peek) ??
   readRate(peek) ??
   readMarker(peek) ??
   readSeparator(peek);

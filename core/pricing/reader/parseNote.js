@@ -1,5 +1,6 @@
 import { MAX_DECIMAL_DIGITS, normalizeDigits } from '../../money/index.js';
 import { LIMITS } from '../../schemas/limits.js';
+import { readBreakdown } from './breakdowns.js';
 import { splitClauses } from './clauses.js';
 import { createCurrencyRule } from './currencyMarks.js';
 import { buildDescription } from './description.js';
@@ -7,13 +8,15 @@ import { joinFragments } from './fragments.js';
 import { readGrammarToken, readUnitWithFraction } from './markers.js';
 import { createNumberRule } from './numbers.js';
 import { WHOLE_JOB, adoptUnitNoun, selectSoleQuantity } from './quantities.js';
-import { readRange } from './ranges.js';
+import { readRange, readReducedPrice } from './ranges.js';
 import { readReference } from './references.js';
 import { rewriteTokens } from './rewrite.js';
 import { assignRole } from './roles.js';
+import { applySharedRates } from './sharedRates.js';
 import { readStatedPrice, toExactAmount } from './statedPrice.js';
+import { flattenTables } from './tables.js';
 import { tokenize } from './tokenize.js';
-import { isPrice } from './tokenTypes.js';
+import { isPrice, isQuantity } from './tokenTypes.js';
 
 // The description keeps every word, for the owner to complete the line.
 const UNREAD = { quantity: WHOLE_JOB, unitPrice: null, priceTokens: [] };
@@ -35,7 +38,18 @@ const readFigures = (tokens, currency) => {
     : UNREAD;
 };
 
-const readItem = (tokens, { text, currency, locale }) => {
+const getListSeparator = ({ tokens: [first, second], startsSentence }) => {
+  if (['and', '&'].includes(first.word)) {
+    return isQuantity(second) ? 'and' : null;
+  }
+  return isQuantity(first) && !startsSentence ? ',' : null;
+};
+
+const isPossibleCount = token =>
+  (isQuantity(token) && !token.isSize) || token.isAmbiguous;
+
+const readItem = (clause, { text, currency, locale }) => {
+  const { tokens } = clause;
   const { quantity, unitPrice, basis, priceTokens } = readFigures(
     tokens,
     currency,
@@ -50,14 +64,17 @@ const readItem = (tokens, { text, currency, locale }) => {
     unit,
     unitPrice,
     basis,
+    listSeparator: getListSeparator(clause),
     numbers: tokens.flatMap(token => token.value ?? []),
+    counts: tokens.filter(isPossibleCount).map(token => token.value),
     amounts: tokens
       .filter(isPrice)
       .map(price => toExactAmount(price.value, currency)),
   };
 };
 
-const isHeading = tokens => tokens.at(-1).word === ':' && !tokens.some(isPrice);
+const isHeading = ({ tokens }) =>
+  tokens.at(-1).word === ':' && !tokens.some(isPrice);
 
 /**
  * Parses a note into items, in time linear in its length. Beside `description`
@@ -66,10 +83,12 @@ const isHeading = tokens => tokens.at(-1).word === ':' && !tokens.some(isPrice);
  * - `unitPrice`: null unless the note states a definite charge;
  * - `basis`: whether that was given as a 'rate', a 'total', or 'unmarked';
  * - `amounts`: the money that it mentions, whether a charge or not;
- * - `numbers`: every number in it.
+ * - `numbers`: every number in it;
+ * - `counts`: those of `numbers` that could be its quantity;
+ * - `listSeparator`: the 'and' or ',' by which it continues a list of counted items, or null.
  */
-export const parseNote = (note, { currency, locale }) => {
-  const text = normalizeDigits(note);
+export const parseNote = (note, { currency, locale, trade }) => {
+  const text = flattenTables(normalizeDigits(note));
   const tokens = [
     readUnitWithFraction,
     createNumberRule(locale),
@@ -77,11 +96,14 @@ export const parseNote = (note, { currency, locale }) => {
     readGrammarToken,
     readReference,
     readRange,
+    readReducedPrice,
     assignRole,
+    readBreakdown,
   ].reduce(rewriteTokens, tokenize(text));
 
-  return joinFragments(splitClauses(tokens))
+  const items = joinFragments(splitClauses(tokens))
     .filter(clause => !isHeading(clause))
     .map(clause => readItem(clause, { text, currency, locale }))
     .filter(item => item.description !== '');
+  return applySharedRates(items, { trade, currency });
 };

@@ -1,11 +1,18 @@
+import { stemmer } from 'stemmer';
 import {
   areUnitsCompatible,
   isMeasuredUnit,
   isPhysicalUnit,
   isTimeUnit,
 } from '../units.js';
+import { DETERMINERS } from '../words.js';
 import { isPrice, isQuantity } from './tokenTypes.js';
-import { CREW_NOUNS, UNIT_NOUNS, isObjectWord } from './vocabulary.js';
+import {
+  CREW_NOUNS,
+  UNIT_NOUNS,
+  isObjectWord,
+  isPlural,
+} from './vocabulary.js';
 
 const AREA_UNITS = ['sq ft', 'm²'];
 // "200 sq ft at 3 a foot" abbreviates the unit of the quantity.
@@ -57,6 +64,41 @@ const selectMeasure = (tokens, unit) => {
   return factor ? toSelection(factor, unit) : { value: 1, unit, tokens: [] };
 };
 
+/** Counts the things named in "the oven, fridge and hob". A plural among them has no known count, which gives 1. */
+const countListedObjects = tokens => {
+  const words = tokens.filter(token => !DETERMINERS.has(token.word));
+  if (words.some(isPlural)) {
+    return 1;
+  }
+  const laterObjects = words.filter((token, index) => {
+    const followsAnd = ['and', '&'].includes(words[index - 1]?.word);
+    const previous = words[index - (followsAnd ? 2 : 1)];
+    return (
+      (followsAnd || token.startsSegment) &&
+      previous !== undefined &&
+      [previous, token].every(isObjectWord)
+    );
+  });
+  return laterObjects.length + 1;
+};
+
+/** Finds a quantity that no count gives: "5 page website at 200 a page", "oven and fridge 40 each". */
+const selectImpliedCount = (tokens, rate) => {
+  const attribute = tokens.find(
+    (token, index) =>
+      token.isAttribute && stemmer(tokens[index + 1]?.word ?? '') === rate.noun,
+  );
+  const listedCount =
+    rate.unit === 'each'
+      ? countListedObjects(tokens.slice(0, tokens.findIndex(isPrice)))
+      : 1;
+  return {
+    value: attribute?.value ?? listedCount,
+    unit: rate.unit,
+    tokens: [],
+  };
+};
+
 /** Finds the quantity that "each", "per door", "at" or "x" refers to. */
 const selectCount = (tokens, rate) => {
   const counts = listCounts(tokens);
@@ -77,10 +119,10 @@ const selectCount = (tokens, rate) => {
     counts.find(isBesideOperator) ??
     counts.find(token => !token.isCrew) ??
     counts[0];
-  const unit = rate?.unit ?? 'each';
-  return count
-    ? toSelection(count, unit)
-    : { value: 1, unit: rate?.unit ?? '', tokens: [] };
+  if (count) {
+    return toSelection(count, rate?.unit ?? 'each');
+  }
+  return rate ? selectImpliedCount(tokens, rate) : WHOLE_JOB;
 };
 
 /** Finds a second factor: the crew in "2 men 4 hrs at 35 each", the weeks in "2 hrs a week for 4 weeks". */

@@ -24,6 +24,22 @@ const isHyphenatedCode = ([low, link, high]) =>
   (high.type === 'reference' ||
     (isBareNumber(high) && high.value > low.value * MAX_RANGE_RATIO));
 
+/** Rewrite rule: reads "was 500, now 450" and "normally 500 but 450" as 450. */
+export const readReducedPrice = peek => {
+  const linkOffset = peek(2).word === ',' ? 3 : 2;
+  const reduced = peek(linkOffset + 1);
+  const isReduction =
+    /^(was|normally|usually)$/.test(peek(0).word) &&
+    peek(1).type === 'number' &&
+    /^(now|but)$/.test(peek(linkOffset).word) &&
+    reduced.type === 'number' &&
+    reduced.value < peek(1).value &&
+    peek(1).value <= reduced.value * MAX_RANGE_RATIO;
+  return isReduction
+    ? { ...reduced, isMoney: true, length: linkOffset + 2 }
+    : null;
+};
+
 /** Rewrite rule: merges "200-300", "2 to 3 hours" and "200 or 250" into one uncertain token. */
 export const readRange = peek => {
   const [low, link, high] = [peek(0), peek(1), peek(2)];

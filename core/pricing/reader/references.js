@@ -24,6 +24,9 @@ const LOCATION_LABELS = createWordSet(
 const ORDINAL_LABELS = createWordSet('flat level phase stage zone week day');
 const MAX_ORDINAL = 40;
 const MAX_ATTRIBUTE_COUNT = 12;
+const MAX_SCHOOL_YEAR = 13;
+const READING_CUE =
+  /\b((pressure|temp|temperature|voltage) (is|was|at)|set to|(is|was) reading|reads|getting|measured|terms net)$/;
 // Ordinal endings and one-letter units: "3rd", "20a", "36in".
 const JOINED_SUFFIXES = createWordSet('st nd rd th a v w in p d s g t');
 
@@ -46,7 +49,13 @@ const isDualRating = peek =>
   peek(1).isJoined &&
   SPECIFICATION_WORDS.has(peek(3).word);
 
+/** Matches "fence 1.8 high", but not "150 high pressure wash". */
+const isUnitlessSize = peek =>
+  /^(high|tall|wide|thick|deep|long)$/.test(peek(1).word) &&
+  !isSubjectWord(peek(2));
+
 const isSpecification = peek =>
+  isUnitlessSize(peek) ||
   SPECIFICATION_WORDS.has(peek(1).word) ||
   isDualRating(peek) ||
   (peek(1).isJoined && JOINED_SUFFIXES.has(peek(1).word)) ||
@@ -86,9 +95,19 @@ const isLabeled = peek => {
   return (
     (startsPhrase && isLocation) ||
     IDENTIFIER_LABELS.has(label.word) ||
+    (label.word === 'year' &&
+      number.value <= MAX_SCHOOL_YEAR &&
+      !isPlural(next)) ||
     (BRANDS.has(label.word) && next.type !== 'separator')
   );
 };
+
+/** Matches "pressure was 95", "set to 72" and the payment term "net 30". */
+const isReadingOrTerm = peek =>
+  !isSubjectWord(peek(1)) &&
+  !isNumeric(peek(2)) &&
+  (READING_CUE.test(`${peek(-2).word} ${peek(-1).word}`) ||
+    (peek(-1).word === 'net' && !isSubjectWord(peek(-2))));
 
 /** Matches the "1." or "2)" that numbers a list. */
 const isListNumber = peek => {
@@ -125,7 +144,10 @@ export const readReference = peek => {
   if (dateLength > 0) {
     return { type: 'reference', isDate: true, length: dateLength };
   }
-  return isSpecification(peek) || isInCode(peek) || isLabeled(peek)
-    ? { type: 'reference', length: 1 }
+  return isSpecification(peek) ||
+    isInCode(peek) ||
+    isLabeled(peek) ||
+    isReadingOrTerm(peek)
+    ? { type: 'reference', isAttribute: isAttribute(peek), length: 1 }
     : null;
 };

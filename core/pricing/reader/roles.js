@@ -124,7 +124,10 @@ const followsItem = peek => {
 const getRoleBeforeNoun = peek => {
   const [previous, number, next] = [peek(-1), peek(0), peek(1)];
   const nextNumber = findNextNumber(peek);
-  const hasPlural = listNounPhrase(peek).some(isPlural);
+  const nounPhrase = listNounPhrase(peek);
+  // The plural of "stairs fee" is not what a number counts.
+  const hasPlural =
+    nounPhrase.some(isPlural) && nounPhrase.at(-1).word !== 'fee';
   const endsItem = followsItem(peek);
   const startsItem = isWorkVerb(next) || CHARGE_NOUNS.has(next.word);
 
@@ -187,7 +190,8 @@ const getRole = peek => {
     // "3 ea @ 45" and "12 total at 8 each" are counts.
     return peek(2).type === 'at' && nextNumber ? 'quantity' : 'price';
   }
-  if (next.word === 'of' || (next.type === 'at' && peek(2).type === 'number')) {
+  const isPartitive = next.word === 'of' && peek(2).word !== 'which';
+  if (isPartitive || (next.type === 'at' && peek(2).type === 'number')) {
     return 'quantity';
   }
   if (
@@ -218,7 +222,7 @@ export const assignRole = peek => {
   }
   const type = getRole(peek);
   if (type !== 'quantity') {
-    return { type, length: 1 };
+    return { type, length: 1, isAmbiguous: type === 'reference' };
   }
   const noun = peek(1).word === 'of' ? peek(2) : peek(1);
   return {

@@ -6,7 +6,7 @@ import {
 } from '../../money/index.js';
 import { isPhysicalUnit } from '../units.js';
 import { scalePresetPrice } from '../priceLevels.js';
-import { createWordSet } from '../words.js';
+import { isCharge } from './charges.js';
 import { isPrice, isQuantity } from './tokenTypes.js';
 import { parseOrNull } from './parseOrNull.js';
 import {
@@ -15,15 +15,12 @@ import {
   selectRateQuantity,
   selectSoleQuantity,
 } from './quantities.js';
-import { BOUNDARY } from './rewrite.js';
-import { isSubjectWord } from './vocabulary.js';
 
-// An amount in a clause with one of these words is not a charge for work.
-const NON_CHARGE_WORDS = createWordSet(`
-  deposit discount paid prepaid budget refund credit minus deduct owes upfront competitor tbc tbd ?`);
 const SMALL_RATE_UNITS = ['sq ft', 'ft', 'mile', 'km', 'bag', 'box', 'word'];
 const LARGE_RATE_UNITS = ['', 'day', 'week', 'month', 'square'];
 const MIN_BULK_COUNT = 20;
+// Enough significant digits for any price, and too few to keep a rounding error.
+const QUOTIENT_DIGITS = 14;
 const MAX_IMPLICIT_RATE = 15;
 // No trade bills less than this for an hour, in US dollars.
 const MIN_HOURLY_USD = 20;
@@ -33,32 +30,6 @@ export const toExactAmount = (value, currency) =>
   fitsDecimalDigits(value, currencyDigits(currency))
     ? parseOrNull(() => toMinorUnits(value, currency))
     : null;
-
-/** Before a noun, such a word only describes the work: "paid ads", "budget review". */
-const isNonChargeWord = (token, next = BOUNDARY) =>
-  NON_CHARGE_WORDS.has(token.word) &&
-  (!isSubjectWord(next) || /(ed|^due|^already|^taken)$/.test(next.word));
-
-const isCharge = (tokens, priceIndex) => {
-  const [price, before] = [tokens[priceIndex], tokens[priceIndex - 1]];
-  // "paid 240 for lumber" is a cost to pass on.
-  const isExpense =
-    before?.word === 'paid' && tokens[priceIndex + 1]?.word === 'for';
-  const isNegative =
-    before?.word === 'less' ||
-    (before?.word === 'off' && tokens[priceIndex - 2]?.word === 'knock') ||
-    tokens[priceIndex + 1]?.word === 'off' ||
-    (priceIndex > 1 &&
-      before.word === '-' &&
-      price.isJoined &&
-      !before.isJoined);
-  return (
-    !isNegative &&
-    !price.isUncertain &&
-    (isExpense ||
-      !tokens.some((token, index) => isNonChargeWord(token, tokens[index + 1])))
-  );
-};
 
 /** Lists the rates that apply to the price, not those of "8 hours a day". */
 const listPriceRates = (tokens, priceIndex) => {
@@ -109,6 +80,18 @@ const divideTotal = (total, quantity) => {
     : { quantity: WHOLE_JOB, unitPrice: total };
 };
 
+/** Converts "12 per 100" to a price for one. With no quantity stated, the line is one batch. */
+const divideBatchRate = ({ value }, batchSize, quantity, currency) => ({
+  quantity:
+    quantity.value === 1 && quantity.tokens.length === 0
+      ? { ...quantity, value: batchSize }
+      : quantity,
+  unitPrice: toExactAmount(
+    Number((value / batchSize).toPrecision(QUOTIENT_DIGITS)),
+    currency,
+  ),
+});
+
 /**
  * Reads a priced clause as `{quantity, unitPrice, basis, priceTokens}`.
  * `unitPrice` is null where the amount is not a definite charge.
@@ -147,6 +130,11 @@ export const readStatedPrice = (tokens, currency) => {
     return { ...divideTotal(total, divisor), basis, priceTokens };
   }
   const quantity = selectRateQuantity(tokens, rates);
+  const batchSize = rates[0]?.batchSize;
+  if (batchSize) {
+    const figures = divideBatchRate(price, batchSize, quantity, currency);
+    return { ...figures, basis: 'rate', priceTokens };
+  }
   const unitPrice = toExactAmount(resolveSpokenRate(price, quantity), currency);
   return { quantity, unitPrice, basis: 'rate', priceTokens };
 };

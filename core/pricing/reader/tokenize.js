@@ -3,8 +3,10 @@ import { createWordSet } from '../words.js';
 const NUMERAL = String.raw`\d+(?:[.,]\d+|['’]\d{3})*|(?<![\p{L}\d.])\.\d+`;
 const AREA_OR_VOLUME = String.raw`(?:m|ft|yd)[23²³](?![\p{L}\d])`;
 const WORD = String.raw`[\p{L}\p{M}]+(?:['’]\p{L}+)?`;
+// The dots or dashes that lead from an item to its price.
+const LEADER = String.raw`\.{3,}|[-_]{2,}`;
 const TOKEN_PATTERN = new RegExp(
-  `(${NUMERAL})|(${AREA_OR_VOLUME}|${WORD})|\\n|\\S`,
+  `(${NUMERAL})|(${AREA_OR_VOLUME}|${WORD})|(${LEADER})|\\n|\\S`,
   'giu',
 );
 
@@ -28,15 +30,18 @@ const isAbbreviationPeriod = (text, token, previous) => {
   );
 };
 
-const getType = ([, numeral, word]) => {
+const getType = ([, numeral, word, leader]) => {
   if (numeral) {
     return 'numeral';
+  }
+  if (leader) {
+    return 'link';
   }
   return word ? 'word' : 'symbol';
 };
 
 /**
- * Splits `text` into numerals, words and symbols. `word` is the lowercase form,
+ * Splits `text` into numerals, words, links and symbols. `word` is the lowercase form,
  * and `isJoined` means that no space precedes the token. The hyphen of a
  * compound and the period of an abbreviation do not become tokens.
  */
