@@ -9,6 +9,13 @@ const CURRENCIES_BY_CODE = new Map(
   CURRENCIES.map(currency => [currency.code, currency]),
 );
 
+const COMMON_CURRENCY_CODES = ['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'NZD'];
+
+const CURRENCIES_IN_SEARCH_ORDER = [
+  ...COMMON_CURRENCY_CODES.map(code => CURRENCIES_BY_CODE.get(code)),
+  ...CURRENCIES.filter(({ code }) => !COMMON_CURRENCY_CODES.includes(code)),
+];
+
 export const isCurrencyCode = code => CURRENCIES_BY_CODE.has(code);
 
 export const getCurrency = code => {
@@ -22,11 +29,11 @@ export const currencyDigits = code => getCurrency(code).digits;
 
 export const getCurrencyName = code => getCurrency(code).name;
 
-/** Matches by code, name or sign. Currencies whose code starts with `query` come first. */
+/** Matches by code, name or sign. Codes that start with `query` come first, then common currencies. */
 export const searchCurrencies = query => {
   const codePrefix = query.trim().toUpperCase();
   const matchesQuery = createSearchMatcher(query);
-  const matches = CURRENCIES.filter(({ code, name, signs }) =>
+  const matches = CURRENCIES_IN_SEARCH_ORDER.filter(({ code, name, signs }) =>
     matchesQuery(normalizeForSearch([code, name, ...signs].join(' '))),
   );
   return [

@@ -27,6 +27,9 @@ test.each([
   ['dollar new zealand', 'NZD'],
   ['€', 'EUR'],
   ['ind', 'IDR'],
+  ['euro', 'EUR'],
+  ['pound', 'GBP'],
+  ['dollar', 'USD'],
 ])('searching for %j lists %s first', (query, expected) => {
   expect(searchCurrencies(query)[0].code).toBe(expected);
 });

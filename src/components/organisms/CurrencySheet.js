@@ -8,18 +8,16 @@ import OptionRow from '../molecules/OptionRow.js';
 import SearchField from '../molecules/SearchField.js';
 import Sheet from './Sheet.js';
 
-const COMMON_CURRENCY_CODES = ['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'NZD'];
-
-/** Without a query, the selected and common currencies come first. */
+/** Without a query, the selected currency comes first. */
 const listCurrencies = (query, selectedCode) => {
   const matches = searchCurrencies(query);
   if (query.trim() !== '') {
     return matches;
   }
-  const pinnedCurrencies = [selectedCode, ...COMMON_CURRENCY_CODES].flatMap(
-    pinnedCode => matches.filter(({ code }) => code === pinnedCode),
-  );
-  return [...new Set([...pinnedCurrencies, ...matches])];
+  return [
+    ...matches.filter(({ code }) => code === selectedCode),
+    ...matches.filter(({ code }) => code !== selectedCode),
+  ];
 };
 
 const CurrencyList = ({ value, onSelect }) => {
