@@ -23,6 +23,13 @@ export const listErrorPaths = errors =>
         : listErrorPaths(error).map(path => `${name}.${path}`),
     );
 
+/** Explains on blur why a figure is left out of the live totals. A blank field waits for Save. */
+export const validateFilledField = (form, name) => {
+  if (form.getValues(name)?.trim()) {
+    form.trigger(name);
+  }
+};
+
 /** A keystroke runs the schema only while an error is showing, to clear it once fixed. */
 export const useEditorForm = defaultValues => {
   const { locale } = useFormatters();

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
+import { addDays, countDaysBetween } from '@chalkbill/core';
 import {
   CurrencyPicker,
   DateField,
@@ -18,7 +19,27 @@ const END_DATE_FIELDS = {
 const LOCKED_HINT = "A payment is recorded, so the currency can't change.";
 
 const DateFields = memo(({ control, type }) => {
-  const issueDate = useWatch({ control, name: 'issueDate' });
+  const endDateProps = END_DATE_FIELDS[type];
+  const { field: issueDateField } = useController({
+    control,
+    name: 'issueDate',
+  });
+  const { field: endDateField } = useController({
+    control,
+    name: endDateProps.name,
+  });
+
+  // The payment term or validity period keeps its length.
+  const handleIssueDateChange = issueDate => {
+    if (endDateField.value) {
+      const dayCount = countDaysBetween(
+        issueDateField.value,
+        endDateField.value,
+      );
+      endDateField.onChange(addDays(issueDate, dayCount));
+    }
+    issueDateField.onChange(issueDate);
+  };
 
   return (
     <FieldRow minWidths={[156, 176]}>
@@ -27,13 +48,14 @@ const DateFields = memo(({ control, type }) => {
         component={DateField}
         name="issueDate"
         label="Issue date"
+        onChange={handleIssueDateChange}
       />
       <FormField
         control={control}
         component={DateField}
-        minimumDate={issueDate}
+        minimumDate={issueDateField.value}
         clearable
-        {...END_DATE_FIELDS[type]}
+        {...endDateProps}
       />
     </FieldRow>
   );

@@ -85,7 +85,7 @@ const EditorForm = ({ storedView, unsavedInput }) => {
                 onChange={draft.updateReview}
               />
               <View ref={registerTarget('totals')}>
-                <TotalsSection control={control} paid={state?.paid ?? 0} />
+                <TotalsSection form={form} paid={state?.paid ?? 0} />
               </View>
               <View ref={registerTarget('dates')}>
                 <DatesSection

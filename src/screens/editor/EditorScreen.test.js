@@ -132,6 +132,62 @@ it('opens a converted estimate read-only', async () => {
   expect(screen.queryByText('Add item')).toBeNull();
 });
 
+describe('leaving a field', () => {
+  const typeAndBlur = async (label, text) => {
+    await openInvoice();
+    await pressText('Room 2');
+    await typeText(label, text);
+    await act(async () => fireEvent(screen.getByLabelText(label), 'blur'));
+  };
+
+  it.each([
+    ['Quantity', '0', /greater than 0/],
+    ['Unit price', '0.125', /at most 2 decimals/],
+    ['Tax rate', '101', /100/],
+    ['Discount', '21', /more than the subtotal/],
+  ])('shows the error for %s %j', async (label, text, expectedMessage) => {
+    await typeAndBlur(label, text);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+  });
+
+  it('shows no error for a price that is still blank', async () => {
+    await typeAndBlur('Unit price', '');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+});
+
+it.each([
+  ['2027-01-22', '2027-03-15'],
+  [null, null],
+])(
+  'moves a due date of %s to %s with the issue date',
+  async (dueDate, expected) => {
+    const DatePicker = ({ onChange }) => (
+      <Text onPress={() => onChange('2027-03-01')}>Pick March 1</Text>
+    );
+    const testStore = await createTestStore({
+      services: { ...SERVICES, DatePicker },
+    });
+    const { store } = testStore;
+    const { id } = await saveTestDocument(store, {
+      issueDate: '2027-01-08',
+      dueDate,
+    });
+    await renderEditor(testStore, id);
+
+    await pressText('Jan 8, 2027');
+    await pressText('Pick March 1');
+    await saveDraft();
+
+    expect(await readStoredDocument(store, id)).toMatchObject({
+      issueDate: '2027-03-01',
+      dueDate: expected,
+    });
+  },
+);
+
 describe('saving', () => {
   it('takes one number when Save is tapped twice', async () => {
     const testStore = await createTestStore({ services: SERVICES });

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { getCurrencySymbol } from '@chalkbill/core';
 import { Button, FormTextField, IconButton } from '../../components/index.js';
 import FieldRow from '../../components/organisms/editor/FieldRow.js';
+import { validateFilledField } from '../../hooks/useEditorForm.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useLineEditor } from '../../hooks/useLineEditor.js';
 import { createThemedStyles, spacing } from '../../theme/index.js';
@@ -38,6 +39,7 @@ const LineEditor = ({ form, index, format, onDone, onDelete }) => {
           autoFocus={initialFieldName === 'quantity'}
           returnKeyType="next"
           submitBehavior="submit"
+          onBlur={() => validateFilledField(form, getPath('quantity'))}
           onSubmitEditing={() => setFocus(getPath('unitPrice'))}
         />
         <FormTextField
@@ -63,6 +65,7 @@ const LineEditor = ({ form, index, format, onDone, onDelete }) => {
           }
           autoFocus={initialFieldName === 'unitPrice'}
           onChangeText={lineEditor.changeUnitPrice}
+          onBlur={() => validateFilledField(form, getPath('unitPrice'))}
           onSubmitEditing={onDone}
         />
       </FieldRow>

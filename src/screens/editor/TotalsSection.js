@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../components/index.js';
 import FieldRow from '../../components/organisms/editor/FieldRow.js';
 import TotalsSummary from '../../components/organisms/editor/TotalsSummary.js';
+import { validateFilledField } from '../../hooks/useEditorForm.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { spacing } from '../../theme/index.js';
 import AdjustmentField from './AdjustmentField.js';
@@ -16,22 +17,24 @@ const LiveTotalsSummary = ({ paid }) => {
   return <TotalsSummary totals={totals} paid={paid} locale={locale} />;
 };
 
-const TotalsSection = ({ control, paid }) => (
+const TotalsSection = ({ form, paid }) => (
   <Card style={styles.card}>
     <FieldRow minWidths={[96, 148]}>
       <NumberField
-        control={control}
+        control={form.control}
         name="taxRatePct"
         label="Tax rate"
         placeholder="0"
         suffix="%"
+        onBlur={() => validateFilledField(form, 'taxRatePct')}
         inputStyle={styles.rateInput}
       />
       <AdjustmentField
-        control={control}
+        control={form.control}
         name="discount"
         typeName="discountType"
         label="Discount"
+        onBlur={() => validateFilledField(form, 'discount')}
       />
     </FieldRow>
     <LiveTotalsSummary paid={paid} />
