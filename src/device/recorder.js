@@ -1,3 +1,7 @@
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
 import { Platform } from 'react-native';
 import Sound from 'react-native-nitro-sound';
 import { createDeviceError, withErrorCode } from './errors.js';
@@ -42,6 +46,8 @@ export const createRecorder = permissions => {
     );
     await Sound.startRecorder(path, AUDIO_OPTIONS, IS_METERING_ENABLED);
     recordingPath = path;
+    // The screen timeout would background the app, which ends the recording.
+    activateKeepAwake();
   };
 
   const stopRecording = async () => {
@@ -50,6 +56,7 @@ export const createRecorder = permissions => {
     }
     const uri = toUri(recordingPath);
     recordingPath = null;
+    deactivateKeepAwake();
     Sound.removeRecordBackListener();
     await Sound.stopRecorder();
     return { uri, mimeType: 'audio/mp4' };

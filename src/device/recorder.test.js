@@ -1,3 +1,7 @@
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
 import { Platform } from 'react-native';
 import Sound from 'react-native-nitro-sound';
 import { createRecorder } from './recorder.js';
@@ -88,6 +92,32 @@ test('does not return the previous recording from a second stop', async () => {
 
   await expect(recorder.stopRecording()).rejects.toMatchObject({
     code: 'recording-lost',
+  });
+});
+
+describe('the screen timeout', () => {
+  test('is disabled while recording', async () => {
+    await recorder.startRecording({ onLevel });
+
+    expect(activateKeepAwake).toHaveBeenCalledTimes(1);
+    expect(deactivateKeepAwake).not.toHaveBeenCalled();
+  });
+
+  test('is restored even if stopRecorder rejects', async () => {
+    Sound.stopRecorder.mockRejectedValueOnce(new Error('stop failed.'));
+    await recorder.startRecording({ onLevel });
+
+    await expect(recorder.stopRecording()).rejects.toThrow();
+
+    expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
+  });
+
+  test('is unchanged if startRecorder rejects', async () => {
+    Sound.startRecorder.mockRejectedValueOnce(new Error('start failed.'));
+
+    await expect(recorder.startRecording({ onLevel })).rejects.toThrow();
+
+    expect(activateKeepAwake).not.toHaveBeenCalled();
   });
 });
 

@@ -39,6 +39,11 @@ jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(),
 }));
 
+jest.mock('@sayem314/react-native-keep-awake', () => ({
+  activateKeepAwake: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
+
 jest.mock('react-native-blob-util', () => ({
   fs: require('./fakes/fileSystem.js').fakeFs,
 }));
