@@ -43,6 +43,7 @@ const Thumbnail = ({ photoId, position, onRemove }) => {
   );
 };
 
+/** The buttons come last, since anything added below them may be off screen. */
 const PhotosSection = ({ photos }) => {
   const styles = useStyles();
   const { photoIds, cameraPermission, errorMessage } = photos;
@@ -55,23 +56,6 @@ const PhotosSection = ({ photos }) => {
 
   return (
     <View role="group" aria-label="Photos" style={styles.section}>
-      <View style={styles.buttons}>
-        {cameraPermission.isUsable && (
-          <Button
-            label="Take photo"
-            icon="camera-outline"
-            onPress={photos.takePhoto}
-            {...buttonProps}
-          />
-        )}
-        <Button
-          label="Choose photos"
-          icon="images-outline"
-          onPress={photos.pickPhotos}
-          {...buttonProps}
-        />
-      </View>
-      {errorMessage && <Banner tone="danger" message={errorMessage} />}
       {photoIds.length > 0 && (
         <>
           <View style={styles.thumbnails}>
@@ -89,6 +73,23 @@ const PhotosSection = ({ photos }) => {
           </Text>
         </>
       )}
+      {errorMessage && <Banner tone="danger" message={errorMessage} />}
+      <View style={styles.buttons}>
+        {cameraPermission.isUsable && (
+          <Button
+            label="Take photo"
+            icon="camera-outline"
+            onPress={photos.takePhoto}
+            {...buttonProps}
+          />
+        )}
+        <Button
+          label="Choose photos"
+          icon="images-outline"
+          onPress={photos.pickPhotos}
+          {...buttonProps}
+        />
+      </View>
       <PermissionNotice
         icon="camera-outline"
         message="To photograph the job, allow the camera."
