@@ -13,12 +13,16 @@ export const useLoader = (load, id, isMissing) => {
   );
 
   useEffect(() => {
-    if (isMissing) {
-      dispatch(load(id)).then(
-        () => setOutcome({ id, error: null }),
-        error => setOutcome({ id, error }),
-      );
+    if (!isMissing) {
+      return;
     }
+    // Once the record has arrived, storing the outcome would only repeat the render.
+    let isCurrent = true;
+    const settleLoad = error => isCurrent && setOutcome({ id, error });
+    dispatch(load(id)).then(() => settleLoad(null), settleLoad);
+    return () => {
+      isCurrent = false;
+    };
   }, [dispatch, id, isMissing, lastSyncedAt, load]);
 
   const isSettled = outcome?.id === id;

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Button,
@@ -17,6 +17,9 @@ import LineRow from './LineRow.js';
 import SectionError from './SectionError.js';
 import SuggestedPricesRow from './SuggestedPricesRow.js';
 
+// Enough to fill a phone's screen; the rest of the page mounts after the first paint.
+const INITIAL_LINE_COUNT = 8;
+
 const LinesSection = ({ form, currency, lineList, scroll }) => {
   const { lines, expandedLineId, pageIndex, actions } = lineList;
   const { locale } = useFormatters();
@@ -27,8 +30,9 @@ const LinesSection = ({ form, currency, lineList, scroll }) => {
     setIsReordering(false);
   }
 
+  const mountedLineCount = useDeferredValue(LINE_PAGE_SIZE, INITIAL_LINE_COUNT);
   const firstIndex = pageIndex * LINE_PAGE_SIZE;
-  const pageLines = lines.slice(firstIndex, firstIndex + LINE_PAGE_SIZE);
+  const pageLines = lines.slice(firstIndex, firstIndex + mountedLineCount);
   const suggestedCount = lines.filter(isSuggestedLine).length;
 
   const startReordering = useCallback(() => {

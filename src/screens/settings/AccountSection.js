@@ -5,10 +5,24 @@ import { useLegalPages } from '../../hooks/useLegalPages.js';
 import { useSignOut } from '../../hooks/useSignOut.js';
 import SettingsSection from './SettingsSection.js';
 
+// A component of its own, because useSignOut re-renders at every queued change.
+const SignOutRow = ({ email }) => {
+  const { requestSignOut } = useSignOut();
+
+  return (
+    <SettingRow
+      icon="log-out-outline"
+      tone="neutral"
+      label="Sign out"
+      subtitle={email}
+      onPress={requestSignOut}
+    />
+  );
+};
+
 const AccountSection = ({ email }) => {
   const { navigate } = useNavigation();
   const { openLegalPage } = useLegalPages();
-  const { requestSignOut } = useSignOut();
 
   return (
     <SettingsSection title="Account">
@@ -27,13 +41,7 @@ const AccountSection = ({ email }) => {
           label="Privacy policy"
           onPress={() => openLegalPage('privacy')}
         />
-        <SettingRow
-          icon="log-out-outline"
-          tone="neutral"
-          label="Sign out"
-          subtitle={email}
-          onPress={requestSignOut}
-        />
+        <SignOutRow email={email} />
         <SettingRow
           icon="trash-outline"
           tone="danger"

@@ -2,6 +2,7 @@ import { TRADE_LABELS } from '@chalkbill/core';
 import {
   Avatar,
   Banner,
+  Deferred,
   ListGroup,
   ListRow,
   Screen,
@@ -41,10 +42,12 @@ const SettingsScreen = ({ navigation }) => {
         />
       )}
       <DocumentSettingsSection profile={profile} />
-      <SubscriptionSection />
-      <DataSection />
-      <PreferencesSection />
-      <AccountSection email={user.email} />
+      <Deferred>
+        <SubscriptionSection />
+        <DataSection />
+        <PreferencesSection />
+        <AccountSection email={user.email} />
+      </Deferred>
     </Screen>
   );
 };

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { STATUSES } from '@chalkbill/core';
 import Chip from '../../atoms/Chip.js';
@@ -43,4 +44,4 @@ const DocumentFilters = ({ filter, overdueCount, onChange }) => {
   );
 };
 
-export default DocumentFilters;
+export default memo(DocumentFilters);
