@@ -8,12 +8,7 @@ const ALL_ORIGINS = ['*'];
 const isInlineDocument = request => request.url === 'about:blank';
 
 /** Shows self-contained HTML, with no scripts and no navigation. */
-const HtmlView = ({
-  html,
-  accessibilityLabel,
-  style,
-  scrollEnabled = true,
-}) => {
+const HtmlView = ({ html, accessibilityLabel, style }) => {
   // The view stays blank after the system ends its content process.
   const [mountCount, remount] = useReducer(count => count + 1, 0);
 
@@ -30,15 +25,13 @@ const HtmlView = ({
       textZoom={100}
       onContentProcessDidTerminate={remount}
       onRenderProcessGone={remount}
-      containerStyle={[style, !scrollEnabled && styles.inert]}
+      containerStyle={style}
       style={styles.webView}
     />
   );
 };
 
 const styles = StyleSheet.create({
-  // The library's scrollEnabled prop has no effect on Android.
-  inert: { pointerEvents: 'none' },
   webView: { backgroundColor: 'transparent' },
 });
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 const VIEWPORT_WIDTH = /<meta name="viewport" content="width=([\d.]+)/;
 
 // A phone's web view scales a fixed-width viewport to fit; an iframe does not.
-const getFrameStyle = ({ html, layout, scrollEnabled }) => {
+const getFrameStyle = ({ html, layout }) => {
   const contentWidth = Number(html.match(VIEWPORT_WIDTH)?.[1] ?? layout.width);
   const scale = layout.width / contentWidth;
   return {
@@ -15,16 +15,10 @@ const getFrameStyle = ({ html, layout, scrollEnabled }) => {
     colorScheme: 'light',
     transform: `scale(${scale})`,
     transformOrigin: 'top left',
-    pointerEvents: scrollEnabled ? 'auto' : 'none',
   };
 };
 
-const HtmlView = ({
-  html,
-  accessibilityLabel,
-  style,
-  scrollEnabled = true,
-}) => {
+const HtmlView = ({ html, accessibilityLabel, style }) => {
   const [layout, setLayout] = useState({ width: 0, height: 0 });
 
   return (
@@ -37,8 +31,8 @@ const HtmlView = ({
           title={accessibilityLabel}
           srcDoc={html}
           sandbox="allow-same-origin"
-          tabIndex={scrollEnabled ? 0 : -1}
-          style={getFrameStyle({ html, layout, scrollEnabled })}
+          tabIndex={0}
+          style={getFrameStyle({ html, layout })}
         />
       )}
     </View>
