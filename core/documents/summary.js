@@ -1,3 +1,4 @@
+import { findSecondTaxRow } from '../money/index.js';
 import { deriveDocumentState } from './state.js';
 
 /**
@@ -7,6 +8,7 @@ import { deriveDocumentState } from './state.js';
  */
 export const summarizeDocument = (document, { sourceEstimate } = {}) => {
   const state = deriveDocumentState(document, { sourceEstimate });
+  const secondTaxRow = findSecondTaxRow(document, state.totals.taxes);
   return {
     id: document.id,
     type: document.type,
@@ -24,6 +26,9 @@ export const summarizeDocument = (document, { sourceEstimate } = {}) => {
     changedSinceSent: state.changedSinceSent,
     total: state.total,
     tax: state.totals.tax,
+    ...(secondTaxRow && {
+      secondTax: { name: secondTaxRow.name, amount: secondTaxRow.amount },
+    }),
     paid: state.paid,
     balance: state.balance,
     sourceEstimateId: document.sourceEstimateId,

@@ -22,4 +22,5 @@ export {
   getCurrencySymbol,
 } from './format.js';
 export { parseAmount, parseDecimal, parsePercentage } from './parse.js';
+export { findSecondTaxRow } from './taxes.js';
 export { computeDeposit, computeLineTotal, computeTotals } from './totals.js';

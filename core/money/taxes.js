@@ -69,6 +69,13 @@ const createSecondTaxRows = (groups, { secondTax, pricesIncludeTax }) => {
   return [{ name: secondTax.name, ratePct: secondTax.ratePct, base, amount }];
 };
 
+/** Returns the row of `taxes` that belongs to the document's second tax, if any. */
+export const findSecondTaxRow = ({ secondTax }, taxes) =>
+  taxes.findLast(
+    ({ name, ratePct }) =>
+      name === secondTax?.name && ratePct === secondTax.ratePct,
+  );
+
 /** Returns one {name, ratePct, base, amount} row per rate, or none if every rate is 0. */
 export const computeTaxes = (document, { lineTotals, discount }) => {
   const undiscountedGroups = groupByRate(document, lineTotals);

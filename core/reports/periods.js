@@ -4,9 +4,19 @@ import { orderCurrencies } from './orderCurrencies.js';
 export const isInvoiced = ({ type, status, outcome }) =>
   type === 'invoice' && status !== 'Draft' && outcome !== 'void';
 
+const addSecondTax = (secondTaxes, { name, amount }) => {
+  const sum = secondTaxes.find(tax => tax.name === name);
+  if (sum) {
+    sum.amount += amount;
+  } else {
+    secondTaxes.push({ name, amount });
+  }
+};
+
 /**
  * Sums the dates `from` to `to`, inclusive, for each currency. Invoices and
  * their tax count on the issue date; money counts on the date it moved.
+ * `secondTaxes` ({name, amount}) are included in `tax`.
  */
 export const getPeriodReport = (summaries, { from, to, defaultCurrency }) => {
   const rowsByCurrency = {};
@@ -16,6 +26,7 @@ export const getPeriodReport = (summaries, { from, to, defaultCurrency }) => {
       invoiced: 0,
       received: 0,
       tax: 0,
+      secondTaxes: [],
       invoiceCount: 0,
     };
     return rowsByCurrency[currency];
@@ -28,6 +39,9 @@ export const getPeriodReport = (summaries, { from, to, defaultCurrency }) => {
       row.invoiced += summary.total;
       row.tax += summary.tax;
       row.invoiceCount += 1;
+      if (summary.secondTax) {
+        addSecondTax(row.secondTaxes, summary.secondTax);
+      }
     }
     for (const [date, amount, currency] of summary.receipts) {
       if (isInPeriod(date)) {

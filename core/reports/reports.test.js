@@ -135,6 +135,23 @@ test.each([
   ).toMatchObject([expected]);
 });
 
+test('a period reports the second tax within the total tax', () => {
+  const quebecInvoice = createSentDocument({
+    unitPrice: 10000,
+    taxRatePct: 5,
+    secondTax: { name: 'QST', ratePct: 9.975 },
+  });
+  expect(
+    getPeriodReport(summarizeAll([quebecInvoice, quebecInvoice]), {
+      from: '2027-01-01',
+      to: '2027-12-31',
+      defaultCurrency,
+    }),
+  ).toMatchObject([
+    { tax: 2996, secondTaxes: [{ name: 'QST', amount: 1996 }] },
+  ]);
+});
+
 test('listReportPeriods aligns to calendar months, quarters and years', () => {
   expect(
     listReportPeriods('2028-02-15').map(({ label, from, to }) => [

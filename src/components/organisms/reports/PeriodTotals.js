@@ -1,13 +1,19 @@
 import { StyleSheet, View } from 'react-native';
+import { sumAmounts } from '@chalkbill/core';
 import { spacing } from '../../../theme/index.js';
 import Divider from '../../atoms/Divider.js';
 import StatusPill from '../../atoms/StatusPill.js';
 import Card from '../../molecules/Card.js';
 import Figure from '../dashboard/Figure.js';
 
+const listTaxParts = ({ tax, secondTaxes }) => {
+  const secondTaxTotal = sumAmounts(secondTaxes.map(({ amount }) => amount));
+  return [{ name: 'Main tax', amount: tax - secondTaxTotal }, ...secondTaxes];
+};
+
 /** Shows one row of getPeriodReport. */
 const PeriodTotals = ({ totals, formatAmount }) => {
-  const { currency, received, invoiced, tax } = totals;
+  const { currency, received, invoiced, tax, secondTaxes } = totals;
 
   return (
     <Card label={`${currency} report`} style={styles.card}>
@@ -35,6 +41,21 @@ const PeriodTotals = ({ totals, formatAmount }) => {
           style={styles.figure}
         />
       </View>
+      {secondTaxes.length > 0 && (
+        <>
+          <Divider />
+          <View style={styles.figures}>
+            {listTaxParts(totals).map(({ name, amount }) => (
+              <Figure
+                key={name}
+                label={name}
+                amount={formatAmount(amount, currency)}
+                style={styles.figure}
+              />
+            ))}
+          </View>
+        </>
+      )}
     </Card>
   );
 };
