@@ -36,9 +36,9 @@ const summarizeDocuments = documents =>
     }),
   );
 
-const exportRows = (documents, { name, currency, period }) => {
+const exportRows = async (documents, { name, currency, period }) => {
   const records = { profile: TEST_CONTEXT.profile, clients: [], documents };
-  const texts = buildSpreadsheets(records, {
+  const texts = await buildSpreadsheets(records, {
     ...OPTIONS,
     names: [name],
     period,
@@ -68,8 +68,10 @@ const readPrintedTotals = (number, documents) => {
 
 const assertForAnyHistory = assertAgreement =>
   fc.assert(
-    fc.property(documentsArbitrary, documents => {
-      CURRENCIES.forEach(currency => assertAgreement(documents, currency));
+    fc.asyncProperty(documentsArbitrary, async documents => {
+      for (const currency of CURRENCIES) {
+        await assertAgreement(documents, currency);
+      }
     }),
     { seed: 2027, numRuns: 40 },
   );
@@ -80,9 +82,9 @@ const getDashboardRow = (documents, currency) =>
     defaultCurrency: currency,
   }).currencies[0];
 
-test('the documents CSV sums to the Dashboard', () => {
-  assertForAnyHistory((documents, currency) => {
-    const rows = exportRows(documents, { name: 'documents', currency });
+test('the documents CSV sums to the Dashboard', async () => {
+  await assertForAnyHistory(async (documents, currency) => {
+    const rows = await exportRows(documents, { name: 'documents', currency });
     expect(getDashboardRow(documents, currency)).toMatchObject({
       received: sumColumn(rows, 'Received'),
       outstanding: sumColumn(rows, 'Outstanding'),
@@ -90,11 +92,11 @@ test('the documents CSV sums to the Dashboard', () => {
   });
 });
 
-test("a period's CSVs sum to its report", () => {
-  assertForAnyHistory((documents, currency) => {
+test("a period's CSVs sum to its report", async () => {
+  await assertForAnyHistory(async (documents, currency) => {
     const exportPeriod = name =>
       exportRows(documents, { name, currency, period: PERIOD });
-    const documentRows = exportPeriod('documents');
+    const documentRows = await exportPeriod('documents');
     const [report] = getPeriodReport(summarizeDocuments(documents), {
       ...PERIOD,
       defaultCurrency: currency,
@@ -102,14 +104,17 @@ test("a period's CSVs sum to its report", () => {
     expect(report).toMatchObject({
       invoiced: sumColumn(documentRows, 'Invoiced'),
       tax: sumColumn(documentRows, 'Tax invoiced'),
-      received: sumColumn(exportPeriod('payments'), 'Amount'),
+      received: sumColumn(await exportPeriod('payments'), 'Amount'),
     });
+    expect(sumAmounts(report.secondTaxes.map(({ amount }) => amount))).toBe(
+      sumColumn(documentRows, 'Of which second tax'),
+    );
   });
 });
 
-test('the payments CSV sums to each month of the chart', () => {
-  assertForAnyHistory((documents, currency) => {
-    const rows = exportRows(documents, { name: 'payments', currency });
+test('the payments CSV sums to each month of the chart', async () => {
+  await assertForAnyHistory(async (documents, currency) => {
+    const rows = await exportRows(documents, { name: 'payments', currency });
     const rollup = createRollup(summarizeDocuments(documents));
     const months = getMonthlyReceived(rollup, {
       currency,
@@ -122,10 +127,11 @@ test('the payments CSV sums to each month of the chart', () => {
   });
 });
 
-test('each rendered document shows the figures of its CSV rows', () => {
-  assertForAnyHistory((documents, currency) => {
-    const lineRows = exportRows(documents, { name: 'lines', currency });
-    for (const row of exportRows(documents, { name: 'documents', currency })) {
+test('each rendered document shows the figures of its CSV rows', async () => {
+  await assertForAnyHistory(async (documents, currency) => {
+    const lineRows = await exportRows(documents, { name: 'lines', currency });
+    const rows = await exportRows(documents, { name: 'documents', currency });
+    for (const row of rows) {
       const ownLineRows = lineRows.filter(line => line.Number === row.Number);
       expect(readPrintedTotals(row.Number, documents)).toMatchObject({
         subtotal: sumColumn(ownLineRows, 'Line total'),
@@ -136,9 +142,10 @@ test('each rendered document shows the figures of its CSV rows', () => {
   });
 });
 
-test("the amounts due on rendered invoices sum to the Dashboard's Outstanding", () => {
-  assertForAnyHistory((documents, currency) => {
-    const amountsDue = exportRows(documents, { name: 'documents', currency })
+test("the amounts due on rendered invoices sum to the Dashboard's Outstanding", async () => {
+  await assertForAnyHistory(async (documents, currency) => {
+    const rows = await exportRows(documents, { name: 'documents', currency });
+    const amountsDue = rows
       .filter(row => ['Outstanding', 'Received'].includes(row.Status))
       .map(row => readPrintedTotals(row.Number, documents).amountDue);
     expect(sumAmounts(amountsDue)).toBe(

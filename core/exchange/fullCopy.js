@@ -1,3 +1,4 @@
+import { mapAllItems } from './mapItems.js';
 import { resolveDocuments } from './resolveDocuments.js';
 
 const FULL_COPY_VERSION = 1;
@@ -9,14 +10,19 @@ const addDerivedFields = ({ document, state }) => {
 };
 
 /** Returns every record of an account as JSON text. Amounts are integer minor units. */
-export const buildFullCopy = (records, { today }) =>
-  JSON.stringify({
+export const buildFullCopy = async (
+  records,
+  { today, mapItems = mapAllItems },
+) => {
+  const documents = await resolveDocuments(records, { today, mapItems });
+  return JSON.stringify({
     format: 'chalkbill',
     version: FULL_COPY_VERSION,
     exportDate: today,
     profile: records.profile,
     clients: records.clients,
-    documents: resolveDocuments(records, { today }).map(addDerivedFields),
+    documents: documents.map(addDerivedFields),
     prices: records.prices,
     media: records.media,
   });
+};

@@ -8,22 +8,21 @@ export const compareDates = (a, b) => Number(a > b) - Number(a < b);
 /** Returns each document as the app shows it, with its state and source estimate, oldest first. */
 export const resolveDocuments = (
   { profile, clients, documents },
-  { today },
+  { today, mapItems },
 ) => {
   const clientsById = indexById(clients);
   const documentsById = indexById(documents);
-  return [...documents]
-    .sort(
-      (a, b) =>
-        compareDates(a.issueDate, b.issueDate) || a.createdAt - b.createdAt,
-    )
-    .map(document => {
-      const client = clientsById.get(document.clientId);
-      const sourceEstimate = documentsById.get(document.sourceEstimateId);
-      return {
-        document: applyLiveSnapshots(document, { profile, client }),
-        state: deriveDocumentState(document, { today, sourceEstimate }),
-        sourceEstimate,
-      };
-    });
+  const sortedDocuments = [...documents].sort(
+    (a, b) =>
+      compareDates(a.issueDate, b.issueDate) || a.createdAt - b.createdAt,
+  );
+  return mapItems(sortedDocuments, document => {
+    const client = clientsById.get(document.clientId);
+    const sourceEstimate = documentsById.get(document.sourceEstimateId);
+    return {
+      document: applyLiveSnapshots(document, { profile, client }),
+      state: deriveDocumentState(document, { today, sourceEstimate }),
+      sourceEstimate,
+    };
+  });
 };

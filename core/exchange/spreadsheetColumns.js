@@ -1,6 +1,11 @@
 // Each column is [heading, type, getValue]; see writeCsv.
 import { hasBalanceDue } from '../documents/index.js';
-import { computeLineTotal } from '../money/index.js';
+import {
+  computeLineTotal,
+  findSecondTaxRow,
+  formatAmountInput,
+  formatDecimal,
+} from '../money/index.js';
 import { isInvoiced } from '../reports/periods.js';
 import { PAYMENT_METHOD_LABELS } from '../schemas/constants.js';
 
@@ -19,6 +24,19 @@ const countIfInvoiced = ({ document, state }, amount) =>
   })
     ? amount
     : 0;
+
+const getSecondTaxAmount = ({ document, state }) =>
+  findSecondTaxRow(document, state.totals.taxes)?.amount ?? 0;
+
+const formatTaxBreakdown = ({ state, currency, locale }) =>
+  state.totals.taxes
+    .map(({ name, ratePct, base, amount }) => {
+      const rateText = formatDecimal(ratePct, { locale });
+      const amountText = formatAmountInput(amount, { currency, locale });
+      const baseText = formatAmountInput(base, { currency, locale });
+      return `${name} ${rateText}%: ${amountText} on ${baseText}`;
+    })
+    .join(' | ');
 
 const IDENTITY_COLUMNS = [
   ['Number', 'text', ({ document }) => document.number],
@@ -51,6 +69,11 @@ export const DOCUMENT_COLUMNS = [
   ['Total', 'amount', ({ state }) => state.total],
   ['Invoiced', 'amount', row => countIfInvoiced(row, row.state.total)],
   ['Tax invoiced', 'amount', row => countIfInvoiced(row, row.state.totals.tax)],
+  [
+    'Of which second tax',
+    'amount',
+    row => countIfInvoiced(row, getSecondTaxAmount(row)),
+  ],
   ['Deposit from estimate', 'amount', ({ state }) => state.carriedDeposit],
   ['Received', 'amount', ({ state }) => state.paid - state.carriedDeposit],
   [
@@ -58,7 +81,7 @@ export const DOCUMENT_COLUMNS = [
     'amount',
     ({ state }) => (hasBalanceDue(state) ? state.balance : 0),
   ],
-  ['Tax by rate', 'text', ({ taxBreakdown }) => taxBreakdown],
+  ['Tax by rate', 'text', formatTaxBreakdown],
   ['Labels', 'text', ({ state }) => state.labels.join(', ')],
   ['From estimate', 'text', ({ sourceEstimate }) => sourceEstimate?.number],
   ['Order number', 'text', ({ document }) => document.orderNumber],

@@ -1,4 +1,4 @@
-import { formatAmountInput, formatDecimal } from '../money/index.js';
+import { mapAllItems } from './mapItems.js';
 import { compareDates, resolveDocuments } from './resolveDocuments.js';
 import {
   CLIENT_COLUMNS,
@@ -14,25 +14,12 @@ const isInPeriod = (date, period) =>
 const listIssuedDocuments = ({ documents, period }) =>
   documents.filter(({ document }) => isInPeriod(document.issueDate, period));
 
-const formatTaxBreakdown = (taxes, options) =>
-  taxes
-    .map(({ name, ratePct, base, amount }) => {
-      const rateText = formatDecimal(ratePct, options);
-      const amountText = formatAmountInput(amount, options);
-      const baseText = formatAmountInput(base, options);
-      return `${name} ${rateText}%: ${amountText} on ${baseText}`;
-    })
-    .join(' | ');
-
 const listDocumentRows = source =>
-  listIssuedDocuments(source).map(({ document, state, sourceEstimate }) => {
-    const { currency } = document;
-    const taxBreakdown = formatTaxBreakdown(state.totals.taxes, {
-      currency,
-      locale: source.locale,
-    });
-    return { document, state, sourceEstimate, currency, taxBreakdown };
-  });
+  listIssuedDocuments(source).map(resolved => ({
+    ...resolved,
+    currency: resolved.document.currency,
+    locale: source.locale,
+  }));
 
 const listLineRows = source =>
   listIssuedDocuments(source).flatMap(({ document, state }) =>
@@ -68,19 +55,29 @@ const SPREADSHEETS = {
 export const SPREADSHEET_NAMES = Object.keys(SPREADSHEETS);
 
 /**
- * Returns {[name]: CSV text} for `records` ({profile, clients, documents}). `period`
+ * Resolves to {[name]: CSV text} for `records` ({profile, clients, documents}). `period`
  * ({from, to} or null) selects documents by issue date and payments by their own date.
+ * Calls `mapItems` once for the documents, then once for each of `names`.
  */
-export const buildSpreadsheets = (
+export const buildSpreadsheets = async (
   records,
-  { names = SPREADSHEET_NAMES, period = null, today, locale },
+  {
+    names = SPREADSHEET_NAMES,
+    period = null,
+    today,
+    locale,
+    mapItems = mapAllItems,
+  },
 ) => {
-  const documents = resolveDocuments(records, { today });
+  const documents = await resolveDocuments(records, { today, mapItems });
   const source = { clients: records.clients, documents, period, locale };
-  return Object.fromEntries(
-    names.map(name => {
-      const { columns, listRows } = SPREADSHEETS[name];
-      return [name, writeCsv(listRows(source), columns, { locale })];
-    }),
-  );
+  const textsByName = {};
+  for (const name of names) {
+    const { columns, listRows } = SPREADSHEETS[name];
+    textsByName[name] = await writeCsv(listRows(source), columns, {
+      locale,
+      mapItems,
+    });
+  }
+  return textsByName;
 };

@@ -17,9 +17,10 @@ const exportRecords = (records, options) =>
     { today, locale: 'en-US', ...options },
   );
 
-const exportNotesCell = notes =>
-  parseCsvRows(exportRecords({ clients: [{ ...client, notes }] }).clients)[0]
-    .Notes;
+const exportNotesCell = async notes => {
+  const { clients } = await exportRecords({ clients: [{ ...client, notes }] });
+  return parseCsvRows(clients)[0].Notes;
+};
 
 test.each([
   '=SUM(A1:A9)',
@@ -34,18 +35,18 @@ test.each([
   '1E5',
   'MAR-0007',
   'TRUE',
-])('marks %j as text', text => {
-  expect(exportNotesCell(text)).toBe(`'${text}`);
+])('marks %j as text', async text => {
+  expect(await exportNotesCell(text)).toBe(`'${text}`);
 });
 
 test.each(['INV-0007', '4 Mill Lane,\n"Rear"', 'ann@example.com', "'t Hoekje"])(
   'leaves %j as typed',
-  text => {
-    expect(exportNotesCell(text)).toBe(text);
+  async text => {
+    expect(await exportNotesCell(text)).toBe(text);
   },
 );
 
-test('exported clients import unchanged', () => {
+test('exported clients import unchanged', async () => {
   const fields = {
     name: '=Zoë & "Sons"',
     email: 'zoe@example.com',
@@ -54,55 +55,58 @@ test('exported clients import unchanged', () => {
     taxId: '0012345',
     notes: "'007",
   };
-  const { clients } = exportRecords({ clients: [{ ...client, ...fields }] });
+  const { clients } = await exportRecords({
+    clients: [{ ...client, ...fields }],
+  });
   expect(readClients(clients).clients).toEqual([fields]);
 });
 
-test('writes a refund as a negative number', () => {
+test('writes a refund as a negative number', async () => {
   const paid = recordPayment(
     createSentDocument(),
     createTestPayment(20000),
     TEST_CONTEXT,
   );
   const refunded = recordRefund(paid, createTestPayment(5050), TEST_CONTEXT);
-  const rows = parseCsvRows(exportRecords({ documents: [refunded] }).payments);
+  const { payments } = await exportRecords({ documents: [refunded] });
+  const rows = parseCsvRows(payments);
   expect(rows.map(row => row.Amount)).toEqual(['200.00', '-50.50']);
 });
 
-test('lists a carried deposit once, on its estimate', () => {
+test('lists a carried deposit once, on its estimate', async () => {
   const sent = createSentDocument({ type: 'estimate' });
   const { estimate, invoice } = acceptAndConvertEstimate(
     recordPayment(sent, createTestPayment(12000), TEST_CONTEXT),
   );
-  const { payments } = exportRecords({ documents: [estimate, invoice] });
+  const { payments } = await exportRecords({ documents: [estimate, invoice] });
   expect(parseCsvRows(payments)).toMatchObject([
     { Number: 'EST-0001', Amount: '120.00' },
   ]);
 });
 
-test('uses semicolons in a locale with a decimal comma', () => {
-  const { lines } = exportRecords(
+test('uses semicolons in a locale with a decimal comma', async () => {
+  const { lines } = await exportRecords(
     { documents: [createTestDraft({ unitPrice: 125050 })] },
     { locale: 'de-DE' },
   );
   expect(lines).toContain(';1250,50;1250,50;');
 });
 
-test("a Draft shows its client's current name", () => {
-  const { documents } = exportRecords({
+test("a Draft shows its client's current name", async () => {
+  const { documents } = await exportRecords({
     documents: [createTestDraft()],
     clients: [{ ...client, name: 'Noor Ray' }],
   });
   expect(parseCsvRows(documents)[0].Client).toBe('Noor Ray');
 });
 
-test('a period selects a payment by its own date, not the issue date', () => {
+test('a period selects a payment by its own date, not the issue date', async () => {
   const invoice = recordPayment(
     createSentDocument(),
     createTestPayment(100, { date: '2027-04-30' }),
     TEST_CONTEXT,
   );
-  const { documents, payments } = exportRecords(
+  const { documents, payments } = await exportRecords(
     { documents: [invoice] },
     { period: { from: '2027-04-01', to: '2027-04-30' } },
   );

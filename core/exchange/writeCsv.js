@@ -17,7 +17,7 @@ const CELL_FORMATTERS = {
  * Writes `rows` under `columns` ([heading, type, getValue]); an amount is in its row's
  * `currency`. Decimal separator and delimiter are those that spreadsheets use in `locale`.
  */
-export const writeCsv = (rows, columns, { locale }) => {
+export const writeCsv = async (rows, columns, { locale, mapItems }) => {
   const formatRow = row =>
     columns.map(([, type, getValue]) => {
       const value = getValue(row) ?? '';
@@ -25,12 +25,12 @@ export const writeCsv = (rows, columns, { locale }) => {
         ? null
         : CELL_FORMATTERS[type](value, { currency: row.currency, locale });
     });
-  const csv = Papa.unparse(
-    [columns.map(([heading]) => heading), ...rows.map(formatRow)],
-    {
-      delimiter: getDecimalSeparator(locale) === ',' ? ';' : ',',
-      quotes: columns.map(([, type]) => type === 'text'),
-    },
-  );
-  return `${BYTE_ORDER_MARK}${csv}\r\n`;
+  const config = {
+    delimiter: getDecimalSeparator(locale) === ',' ? ';' : ',',
+    quotes: columns.map(([, type]) => type === 'text'),
+  };
+  const formatLine = cells => `${Papa.unparse([cells], config)}\r\n`;
+  const header = formatLine(columns.map(([heading]) => heading));
+  const lines = await mapItems(rows, row => formatLine(formatRow(row)));
+  return `${BYTE_ORDER_MARK}${header}${lines.join('')}`;
 };

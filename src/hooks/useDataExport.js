@@ -25,8 +25,9 @@ export const useDataExport = () => {
   const actions = useAccountActions(ACTIONS);
   const [progress, setProgress] = useState(0);
 
-  const onProgress = (doneCount, totalCount) =>
-    setProgress(doneCount / totalCount);
+  // Rounded to a percent, so that a large export re-renders at most 100 times.
+  const onProgress = (doneSteps, stepCount) =>
+    setProgress(Math.round((100 * doneSteps) / stepCount) / 100);
 
   const sharing = useMutation({
     onMutate: () => setProgress(0),

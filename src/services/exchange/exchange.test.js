@@ -148,3 +148,17 @@ test('an export counts the records that it could not read', async () => {
 
   expect(unreadableCount).toBe(1);
 });
+
+test('export progress advances through reading, deriving and writing', async () => {
+  const { store } = await openStore();
+  await saveTestDocument(store);
+  const onProgress = jest.fn();
+
+  await store.dispatch(writeSpreadsheets({ names: ['lines'], onProgress }));
+
+  expect(onProgress.mock.calls).toEqual([
+    [1, 3],
+    [2, 3],
+    [3, 3],
+  ]);
+});

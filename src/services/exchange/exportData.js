@@ -1,4 +1,8 @@
-import { buildFullCopy, buildSpreadsheets } from '@chalkbill/core';
+import {
+  SPREADSHEET_NAMES,
+  buildFullCopy,
+  buildSpreadsheets,
+} from '@chalkbill/core';
 
 import { splitIntoBatches } from '../../repositories/index.js';
 import {
@@ -10,7 +14,10 @@ import {
 } from '../../store/index.js';
 import { listMediaIds } from '../pdf/renderHtml.js';
 import { readAllRecords } from '../records/index.js';
+import { createExportProgress } from './exportProgress.js';
 
+// Reading the records, and deriving each document's state.
+const PREPARATION_STEP_COUNT = 2;
 // A media record is up to 300 KB.
 const MEDIA_BATCH_SIZE = 10;
 
@@ -50,20 +57,24 @@ const readReferencedMedia = async (account, { profile, documents }) => {
 
 /** Writes a CSV file for each of `names`, and resolves to {files, unreadableCount}. */
 export const writeSpreadsheets =
-  ({ names, period = null, onProgress }) =>
+  ({ names = SPREADSHEET_NAMES, period = null, onProgress }) =>
   async (dispatch, getState, services) => {
     const account = dispatch(getOpenAccount());
     const profile = selectProfile(getState());
     const today = selectToday(getState());
     const { locale } = selectLocaleSettings(getState());
+    const { reportStepProgress, mapItems } = createExportProgress({
+      stepCount: PREPARATION_STEP_COUNT + names.length,
+      onProgress,
+    });
     const { records, unreadableCount } = await readCollections(dispatch, {
       account,
       collections: ['clients', 'documents'],
-      onProgress,
+      onProgress: reportStepProgress,
     });
-    const textsByName = buildSpreadsheets(
+    const textsByName = await buildSpreadsheets(
       { ...records, profile },
-      { names, period, today, locale },
+      { names, period, today, locale, mapItems },
     );
     const getDateLabel = name =>
       period && name !== 'clients' ? `${period.from} to ${period.to}` : today;
@@ -86,16 +97,23 @@ export const writeFullCopy =
     const account = dispatch(getOpenAccount());
     const profile = selectProfile(getState());
     const today = selectToday(getState());
+    const { reportStepProgress, mapItems } = createExportProgress({
+      stepCount: PREPARATION_STEP_COUNT,
+      onProgress,
+    });
     const { records, unreadableCount } = await readCollections(dispatch, {
       account,
       collections: ['clients', 'documents', 'prices'],
-      onProgress,
+      onProgress: reportStepProgress,
     });
     const media = await readReferencedMedia(account, { ...records, profile });
     const file = await services.files.writeTemporaryFile({
       fileName: `Chalkbill full copy ${today}.json`,
       mimeType: 'application/json',
-      text: buildFullCopy({ ...records, profile, media }, { today }),
+      text: await buildFullCopy(
+        { ...records, profile, media },
+        { today, mapItems },
+      ),
     });
     return { files: [file], unreadableCount };
   };

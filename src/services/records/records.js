@@ -7,7 +7,7 @@ import {
 import { getOpenAccount, runTransaction } from '../../store/index.js';
 import { assertWithinRecordLimit } from './recordLimits.js';
 
-const mapBatches = async (items, mapBatch, { onProgress } = {}) => {
+export const mapBatches = async (items, mapBatch, { onProgress } = {}) => {
   const results = [];
   let doneCount = 0;
   for (const batch of splitIntoBatches(items, MAX_TRANSACTION_RECORDS)) {
