@@ -14,7 +14,7 @@ import { spacing } from '../../theme/index.js';
 
 const BusinessIdRow = ({ control, index, onRemove }) => (
   <Card label={`Business number ${index + 1}`} style={styles.row}>
-    <FieldRow minWidths={[120, 190]}>
+    <FieldRow minWidths={[120, 230]}>
       <FormTextField
         control={control}
         name={`businessIds.${index}.label`}
