@@ -180,6 +180,8 @@ test('a document edited after sending says so until it is sent again', async ({
   await screen.tapButton('Edit anyway');
   await screen.getField('Notes').fill('Paint is included.');
   await screen.tapButton(/^Save/);
+  await expect(phone.page.getByText('Saved as INV-0001')).toBeVisible();
+  await screen.tapButton('Back');
   await expect(screen.status).toContainText('Changed since sent');
 
   await screen.tapButton('Send the new version');
