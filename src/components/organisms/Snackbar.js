@@ -12,14 +12,15 @@ import Announcement from '../atoms/Announcement.js';
 import Button from '../atoms/Button.js';
 import Icon from '../atoms/Icon.js';
 
-// Clears the tab bar with its raised button, and a screen's sticky footer.
-const BOTTOM_OFFSET = 92;
+// Clears the tab bar with its raised button.
+const MIN_BOTTOM_OFFSET = 92;
 
 /** Stays mounted while `notice` is null, so that it tracks the keyboard. */
-const Snackbar = ({ notice, onActionPress }) => {
+const Snackbar = ({ notice, footerHeight, onActionPress }) => {
   const styles = useStyles();
   const { tones } = useTheme();
   const insets = useSafeAreaInsets();
+  const bottomOffset = Math.max(MIN_BOTTOM_OFFSET, footerHeight + spacing.md);
 
   return (
     <KeyboardAvoidingView
@@ -31,7 +32,7 @@ const Snackbar = ({ notice, onActionPress }) => {
           role="status"
           style={[
             styles.snackbar,
-            { marginBottom: insets.bottom + BOTTOM_OFFSET },
+            { marginBottom: insets.bottom + bottomOffset },
           ]}
         >
           <View style={styles.content}>

@@ -12,6 +12,7 @@ const getDurationMs = ({ action, tone }) =>
 /** Shows one snackbar at a time; a new one replaces the current one. */
 const SnackbarProvider = ({ children }) => {
   const [notice, setNotice] = useState(null);
+  const [footerHeight, setFooterHeight] = useState(0);
 
   const snackbarApi = useMemo(
     () => ({
@@ -20,6 +21,7 @@ const SnackbarProvider = ({ children }) => {
       hideSnackbar: () => setNotice(null),
       showError: error =>
         setNotice({ message: getErrorMessage(error), tone: 'danger' }),
+      setFooterHeight,
     }),
     [],
   );
@@ -39,7 +41,11 @@ const SnackbarProvider = ({ children }) => {
   return (
     <SnackbarContext value={snackbarApi}>
       {children}
-      <Snackbar notice={notice} onActionPress={handleActionPress} />
+      <Snackbar
+        notice={notice}
+        footerHeight={footerHeight}
+        onActionPress={handleActionPress}
+      />
     </SnackbarContext>
   );
 };
