@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   content: { flex: 1, alignSelf: 'center', gap: 2 },
-  action: { justifyContent: 'center' },
+  action: { flexShrink: 1, paddingVertical: spacing.md },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

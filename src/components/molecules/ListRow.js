@@ -1,15 +1,18 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme/index.js';
+import { spacing, useIsLargeText } from '../../theme/index.js';
+import Avatar from '../atoms/Avatar.js';
 import Icon from '../atoms/Icon.js';
 import IconDisc from '../atoms/IconDisc.js';
 import Text from '../atoms/Text.js';
 import Touchable from '../atoms/Touchable.js';
 
+/** In large text the `icon` and the avatar give their width to the title. */
 const ListRow = ({
   title,
   subtitle,
   icon,
   tone,
+  avatarName,
   leading,
   trailing,
   onPress,
@@ -18,9 +21,16 @@ const ListRow = ({
   style,
   ...touchableProps
 }) => {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {icon ? <IconDisc icon={icon} tone={tone} shape="square" /> : leading}
+      {icon && !isLargeText && (
+        <IconDisc icon={icon} tone={tone} shape="square" />
+      )}
+      {Boolean(avatarName) && !isLargeText && (
+        <Avatar name={avatarName} size={40} />
+      )}
+      {leading}
       <View style={styles.text}>
         <Text variant="bodyStrong">{title}</Text>
         {Boolean(subtitle) && (

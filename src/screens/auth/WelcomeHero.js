@@ -16,7 +16,7 @@ const TAGLINE_SENTENCES = [
 ];
 
 // Below this window height the full headline would push the form off screen.
-const MIN_HEADLINE_WINDOW_HEIGHT = 760;
+const MIN_HEADLINE_WINDOW_HEIGHT = 720;
 
 const Watermark = () => {
   const styles = useStyles();

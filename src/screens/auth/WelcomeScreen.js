@@ -92,6 +92,7 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-end',
     marginEnd: -spacing.md,
     marginBottom: -spacing.md,
+    paddingVertical: spacing.md,
   },
   buttons: { gap: spacing.md },
 });

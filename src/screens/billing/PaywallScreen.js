@@ -1,19 +1,17 @@
-import { useWindowDimensions } from 'react-native';
 import { Button, Screen, TopBar } from '../../components/index.js';
 import { usePaywall } from '../../hooks/usePaywall.js';
+import { useIsCompactHeight, useIsLargeText } from '../../theme/index.js';
 import PaywallCheckout from './PaywallCheckout.js';
 import PaywallPitch from './PaywallPitch.js';
 import PaywallTerms from './PaywallTerms.js';
 import PlanOptions from './PlanOptions.js';
 import ProBenefits from './ProBenefits.js';
 
-// Below this window height a sticky checkout would cover the plans.
-const MIN_STICKY_CHECKOUT_WINDOW_HEIGHT = 720;
-
 const PaywallScreen = ({ navigation, route }) => {
   const paywall = usePaywall();
-  const { height, fontScale } = useWindowDimensions();
-  const isTall = height / fontScale >= MIN_STICKY_CHECKOUT_WINDOW_HEIGHT;
+  const isCompactHeight = useIsCompactHeight();
+  // In large text a sticky checkout would fill over half of the window.
+  const isCheckoutSticky = !useIsLargeText();
 
   const handleClose = () => {
     // The second tap of a double tap would also close the interrupted screen.
@@ -46,11 +44,12 @@ const PaywallScreen = ({ navigation, route }) => {
   }
 
   return (
-    <Screen header={header} footer={isTall && checkout}>
+    <Screen header={header} footer={isCheckoutSticky && checkout}>
       <PaywallPitch reason={route.params?.reason} />
-      {benefits}
+      {!isCompactHeight && benefits}
       <PlanOptions paywall={paywall} />
-      {!isTall && checkout}
+      {!isCheckoutSticky && checkout}
+      {isCompactHeight && benefits}
       <PaywallTerms paywall={paywall} />
     </Screen>
   );

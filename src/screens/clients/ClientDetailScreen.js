@@ -126,8 +126,8 @@ const ClientDetailScreen = ({ route, navigation }) => {
 
 const styles = StyleSheet.create({
   overview: { gap: spacing.lg, paddingBottom: spacing.md },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1, paddingHorizontal: spacing.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, minWidth: '45%', paddingHorizontal: spacing.sm },
 });
 
 export default ClientDetailScreen;

@@ -2,7 +2,6 @@ import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
-  Avatar,
   EmptyState,
   ListRow,
   LoadingState,
@@ -52,7 +51,7 @@ const ClientPicker = ({ onSelect }) => {
         }
         renderItem={({ item: client }) => (
           <ListRow
-            leading={<Avatar name={client.name} size={40} />}
+            avatarName={client.name}
             title={client.name}
             subtitle={client.email || client.phone}
             showChevron={false}

@@ -2,18 +2,23 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar, IconButton, Text } from '../../components/index.js';
 import { useMedia } from '../../hooks/useMedia.js';
 import { useProfile } from '../../hooks/useProfile.js';
-import { spacing } from '../../theme/index.js';
+import { spacing, useIsLargeText } from '../../theme/index.js';
 import SyncStatusButton from '../sync/SyncStatusButton.js';
 
 const DashboardHeader = ({ onOpenReports }) => {
   const { name, logoId } = useProfile();
   const { uri: logoUri } = useMedia(logoId);
+  const isLargeText = useIsLargeText();
 
   return (
     <View style={styles.header}>
-      <Avatar name={name} uri={logoUri} size={48} />
+      {!isLargeText && <Avatar name={name} uri={logoUri} size={48} />}
       <View style={styles.titles}>
-        <Text role="heading" variant="heading" numberOfLines={1}>
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={isLargeText ? 3 : 1}
+        >
           {name}
         </Text>
         <SyncStatusButton style={styles.syncStatus} />

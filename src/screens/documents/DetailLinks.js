@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Avatar, ListGroup, ListRow } from '../../components/index.js';
+import { ListGroup, ListRow } from '../../components/index.js';
 import { ROUTES } from '../../config/routes.js';
 import { useClient } from '../../hooks/useClient.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
@@ -24,7 +24,7 @@ const DetailLinks = ({ view, invoiceView }) => {
     <ListGroup>
       {clientSnapshot.name !== '' && (
         <ListRow
-          leading={<Avatar name={clientSnapshot.name} size={40} />}
+          avatarName={clientSnapshot.name}
           title={clientSnapshot.name}
           subtitle={clientSnapshot.address || clientSnapshot.email}
           onPress={client ? openClient : undefined}

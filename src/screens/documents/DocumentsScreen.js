@@ -49,7 +49,7 @@ const DocumentsScreen = ({ route }) => {
     <Screen header={header} scroll={false} padded={false}>
       <SearchField
         label="Search documents"
-        placeholder="Search by client or number"
+        placeholder="Client or number"
         value={list.query}
         onChangeText={list.setQuery}
         style={styles.search}

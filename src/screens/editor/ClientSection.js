@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWatch } from 'react-hook-form';
-import { Avatar, ListGroup, ListRow } from '../../components/index.js';
+import { ListGroup, ListRow } from '../../components/index.js';
 import { useClient } from '../../hooks/useClient.js';
 import { spacing } from '../../theme/index.js';
 import SectionError from './SectionError.js';
@@ -19,7 +19,7 @@ const ClientSection = ({ control, isDraft, onPress }) => {
       <ListGroup label="Client">
         {name ? (
           <ListRow
-            leading={<Avatar name={name} size={40} />}
+            avatarName={name}
             title={name}
             subtitle={email || phone}
             accessibilityHint="Changes the client"

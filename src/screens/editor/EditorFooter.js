@@ -22,7 +22,7 @@ const EditorFooter = ({ isDraft, onSave, onPreview, onSend }) => (
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  send: { flexGrow: 10, marginStart: spacing.xs },
+  send: { flexGrow: 10 },
 });
 
 export default EditorFooter;

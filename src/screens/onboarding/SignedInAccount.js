@@ -20,7 +20,7 @@ const SignedInAccount = () => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', marginEnd: -spacing.md },
-  address: { flex: 1 },
+  address: { flex: 1, minWidth: 0 },
 });
 
 export default SignedInAccount;

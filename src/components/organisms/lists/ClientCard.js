@@ -1,23 +1,28 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../../theme/index.js';
+import { spacing, useIsLargeText } from '../../../theme/index.js';
 import Avatar from '../../atoms/Avatar.js';
 import Icon from '../../atoms/Icon.js';
 import Text from '../../atoms/Text.js';
 import Card from '../../molecules/Card.js';
 
 const ClientCard = ({ client, onOpen }) => {
+  const isLargeText = useIsLargeText();
   const contactLine = client.email || client.phone || client.address;
 
   return (
     <Card onPress={() => onOpen(client.id)} style={styles.card}>
-      <Avatar name={client.name} />
+      {!isLargeText && <Avatar name={client.name} />}
       <View style={styles.text}>
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <Text variant="bodyStrong" numberOfLines={isLargeText ? undefined : 2}>
           {client.name}
         </Text>
         {contactLine !== '' && (
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={isLargeText ? undefined : 1}
+          >
             {contactLine}
           </Text>
         )}

@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DOCUMENT_TYPE_ICONS } from '../../../config/documentIcons.js';
 import { getStatusTone } from '../../../config/statusTones.js';
-import { spacing } from '../../../theme/index.js';
+import { spacing, useIsLargeText } from '../../../theme/index.js';
 import IconDisc from '../../atoms/IconDisc.js';
 import StatusPill from '../../atoms/StatusPill.js';
 import Text from '../../atoms/Text.js';
@@ -20,6 +20,7 @@ const DocumentRow = ({
   ...touchableProps
 }) => {
   const { width, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const { title, amount, detail, statusLabel, note } = describeDocumentRow(
     summary,
     { today, formatters, showClient },
@@ -38,7 +39,7 @@ const DocumentRow = ({
         <View style={styles.line}>
           <Text
             variant="bodyStrong"
-            numberOfLines={1}
+            numberOfLines={isLargeText ? undefined : 1}
             style={[styles.title, { flexBasis: 100 * fontScale }]}
           >
             {title}
