@@ -1,6 +1,11 @@
 import { useDialog, useSnackbar } from '../context/index.js';
 import { useSyncNotices } from './useSyncNotices.js';
 
+const SUCCESS_MESSAGES = {
+  lostEdit: 'Your version is back',
+  duplicateNumber: 'Renumbered. Now send it again.',
+};
+
 /** A notice's action and dismissal, with their confirmation and error messages. */
 export const useNoticeCommands = () => {
   const { runNoticeAction, dismissNotice } = useSyncNotices();
@@ -10,8 +15,8 @@ export const useNoticeCommands = () => {
   const resolveNotice = async ({ id, kind }) => {
     try {
       await runNoticeAction(id);
-      if (kind === 'lostEdit') {
-        showSnackbar({ message: 'Your version is back' });
+      if (kind in SUCCESS_MESSAGES) {
+        showSnackbar({ message: SUCCESS_MESSAGES[kind] });
       }
     } catch (error) {
       showError(error);
