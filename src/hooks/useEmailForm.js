@@ -17,6 +17,7 @@ export const useEmailForm = ({
   document,
   sourceEstimate,
   purpose,
+  recipientAddress,
   isMobile,
 }) => {
   const { locale } = useFormatters();
@@ -30,7 +31,7 @@ export const useEmailForm = ({
   );
   const defaults = {
     ...defaultMessage,
-    to: document.clientSnapshot.email,
+    to: recipientAddress,
     copyToSelf: false,
     isMobile,
   };

@@ -16,6 +16,7 @@ import { useExportGate } from './useExportGate.js';
 import { useFormatters } from './useFormatters.js';
 import { usePaidGate } from './usePaidGate.js';
 import { useProfile } from './useProfile.js';
+import { useRecipient } from './useRecipient.js';
 
 const ACTIONS = { emailDocument, recordShare };
 const PAYWALL_REASONS_BY_CODE = {
@@ -63,10 +64,12 @@ export const useSendFlow = ({
   const { openPaywall } = usePaidGate();
   const { confirm } = useDialog();
   const { showSnackbar } = useSnackbar();
+  const { recipientAddress, createSaveAddressAction } = useRecipient(document);
   const emailForm = useEmailForm({
     document,
     sourceEstimate,
     purpose,
+    recipientAddress,
     isMobile,
   });
   const { form, defaultMessage } = emailForm;
@@ -115,7 +118,10 @@ export const useSendFlow = ({
       defaultMessage,
       isResend: attemptStatus === 'unknown',
     });
-    await finishSending(describeEmailResult(message, result));
+    await finishSending({
+      ...describeEmailResult(message, result),
+      action: createSaveAddressAction(message.to),
+    });
   };
 
   const confirmShared = () =>
@@ -164,6 +170,7 @@ export const useSendFlow = ({
 
   return {
     emailForm,
+    recipientAddress,
     attemptStatus,
     error,
     sendEmail: () => runSendTask(form.handleSubmit(sendEmail)),

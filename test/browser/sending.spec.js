@@ -1,6 +1,7 @@
 import { openClientDocument } from '../support/documentPage.js';
 import { expect, test } from '../support/fixtures.js';
 import {
+  createEmailAddress,
   getAdmin,
   listEmails,
   readAttachment,
@@ -40,6 +41,27 @@ test('an edited email survives closing the sheet and arrives as edited', async (
   expect(pdf.text).toContain('$500.00');
   expect(pdf.pages[0].width).toBeLessThan(400);
   await waitForEmail(screen.account.email, { subject: /^Copy: / });
+});
+
+test('an address saved after sending receives the reminder', async ({
+  phone,
+}) => {
+  const address = createEmailAddress();
+  const screen = await openSendSheet(
+    phone,
+    {},
+    { clients: [{ name: 'Ann Lee' }] },
+  );
+  await screen.tapButton(/^Email/);
+  await screen.getField('To').fill(address);
+  await screen.tapButton('Send');
+  await screen.tapButton('Save address');
+
+  await screen.tapButton('Send reminder');
+  await screen.sendEmail();
+
+  const reminder = await waitForEmail(address, { count: 2 });
+  expect(reminder.subject).toMatch(/reminder/i);
 });
 
 test('a retry after a lost reply sends no second email', async ({

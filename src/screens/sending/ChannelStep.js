@@ -20,8 +20,7 @@ const ChannelStep = ({ document, flow, isSharing, onEmail }) => {
   const allowanceText = describeRemainingExports(useAllowance());
   const [problem] = listSendProblems(document);
   const isDisabled = Boolean(problem) || isSharing;
-  const recipientText =
-    document.clientSnapshot.email || 'Type the address next';
+  const recipientText = flow.recipientAddress || 'Type the address next';
 
   return (
     <>
