@@ -1,54 +1,36 @@
-import MiniSearch from 'minisearch';
 import { normalizeForSearch } from '../text/index.js';
 import { createDraftLine } from './draftLines.js';
 import { quickAddsFor } from './tradePresets.js';
 
-const MIN_FUZZY_TERM_LENGTH = 5;
+const WORD_SEPARATORS = /[ ,;:()/-]+/g;
 
-const indexesByEntries = new WeakMap();
+const searchTextsByEntry = new WeakMap();
 
-const buildIndex = entries => {
-  const index = new MiniSearch({
-    fields: ['description', 'aliases'],
-    processTerm: normalizeForSearch,
-    searchOptions: {
-      combineWith: 'AND',
-      prefix: true,
-      fuzzy: term => (term.length >= MIN_FUZZY_TERM_LENGTH ? 1 : false),
-    },
-  });
-  index.addAll(
-    entries.map(({ description, aliases }, id) => ({
-      id,
-      description,
-      aliases,
-    })),
-  );
-  return index;
-};
-
-const searchEntries = (entries, query) => {
-  if (!indexesByEntries.has(entries)) {
-    indexesByEntries.set(entries, buildIndex(entries));
+/** Returns the entry's words with a space before each, so that a substring test finds word prefixes. */
+const getSearchText = entry => {
+  let text = searchTextsByEntry.get(entry);
+  if (text === undefined) {
+    const names = [entry.description, ...(entry.aliases ?? [])].join(' ');
+    text = ` ${normalizeForSearch(names)}`.replace(WORD_SEPARATORS, ' ');
+    searchTextsByEntry.set(entry, text);
   }
-  const boostDocument = id => 1 + Math.log1p(entries[id].useCount ?? 0);
-  return indexesByEntries
-    .get(entries)
-    .search(query, { boostDocument })
-    .map(({ id }) => entries[id]);
+  return text;
 };
 
-const sortByDescription = prices =>
-  prices
-    .map(price => ({ price, key: normalizeForSearch(price.description) }))
-    .sort((first, second) => (first.key < second.key ? -1 : 1))
-    .map(({ price }) => price);
+const filterByWordPrefixes = (entries, typedText) => {
+  const prefixes = normalizeForSearch(typedText)
+    .split(WORD_SEPARATORS)
+    .map(word => ` ${word}`);
+  return entries.filter(entry => {
+    const text = getSearchText(entry);
+    return prefixes.every(prefix => text.includes(prefix));
+  });
+};
 
-/** Matches word prefixes and small typos. An empty `query` lists every price. */
-export const searchPrices = (prices, query) =>
-  query.trim() === ''
-    ? sortByDescription(prices)
-    : searchEntries(prices, query);
+const listByUsage = (prices, currency) =>
+  prices
+    .filter(price => price.currency === currency)
+    .sort((a, b) => b.useCount - a.useCount || b.lastUsedAt - a.lastUsedAt);
 
 /** Lists the owner's prices, then the presets that they do not already cover. */
 const combineLines = (prices, quickAdds, limit) => {
@@ -77,18 +59,14 @@ export const completeDescription = (
   { trade, currency, limit = 5 },
 ) =>
   combineLines(
-    searchEntries(prices, typedText).filter(
-      price => price.currency === currency,
-    ),
-    searchEntries(quickAddsFor(trade, currency), typedText),
+    listByUsage(filterByWordPrefixes(prices, typedText), currency),
+    filterByWordPrefixes(quickAddsFor(trade, currency), typedText),
     limit,
   );
 
 export const listQuickAdds = (prices, { trade, currency, limit = 16 }) =>
   combineLines(
-    prices
-      .filter(price => price.currency === currency)
-      .sort((a, b) => b.useCount - a.useCount || b.lastUsedAt - a.lastUsedAt),
+    listByUsage(prices, currency),
     quickAddsFor(trade, currency),
     limit,
   );

@@ -72,6 +72,12 @@ test.each([
   ['fence was 500, now 450', 1, 45000],
   ['faucet 150 instead of 180', 1, 15000],
   ['fence 1.8 high 24 lm at $115 per lm', 24, 11500],
+  ['38.60 fittings', 1, 3860],
+  ['windows 24 x 6 in December', 24, 600],
+  ['outlets 12 switches 6 all at $22', 18, 2200],
+  ['GeneralAire 1042 install $525', 1, 52500],
+  ['2.5hrs $16 per hr x 4 weeks', 10, 1600],
+  ['bathroom suite 1200', 1, 120000],
   ['2 deep cleans at 150', 2, 15000],
   ['getting 2 taps at 45', 2, 4500],
   ['10 sessions $75 each less 10% discount', 10, 7500],
@@ -140,6 +146,13 @@ test('splits dictation that has no punctuation', () => {
   expect(readStatedFigures('call out 60 2 hours at 45 new trap 18')).toEqual([
     [1, 6000],
     [2, 4500],
+    [1, 1800],
+  ]);
+});
+
+test('does not read a house number as a correction', () => {
+  expect(readStatedFigures('no 12 $14, no 27 $18')).toEqual([
+    [1, 1400],
     [1, 1800],
   ]);
 });
@@ -258,6 +271,7 @@ describe('unpriced work', () => {
     ['landscaping', 'Mulch', 'bag', '2 pallets mulch'],
     ['landscaping', 'Mulch', '', '10 bags mulch'],
     ['cleaning', 'Clean windows', 'job', 'wash 10 windows'],
+    ['cleaning', 'Cleaning supplies', 'job', 'move clean'],
     ['painting', 'Paint door', 'each', 'paint garage door'],
     ['other', 'Logo design', 'job', 'website design'],
   ])(

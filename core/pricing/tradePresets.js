@@ -1,3 +1,4 @@
+import { toMajorUnits } from '../money/index.js';
 import { PRESETS } from './presets/index.js';
 import { scalePresetPrice } from './priceLevels.js';
 
@@ -8,7 +9,12 @@ export const getPreset = trade => {
   return PRESETS[trade];
 };
 
-export const getExampleText = trade => getPreset(trade).exampleText;
+/** Scales each `{usdPrice}` of the trade's example to `currency`, where its price level is known. */
+export const getExampleText = (trade, currency) =>
+  getPreset(trade).exampleText.replace(/\{(\d+)\}/g, (_match, usdPrice) => {
+    const amount = scalePresetPrice(Number(usdPrice), currency);
+    return amount === null ? usdPrice : toMajorUnits(amount, currency);
+  });
 
 export const quickAddsFor = (trade, currency) =>
   getPreset(trade).items.map(({ description, unit, usdPrice }) => ({

@@ -1,5 +1,5 @@
 import { TRADES } from '../schemas/index.js';
-import { getPreset, quickAddsFor } from './index.js';
+import { getExampleText, getPreset, quickAddsFor } from './index.js';
 import { findPresetItem } from './matching/presetMatcher.js';
 import { extractTerms } from './matching/terms.js';
 
@@ -29,6 +29,10 @@ describe.each(TRADES)('%s', trade => {
 
     expect(mismatchedNames).toEqual([]);
   });
+});
+
+test("an example's amounts are in the owner's currency", () => {
+  expect(getExampleText('painting', 'JPY')).toContain('3 doors at 7700 each');
 });
 
 test.each([

@@ -1,4 +1,9 @@
-import { readLines, searchPrices, toMajorUnits } from '@chalkbill/core';
+import {
+  createSearchMatcher,
+  normalizeForSearch,
+  readLines,
+  toMajorUnits,
+} from '@chalkbill/core';
 import { itemizeJob } from './itemizeJob.js';
 
 const VERBS = {
@@ -17,6 +22,8 @@ const REQUEST_PATTERN = new RegExp(
   'i',
 );
 
+const PLURAL_ENDING = /e?s\b/g;
+
 const UNCHANGED = {
   lineRef: null,
   description: null,
@@ -30,9 +37,11 @@ const UNCHANGED = {
 /** Finds the existing line that `text` names, directly or through a preset's other words. */
 const findLine = (text, job) => {
   const [presetLine] = itemizeJob(text, job);
+  const matchesText = createSearchMatcher(text.replace(PLURAL_ENDING, ''));
   return (
-    searchPrices(job.lines, text)[0] ??
-    job.lines.find(line => line.description === presetLine?.description)
+    job.lines.find(line =>
+      matchesText(normalizeForSearch(`${line.description} ${line.unit}`)),
+    ) ?? job.lines.find(line => line.description === presetLine?.description)
   );
 };
 

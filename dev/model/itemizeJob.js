@@ -13,6 +13,7 @@ const PART_SEPARATOR = / (?:and|with|including|plus|&) |, /i;
 const WORK_REQUEST =
   /\b(install|fit|fix|repair|replace|remove|build|clean|paint|move|make|design|set up|sort|help|service|write|edit|hang|put)/i;
 const SENTENCE = /\w (a|an|the|for|of|in|and) \w/i;
+const AREA_UNITS = ['sq ft', 'square'];
 const PLURAL = /[^\Ws]s\b/;
 
 const toMajorUnitsOrNull = (amount, currency) =>
@@ -53,7 +54,20 @@ const toReplyLine = ({ description, quantity, unit, unitPrice }, job) => ({
   priceBookRef: null,
 });
 
-const listPresetLines = (line, job) => {
+const isMeasuredIn = (line, unit) => line?.unit === unit && line.quantity > 1;
+
+/** Reads a size such as "24 square" or "12x16" in the job's text as a quantity in `unit`; null if it has none. */
+const findMeasure = (noteLines, unit, job) =>
+  noteLines
+    .map(line =>
+      isMeasuredIn(line, unit)
+        ? line
+        : // The reader takes a size for the quantity once a rate names its unit.
+          readLines(`${line.description} at 1 per ${unit}`, job).at(-1),
+    )
+    .find(line => isMeasuredIn(line, unit)) ?? null;
+
+const listPresetLines = (line, job, noteLines) => {
   // A room's price already covers its walls.
   const parts = line.description
     .split(PART_SEPARATOR)
@@ -71,41 +85,51 @@ const listPresetLines = (line, job) => {
       countedItem?.unit === 'room' && item.unit === 'room' && PLURAL.test(part);
     const sharesCount =
       line.quantity !== 1 && (part === countedPart || isPerRoom);
-    return createPresetLine(
-      item,
-      job,
-      sharesCount ? line : readLines(part, job)[0],
-    );
+    const measure = sharesCount ? line : readLines(part, job)[0];
+    const area =
+      AREA_UNITS.includes(item.unit) && !isMeasuredIn(measure, item.unit)
+        ? findMeasure([line, ...noteLines], item.unit, job)
+        : null;
+    return createPresetLine(item, job, area ?? measure);
   });
 };
 
-/** Prices work that no preset covers by the hour. */
+/** Prices work that no preset covers by the hour, in a trade that has an hourly rate. */
 const createHourlyLine = (line, job) => {
   const labor = getPreset(job.trade).items.findLast(
     item => item.description === 'Labor' || item.aliases.includes('labor'),
   );
+  if (!labor) {
+    return toReplyLine(line, job);
+  }
   const hourlyLine = createPresetLine(labor, job, line);
   return {
     ...hourlyLine,
     description: line.description,
-    assumption: `${line.description}: about ${hourlyLine.quantity} hours of work`,
+    assumption:
+      line.unit === 'hr'
+        ? null
+        : `${line.description}: about ${hourlyLine.quantity} hours of work`,
   };
 };
 
-const expandLine = (line, job, { isOnlyLine }) => {
+const expandLine = (line, job, noteLines) => {
   if (line.priceSource === 'stated') {
     return [toReplyLine(line, job)];
   }
-  const presetLines = listPresetLines(line, job);
+  const presetLines = listPresetLines(line, job, noteLines);
   if (line.priceSource === 'priceBook' && presetLines.length <= 1) {
     return [toReplyLine(line, job)];
   }
-  if (presetLines.length > 0) {
+  const omitsHours =
+    line.unit === 'hr' && presetLines.every(({ unit }) => unit !== 'hr');
+  if (presetLines.length > 0 && !omitsHours) {
     return presetLines;
   }
   const asksForWork =
+    omitsHours ||
     WORK_REQUEST.test(line.description) ||
-    (isOnlyLine && SENTENCE.test(line.description));
+    (noteLines.length === 1 && SENTENCE.test(line.description));
   return asksForWork ? [createHourlyLine(line, job)] : [];
 };
 
@@ -117,22 +141,21 @@ export const itemizeJob = (text, job) => {
   }));
   const noteLines = readLines(text, { ...job, priceBook });
   const unusedRefs = [...job.statedPrices];
-  const seenDescriptions = new Set();
+  const seenKeys = new Set();
 
   return noteLines.flatMap(noteLine =>
-    expandLine(noteLine, job, { isOnlyLine: noteLines.length === 1 }).flatMap(
-      line => {
-        if (noteLine.priceSource === 'stated') {
-          const index = unusedRefs.findIndex(
-            stated => stated.unitPrice === line.unitPrice,
-          );
-          const [stated] = index === -1 ? [] : unusedRefs.splice(index, 1);
-          return { ...line, statedPriceRef: stated?.ref ?? null };
-        }
-        const isRepeated = seenDescriptions.has(line.description);
-        seenDescriptions.add(line.description);
-        return isRepeated ? [] : line;
-      },
-    ),
+    expandLine(noteLine, job, noteLines).flatMap(line => {
+      if (noteLine.priceSource === 'stated') {
+        const index = unusedRefs.findIndex(
+          stated => stated.unitPrice === line.unitPrice,
+        );
+        const [stated] = index === -1 ? [] : unusedRefs.splice(index, 1);
+        return { ...line, statedPriceRef: stated?.ref ?? null };
+      }
+      const key = `${line.quantity} ${line.description}`;
+      const isRepeated = seenKeys.has(key);
+      seenKeys.add(key);
+      return isRepeated ? [] : line;
+    }),
   );
 };

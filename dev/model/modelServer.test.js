@@ -50,13 +50,29 @@ const draftJob = async fields => {
 test.each(TRADES)('drafts the example for %s in full', async trade => {
   const { lines, notices } = await draftJob({
     trade,
-    text: getExampleText(trade),
+    text: getExampleText(trade, 'USD'),
   });
 
   expect(
     lines.filter(line => line.unitPrice > 0).length,
   ).toBeGreaterThanOrEqual(3);
   expect(notices).toEqual([]);
+});
+
+test.each([
+  ['roofing', 'Tear off and replace a 24 square shingle roof', [24, 24]],
+  ['construction', 'Build a 12x16 deck', [192]],
+  ['other', '3 hours of consulting', [3]],
+])('in %s, takes the quantity from "%s"', async (trade, text, quantities) => {
+  const { lines } = await draftJob({ trade, text });
+
+  expect(lines.map(line => line.quantity)).toEqual(quantities);
+});
+
+test('leaves unknown work unpriced in a trade with no hourly rate', async () => {
+  const { lines } = await draftJob({ trade: 'beauty', text: 'fit a wig' });
+
+  expect(lines).toMatchObject([{ description: 'Fit a wig', unitPrice: null }]);
 });
 
 test('drafts nothing from nonsense', async () => {

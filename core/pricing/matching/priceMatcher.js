@@ -65,7 +65,7 @@ const isSameWork = (query, terms, { trade, queryItem }) => {
   const sharedCount = countShared(query.subjects, terms.subjects);
   const sizes = [query.subjects.size, terms.subjects.size];
   const isCompatible = areActionsCompatible(query.actions, terms.actions);
-  if (isCompatible && sharedCount === Math.max(...sizes)) {
+  if (isCompatible && sharedCount > 0 && sharedCount === Math.max(...sizes)) {
     return true;
   }
   // Presets know the other words for a job, and which similar jobs differ.

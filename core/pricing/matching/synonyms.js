@@ -34,7 +34,7 @@ export const SUBJECT_SYNONYMS = {
   min: 'min, minute',
   molding: 'molding, moulding',
   moveout: 'moveout, move out, move in',
-  outlet: 'outlet, socket, receptacle, power point, powerpoint, gpo',
+  outlet: 'outlet, socket, plug, receptacle, power point, powerpoint, gpo',
   rubbish: 'rubbish, trash, debris',
   setup: 'setup, set up',
   shelf: 'shelf, shelves',

@@ -2,7 +2,7 @@ export const beauty = {
   guidance:
     'List each service for each person, with add-ons on their own lines. Trials, travel, early starts and conditioning treatments are often forgotten.',
   exampleText:
-    'Bridal hair, bridal makeup and a trial, plus makeup for 3 bridesmaids at 75 each.',
+    'Bridal hair, bridal makeup and a trial, plus makeup for 3 bridesmaids at {75} each.',
   forgottenExtras: ['Conditioning treatment', 'Travel', 'Early start'],
   items: [
     {
@@ -76,7 +76,7 @@ export const beauty = {
       description: 'Event makeup',
       unit: 'person',
       usdPrice: 90,
-      aliases: ['makeup', 'bridesmaid makeup'],
+      aliases: ['makeup', 'bridesmaid makeup', 'bridesmaid'],
     },
     {
       description: 'Trial session',

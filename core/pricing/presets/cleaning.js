@@ -2,7 +2,7 @@ export const cleaning = {
   guidance:
     'Say which kind of clean, the size of the property and how often. List add-ons separately. Inside the oven and fridge, interior windows, supplies and travel are often forgotten.',
   exampleText:
-    'Deep clean of a 3 bed house, plus inside the oven and fridge. 12 windows at 8 each.',
+    'Deep clean of a 3 bed house, plus inside the oven and fridge. 12 windows at {8} each.',
   forgottenExtras: [
     'Clean inside oven',
     'Clean inside fridge',

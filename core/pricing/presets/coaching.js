@@ -2,7 +2,7 @@ export const coaching = {
   guidance:
     'Give the number and length of sessions, and separate packages, assessments and workshops. Preparation, materials, support between sessions and travel are often forgotten.',
   exampleText:
-    'Intake assessment, 6 coaching sessions at 120 each and a half-day team workshop.',
+    'Intake assessment, 6 coaching sessions at {120} each and a half-day team workshop.',
   forgottenExtras: [
     'Written progress report',
     'Workbook and materials',

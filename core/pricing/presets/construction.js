@@ -2,7 +2,7 @@ export const construction = {
   guidance:
     'Follow the order of the build, from demolition to finishes, with measured quantities and allowances named as such. Permits, dumpsters, site protection and the final cleanup are often forgotten.',
   exampleText:
-    'Demolition 600. Build a deck, 240 sq ft at 38 a sq ft. Add 40 ft of railing and a dumpster.',
+    'Demolition {600}. Build a deck, 240 sq ft at {38} a sq ft. Add 40 ft of railing and a dumpster.',
   forgottenExtras: ['Permit', 'Dumpster', 'Final cleanup'],
   items: [
     {

@@ -2,7 +2,7 @@ export const content = {
   guidance:
     'List each deliverable with its length and platform, and separate production from editing. Usage rights, extra revisions, rush delivery, music licences and travel are often forgotten.',
   exampleText:
-    '3 Instagram reels at 250 each, a half-day photo shoot and 3 months of usage rights.',
+    '3 Instagram reels at {250} each, a half-day photo shoot and 3 months of usage rights.',
   forgottenExtras: ['Usage rights', 'Extra round of revisions', 'Raw footage'],
   items: [
     {

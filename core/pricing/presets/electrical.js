@@ -2,7 +2,7 @@ export const electrical = {
   guidance:
     'Price by point, fixture or circuit, and say who supplies fixtures. Permits, inspection, testing, surge protection and patching after cable runs are often forgotten.',
   exampleText:
-    'Install 6 recessed lights in the kitchen with a dimmer, and replace 2 outlets at 95 each.',
+    'Install 6 recessed lights in the kitchen with a dimmer, and replace 2 outlets at {95} each.',
   forgottenExtras: ['Install smoke alarm', 'Install surge protector', 'Permit'],
   items: [
     {

@@ -2,7 +2,7 @@ export const handyman = {
   guidance:
     'List each task on its own line and keep materials apart from labor. A minimum call-out, picking up materials, fixings and taking away rubbish are often forgotten.',
   exampleText:
-    'Mount a TV, put up 3 shelves at 35 each and patch a hole in the hallway drywall.',
+    'Mount a TV, put up 3 shelves at {35} each and patch a hole in the hallway drywall.',
   forgottenExtras: [
     'Pick up materials',
     'Fixings and supplies',

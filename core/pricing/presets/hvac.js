@@ -2,7 +2,7 @@ export const hvac = {
   guidance:
     'Separate diagnosis, equipment, parts, refrigerant and labor. Give capacity and efficiency for new equipment. Filters, permits, condensate drains, line sets and removing the old unit are often forgotten.',
   exampleText:
-    'AC not cooling. Replace the capacitor, add 2 lb of refrigerant at 85 a pound and clean the condenser coil.',
+    'AC not cooling. Replace the capacitor, add 2 lb of refrigerant at {85} a pound and clean the condenser coil.',
   forgottenExtras: ['Clear condensate drain', 'Replace air filter', 'Permit'],
   items: [
     {

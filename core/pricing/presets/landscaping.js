@@ -2,7 +2,7 @@ export const landscaping = {
   guidance:
     'Give areas, lengths and volumes, and separate materials from labor and equipment. Delivery, edging, soil preparation and hauling away green waste are often forgotten.',
   exampleText:
-    'Mow the lawn, trim the hedges and spread 4 yards of mulch at 85 a yard. Haul away the clippings.',
+    'Mow the lawn, trim the hedges and spread 4 yards of mulch at {85} a yard. Haul away the clippings.',
   forgottenExtras: [
     'Edge beds and paths',
     'Weed beds',

@@ -2,7 +2,7 @@ export const moving = {
   guidance:
     'Give the crew size, hours, truck and distance, with heavy items on their own lines. Stairs, long carries, packing materials, fuel and cover for damage are often forgotten.',
   exampleText:
-    'Move a 2 bedroom apartment across town, with a piano and 2 flights of stairs. 20 boxes at 3 each.',
+    'Move a 2 bedroom apartment across town, with a piano and 2 flights of stairs. 20 boxes at {3} each.',
   forgottenExtras: [
     'Packing materials',
     'Truck and fuel',

@@ -2,7 +2,7 @@ export const other = {
   guidance:
     'Separate time, materials and expenses, and name each deliverable plainly. Travel, supplies, set-up and delivery are often forgotten.',
   exampleText:
-    'Site visit and consultation, 4 hours of labor at 60, materials 85 and delivery.',
+    'Site visit and consultation, 4 hours of labor at {60}, materials {85} and delivery.',
   forgottenExtras: ['Materials and supplies', 'Travel', 'Delivery'],
   items: [
     {

@@ -2,7 +2,7 @@ export const painting = {
   guidance:
     'Split the work by room or surface and say how many coats. Cover preparation, priming and paint. Patching, ceilings, trim, protecting floors and moving furniture are often forgotten.',
   exampleText:
-    'Repaint 2 bedrooms, walls and ceilings. Patch a few holes. 3 doors at 85 each.',
+    'Repaint 2 bedrooms, walls and ceilings. Patch a few holes. 3 doors at {85} each.',
   forgottenExtras: [
     'Paint ceiling',
     'Paint trim and baseboards',

@@ -2,7 +2,7 @@ export const plumbing = {
   guidance:
     'Separate the service call, labor and each fixture or part. Say who supplies the fixture. Shut-off valves, supply lines, permits, making good and hauling away the old unit are often forgotten.',
   exampleText:
-    'Replace the kitchen faucet, clear the bathroom sink drain and fix a running toilet. Call-out 85.',
+    'Replace the kitchen faucet, clear the bathroom sink drain and fix a running toilet. Call-out {85}.',
   forgottenExtras: [
     'Service call',
     'Replace shut-off valve',

@@ -2,7 +2,7 @@ export const roofing = {
   guidance:
     'Price by roofing square or by length, and separate tear-off, underlayment, covering and flashing. Rotten decking, permits, access, ventilation and disposal are often forgotten.',
   exampleText:
-    'Tear off and replace 22 squares of shingles at 475 a square. New ridge vent and 2 pipe boots.',
+    'Tear off and replace 22 squares of shingles at {475} a square. New ridge vent and 2 pipe boots.',
   forgottenExtras: ['Replace roof decking', 'Dumpster and disposal', 'Permit'],
   items: [
     {

@@ -1,3 +1,4 @@
+import { PREPOSITIONS } from '../words.js';
 import { isNumeric } from './tokenTypes.js';
 import { SPECIFICATION_WORDS, isPlural, isSubjectWord } from './vocabulary.js';
 
@@ -37,7 +38,14 @@ const areDimensions = ([first, operator, second, next]) => {
     return isRoom;
   }
   const isProduct = ['rate', 'equals', 'tax', 'times'].includes(next.type);
-  return !isProduct && (isRoom || second.value <= MAX_NOMINAL_SIZE);
+  // "95 x 6 in December" sizes nothing.
+  const isNominal =
+    second.value <= MAX_NOMINAL_SIZE &&
+    (first.value <= MAX_NOMINAL_SIZE ||
+      isCompact ||
+      !PREPOSITIONS.has(next.word) ||
+      next.type === 'at');
+  return !isProduct && (isRoom || isNominal);
 };
 
 /** Reads "12x14", "10' by 12'" or "16x25x1" as `{length, area}`, or returns null. */

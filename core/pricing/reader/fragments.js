@@ -125,13 +125,21 @@ const isLoneAmount = clause =>
   !hasType(clause, 'quantity') &&
   !clause.tokens.some(token => CREW_NOUNS.has(token.word));
 
+/** True for "no, make that 75", but not for the house number in "no 14 £18". */
+const isCorrection = ({ tokens }) =>
+  tokens.some(
+    (token, index) =>
+      CORRECTION_WORDS.has(token.word) &&
+      tokens[index + 1]?.type !== 'reference',
+  );
+
 /** Handles a second amount for an item that is already priced. Returns false if it is neither a correction nor a sum. */
 const absorbSecondAmount = (clause, previous) => {
   const price = clause.tokens.find(isPrice);
   const previousIndex = previous.tokens.findIndex(isPrice);
   const previousPrice = previous.tokens[previousIndex];
 
-  if (clause.tokens.some(token => CORRECTION_WORDS.has(token.word))) {
+  if (isCorrection(clause)) {
     previous.tokens[previousIndex] = {
       ...price,
       start: previousPrice.start,

@@ -31,6 +31,8 @@ const toSelection = (token, unit) => ({
   tokens: [token],
 });
 
+const sumValues = tokens => tokens.reduce((sum, token) => sum + token.value, 0);
+
 const listCounts = tokens =>
   tokens.filter(token => isQuantity(token) && !token.isSize);
 
@@ -45,8 +47,7 @@ const selectMeasure = (tokens, unit) => {
   );
   if (measures.length > 1 && isTimeUnit(unit)) {
     // "3 hrs Monday and 4 hrs Tuesday at 50 an hour"
-    const value = measures.reduce((sum, measure) => sum + measure.value, 0);
-    return { value, unit, tokens: [] };
+    return { value: sumValues(measures), unit, tokens: [] };
   }
   if (measures.length > 0) {
     // In "6 ft fence, 120 ft at 32 a foot", the smaller measure is a size.
@@ -109,6 +110,10 @@ const selectCount = (tokens, rate) => {
   const things = counts.filter(
     token => !isMeasuredUnit(token.unit) && !token.isCrew,
   );
+  // "outlets 12 switches 6 all at 22"
+  if (things.length > 1 && tokens[priceIndex - 2]?.word === 'all') {
+    return { value: sumValues(things), unit: 'each', tokens: [] };
+  }
   const count =
     counts.find(
       token =>
@@ -133,10 +138,10 @@ const findMultiplier = (tokens, selection, rates) => {
   if (index === -1) {
     return undefined;
   }
-  const [before, after] = [tokens[index - 1], tokens[index + 1]];
-  const factor = others.find(
-    token => (token.start < selected.start ? before : after)?.type === 'times',
-  );
+  const factor = others.find(token => {
+    const laterIndex = Math.max(index, tokens.indexOf(token));
+    return tokens[laterIndex - 1].type === 'times';
+  });
   if (factor && !isPhysicalUnit(factor.unit)) {
     return factor;
   }
@@ -146,7 +151,7 @@ const findMultiplier = (tokens, selection, rates) => {
   const period = others.find(token =>
     otherRates.some(rate => rate.unit === token.unit),
   );
-  const isPerWorker = [...rates, after].some(
+  const isPerWorker = [...rates, tokens[index + 1]].some(
     token =>
       token?.type === 'rate' &&
       (token.unit === 'each' ||

@@ -22,6 +22,9 @@ const LOCATION_LABELS = createWordSet(
 );
 // These label only a small number: compare "flat 4" and "flat 400".
 const ORDINAL_LABELS = createWordSet('flat level phase stage zone week day');
+const SUITE_KINDS = createWordSet(
+  'bathroom cloakroom en loo piece shower toilet',
+);
 const MAX_ORDINAL = 40;
 const MAX_ATTRIBUTE_COUNT = 12;
 const MAX_SCHOOL_YEAR = 13;
@@ -89,12 +92,14 @@ const isLabeled = peek => {
     ['separator', 'reference', 'link'].includes(peek(-2).type) ||
     PREPOSITIONS.has(peek(-2).word) ||
     peek(-2).word === 'storage';
+  const isFixtureSuite =
+    label.word === 'suite' && SUITE_KINDS.has(peek(-2).word);
   const isLocation =
     LOCATION_LABELS.has(label.word) ||
     (ORDINAL_LABELS.has(label.word) && number.value <= MAX_ORDINAL);
   return (
     (startsPhrase && isLocation) ||
-    IDENTIFIER_LABELS.has(label.word) ||
+    (IDENTIFIER_LABELS.has(label.word) && !isFixtureSuite) ||
     (label.word === 'year' &&
       number.value <= MAX_SCHOOL_YEAR &&
       !isPlural(next)) ||

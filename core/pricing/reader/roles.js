@@ -19,6 +19,7 @@ const MIN_BARE_PRICE = 15;
 // A whole number below this is a price only with a currency sign or a rate.
 const MIN_PRICE = 5;
 const MIN_MODEL_NUMBER = 100;
+const CAMEL_CASE = /\p{Ll}\p{Lu}/u;
 const PRICE_CUES = createWordSet(
   'for is was were are be of about around cost costs',
 );
@@ -131,6 +132,10 @@ const getRoleBeforeNoun = peek => {
   const endsItem = followsItem(peek);
   const startsItem = isWorkVerb(next) || CHARGE_NOUNS.has(next.word);
 
+  // Nobody counts 38.60 fittings.
+  if (/\.\d0$/.test(number.text) && !nextNumber?.needsQuantity) {
+    return 'price';
+  }
   if (isSmallCount(number)) {
     const isPrice =
       endsItem &&
@@ -162,7 +167,7 @@ const getRoleBeforeNoun = peek => {
   const followsName =
     isCapitalized(previous) &&
     !isCapitalized(next) &&
-    !startsItem &&
+    (!startsItem || CAMEL_CASE.test(previous.text)) &&
     number.value >= MIN_MODEL_NUMBER &&
     (nextNumber.isMoney || isSubjectWord(peek(-2)));
   // In "a 360 review for 600", the second number would have no item of its own.

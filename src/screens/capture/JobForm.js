@@ -13,7 +13,7 @@ const TYPE_OPTIONS = [
 
 const JobForm = ({ newDocument }) => {
   const { job, errors, voiceNote, photos, updateJob } = newDocument;
-  const { trade } = useProfile();
+  const { trade, currency } = useProfile();
 
   return (
     <>
@@ -30,7 +30,7 @@ const JobForm = ({ newDocument }) => {
       />
       <TextField
         label="Describe the job"
-        placeholder={getExampleText(trade)}
+        placeholder={getExampleText(trade, currency)}
         multiline
         characterLimit={LIMITS.jobTextLength}
         value={job.text}
