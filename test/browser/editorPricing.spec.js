@@ -1,4 +1,4 @@
-import { openSeededDocument } from '../support/editorPage.js';
+import { createEditorPage, openSeededDocument } from '../support/editorPage.js';
 import { expect, test } from '../support/fixtures.js';
 
 const PRICES = [
@@ -111,4 +111,36 @@ test('shows requested changes before applying them, and undoes them', async ({
   await editor.getButton('Undo').click();
   await expect(editor.lineRows).toContainText(['Walls', 'Primer', 'Cleanup']);
   await expect(editor.total).toContainText('$400.00');
+});
+
+test.describe('asking for a change with no free drafts left', () => {
+  const INSTRUCTION = 'drop the primer';
+
+  test.beforeEach(async ({ phone }) => {
+    const editor = await openSeededDocument(phone, {}, { aiGenerations: 3 });
+    await editor.getButton('Ask for a change').click();
+    await editor.getField('What should change?').fill(INSTRUCTION);
+    await editor.getButton('Show changes').click();
+  });
+
+  test('resumes after a purchase', async ({ page }) => {
+    const editor = createEditorPage(page);
+
+    await editor.getButton('Start free trial').click();
+    await editor.getButton('Agree and continue').click();
+
+    await expect(editor.getGroup('Proposed changes')).toContainText(
+      /Primer.*Remove/,
+    );
+  });
+
+  test('keeps the request when the Paywall is declined', async ({ page }) => {
+    const editor = createEditorPage(page);
+
+    await editor.getButton('Continue with the free plan').click();
+
+    await expect(editor.getField('What should change?')).toHaveValue(
+      INSTRUCTION,
+    );
+  });
 });

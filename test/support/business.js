@@ -17,21 +17,23 @@ export const seedRecords = (user, recordsByCollection) =>
   pushRecords(client, user, recordsByCollection);
 
 export const grantPro = (user, { expiresAt = Date.now() + YEAR_MS } = {}) =>
-  getAdmin()
-    .firestore.doc(`users/${user.uid}/account/entitlement`)
-    .set({
-      userId: user.uid,
-      pro: true,
-      plan: 'yearly',
-      inTrial: false,
-      expiresAt,
-    });
+  getAdmin().firestore.doc(`users/${user.uid}/account/entitlement`).set({
+    userId: user.uid,
+    pro: true,
+    plan: 'yearly',
+    inTrial: false,
+    expiresAt,
+  });
 
 /**
  * Creates an onboarded account, and returns its user with the stored `records`.
  * See buildRecords for the shape of `business`.
  */
-export const createBusiness = async ({ isPro = false, ...business } = {}) => {
+export const createBusiness = async ({
+  isPro = false,
+  aiGenerations = 0,
+  ...business
+} = {}) => {
   const user = await createUser();
   const records = buildRecords(
     { ...business, profile: { ...DEFAULT_PROFILE, ...business.profile } },
@@ -40,6 +42,11 @@ export const createBusiness = async ({ isPro = false, ...business } = {}) => {
   await seedRecords(user, records);
   if (isPro) {
     await grantPro(user);
+  }
+  if (aiGenerations > 0) {
+    await getAdmin()
+      .firestore.doc(`users/${user.uid}/account/usage`)
+      .set({ aiGenerations, exports: 0 });
   }
   return { ...user, records };
 };
