@@ -12,6 +12,7 @@ import Text from '../atoms/Text.js';
 /**
  * Draws one cell for each digit under a single transparent input, so that
  * paste, backspace, autofill and screen readers behave as in any text field.
+ * `caretHidden` is not set, because it also disables the Paste menu.
  */
 const CodeInput = ({
   label,
@@ -52,9 +53,9 @@ const CodeInput = ({
         aria-label={label}
         value={value}
         inputMode="numeric"
+        returnKeyType="done"
         autoComplete="one-time-code"
         keyboardAppearance={colorScheme}
-        caretHidden
         onChangeText={handleChangeText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

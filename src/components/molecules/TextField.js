@@ -12,6 +12,9 @@ import Icon from '../atoms/Icon.js';
 import Text from '../atoms/Text.js';
 import Field from './Field.js';
 
+// These iOS keypads have no return key; a returnKeyType adds a toolbar with one.
+const KEYPAD_INPUT_MODES = ['decimal', 'numeric', 'tel'];
+
 const CharacterCounter = ({ count, limit }) => (
   <Text
     variant="caption"
@@ -34,6 +37,7 @@ const TextField = ({
   prefix,
   suffix,
   trailing,
+  inputMode,
   multiline = false,
   characterLimit,
   onFocus,
@@ -86,7 +90,13 @@ const TextField = ({
         aria-label={accessibilityLabel}
         accessibilityHint={error || hint}
         value={value}
+        inputMode={inputMode}
+        returnKeyType={
+          KEYPAD_INPUT_MODES.includes(inputMode) ? 'done' : undefined
+        }
         multiline={multiline}
+        // iOS scrolls the page to the caret only if the input does not scroll itself.
+        scrollEnabled={!multiline}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         keyboardAppearance={colorScheme}
         placeholderTextColor={colors.textSecondary}

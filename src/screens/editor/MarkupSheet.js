@@ -67,7 +67,6 @@ const MarkupForm = ({ formLines, currency, onTransformLines, onClose }) => {
         placeholder="0 removes a markup"
         suffix="%"
         inputMode="decimal"
-        returnKeyType="done"
         value={text}
         error={selection.errorMessage}
         onChangeText={setText}

@@ -2,12 +2,7 @@ import { FormTextField } from '../../components/index.js';
 
 /** Selects its figure on focus, so that typing replaces it. */
 const NumberField = props => (
-  <FormTextField
-    inputMode="decimal"
-    returnKeyType="done"
-    selectTextOnFocus
-    {...props}
-  />
+  <FormTextField inputMode="decimal" selectTextOnFocus {...props} />
 );
 
 export default NumberField;

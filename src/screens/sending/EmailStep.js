@@ -49,6 +49,7 @@ const EmailStep = ({ flow, isSending, onBack }) => {
         name="body"
         label="Message"
         multiline
+        scrollEnabled
         readOnly={isSending}
         inputStyle={isCompact ? styles.compactBody : styles.body}
       />
