@@ -19,6 +19,7 @@ const Text = ({
         styles[variant],
         { color: colors[color], textAlign: align },
         tabular && styles.tabular,
+        textProps.adjustsFontSizeToFit && styles.shrinkable,
         style,
       ]}
       {...textProps}
@@ -29,6 +30,9 @@ const Text = ({
 const styles = StyleSheet.create({
   ...typography,
   tabular: { fontVariant: ['tabular-nums'] },
+  // iOS does not scale lineHeight with the font, so a rounding error in the
+  // frame's height would shrink the text to the minimum font size.
+  shrinkable: { lineHeight: null },
 });
 
 export default Text;
