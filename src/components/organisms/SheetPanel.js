@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
@@ -8,11 +8,16 @@ import {
   radii,
   spacing,
 } from '../../theme/index.js';
+import KeyboardAvoider from '../atoms/KeyboardAvoider.js';
 import Scrim from '../atoms/Scrim.js';
 import SheetHeader, { SheetHeaderContext } from './SheetHeader.js';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
+
+// Above the native touch slop, so that a horizontal ScrollView or a TextInput
+// inside the sheet claims a drag before the sheet's pan gesture cancels it.
+const PAN_OFFSET_RANGE = [-16, 16];
 
 // The default background announces itself to screen readers as a slider.
 const SheetBackground = ({ style }) => <View style={style} />;
@@ -56,11 +61,7 @@ const SheetPanel = ({
       style={[styles.fill, covered && styles.offscreen]}
     >
       <Scrim visible={visible} onPress={onClose} />
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={styles.passThrough}
-      >
+      <KeyboardAvoider bottomInset={insets.bottom} style={styles.passThrough}>
         <View style={styles.passThrough}>
           <SheetHeaderContext value={{ title, subtitle, onClose }}>
             <BottomSheet
@@ -69,6 +70,8 @@ const SheetPanel = ({
               accessibilityRole={null}
               accessibilityLabel={null}
               animationConfigs={ANIMATION_CONFIG}
+              activeOffsetY={PAN_OFFSET_RANGE}
+              failOffsetX={PAN_OFFSET_RANGE}
               enablePanDownToClose
               enableOverDrag={false}
               overDragResistanceFactor={0}
@@ -97,7 +100,7 @@ const SheetPanel = ({
             </BottomSheet>
           </SheetHeaderContext>
         </View>
-      </KeyboardAvoidingView>
+      </KeyboardAvoider>
     </View>
   );
 };
