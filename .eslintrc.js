@@ -42,7 +42,7 @@ const RESTRICTED_ZONES = [
 
 const NOT_IN_HERMES = 'Hermes does not implement this.';
 
-const HERMES_RULES = {
+const NATIVE_RUNTIME_RULES = {
   'no-restricted-globals': [
     'error',
     ...['structuredClone', 'crypto', 'Iterator', 'Buffer'].map(name => ({
@@ -58,6 +58,8 @@ const HERMES_RULES = {
       { object: 'Object', property: 'groupBy' },
       { object: 'Map', property: 'groupBy' },
       { object: 'Array', property: 'fromAsync' },
+      { object: 'AbortSignal' },
+      { property: 'throwIfAborted' },
       ...[
         'DisplayNames',
         'ListFormat',
@@ -77,6 +79,13 @@ const HERMES_RULES = {
         ':not([object.callee.object.name="Object"])' +
         '[property.name=/^(map|filter|flatMap|reduce|forEach|some|every|find|take|drop|toArray)$/]',
       message: 'Hermes has no iterator helpers; spread into an array first.',
+    },
+    {
+      selector:
+        'JSXOpeningElement:matches([name.name=/(ScrollView|FlatList|FlashList)$/], [name.property.name="ScrollView"])' +
+        ':not(:has(JSXAttribute[name.name="keyboardShouldPersistTaps"]))',
+      message:
+        'Set keyboardShouldPersistTaps, or the first tap only dismisses the keyboard.',
     },
   ],
 };
@@ -108,7 +117,7 @@ module.exports = {
     {
       files: ['./index.js', '{src,core}/**/*.js'],
       excludedFiles: '*.test.js',
-      rules: { ...HERMES_RULES, 'import/no-nodejs-modules': 'error' },
+      rules: { ...NATIVE_RUNTIME_RULES, 'import/no-nodejs-modules': 'error' },
     },
     {
       files: 'core/**/*.js',

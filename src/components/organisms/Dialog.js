@@ -35,6 +35,7 @@ const Dialog = ({
         >
           <ScrollView
             alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
             <IconDisc icon={icon} tone={tone} size={56} style={styles.icon} />

@@ -37,6 +37,7 @@ const TemplateStrip = ({ value, brandColor, isTemplateLocked, onChange }) => {
       role="radiogroup"
       aria-label="Template"
       horizontal
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
       contentContainerStyle={styles.content}
