@@ -54,6 +54,7 @@ const createPlatformProject = platform => ({
   testMatch: [
     '<rootDir>/src/device/**/*.test.js',
     '<rootDir>/index.test.js',
+    '<rootDir>/test/routes/*.test.js',
     '<rootDir>/dev/phone/*.test.js',
   ],
 });
