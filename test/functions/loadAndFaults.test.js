@@ -31,8 +31,11 @@ const REQUEST_IDS = ['first', 'first', 'first', 'b', 'c', 'd', 'e'];
 let host;
 let accounts;
 
-const runGenerations = async (owner, fault) => {
-  const text = `Private job ${owner.uid}: 3 taps $45 each`;
+// Every account uses the same request ids, so a distinct price identifies its drafts.
+const getDollarPrice = accountIndex => 100 + accountIndex;
+
+const runGenerations = async (owner, fault, dollarPrice) => {
+  const text = `Private job ${owner.uid}\n3 taps $${dollarPrice} each`;
   if (fault) {
     await model.scriptReply({ match: owner.uid, ...fault });
   }
@@ -45,10 +48,10 @@ const runGenerations = async (owner, fault) => {
       currency: 'USD',
       taxRatePct: 0,
     };
-    const outcome = await getOutcome(
-      host.callFunction('generateDocument', request, owner),
-    );
-    calls.push({ requestId, outcome });
+    const call = host.callFunction('generateDocument', request, owner);
+    const outcome = await getOutcome(call);
+    const draft = outcome === 'ok' ? await call : null;
+    calls.push({ requestId, outcome, draft });
   }
   return calls;
 };
@@ -89,7 +92,11 @@ const runSyncs = async owner => {
 const runAccount = async index => {
   const owner = await createOwner(host);
   const [generations, sends, clients] = await Promise.all([
-    runGenerations(owner, MODEL_FAULTS[index % MODEL_FAULTS.length]),
+    runGenerations(
+      owner,
+      MODEL_FAULTS[index % MODEL_FAULTS.length],
+      getDollarPrice(index),
+    ),
     runSends(owner, MAIL_FAULTS[index % MAIL_FAULTS.length]),
     runSyncs(owner),
   ]);
@@ -138,6 +145,16 @@ describe(`${ACCOUNT_COUNT} accounts at once, with model and mail faults`, () => 
         listIds([{ id: 'profile' }, owner.client, owner.document, ...clients]),
       );
     }
+  });
+
+  test('each account receives only drafts of its own job', () => {
+    accounts.forEach(({ generations }, index) => {
+      const unitPrices = generations
+        .filter(({ draft }) => draft !== null)
+        .map(({ draft }) => draft.lines.at(-1).unitPrice);
+
+      expect([...new Set(unitPrices)]).toEqual([getDollarPrice(index) * 100]);
+    });
   });
 
   test('an email arrives once if confirmed, at most once if unknown, and otherwise never', () => {
