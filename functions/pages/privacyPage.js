@@ -19,7 +19,7 @@ export const privacyPage = {
   <dt>Your sign-in</dt>
   <dd>Your email address and, if you set one, a scrambled form of your password, so that you can sign in.</dd>
   <dt>Your books</dt>
-  <dd>Your business details and logo, clients, prices, estimates, invoices and payments, the job descriptions and transcripts behind them, and photos that you choose to print. They are stored on your phone and in your account, so that they sync and survive a lost phone.</dd>
+  <dd>Your business details and logo, clients, prices, estimates, invoices and payments, the job descriptions and transcripts behind them, and photos that you choose to print. They are stored on your phone and in your account, so that they sync and survive a lost phone. Each change carries a random ID that the app makes when you install it, so that edits from two phones can be merged.</dd>
   <dt>Your plan</dt>
   <dd>Your subscription's plan, dates and store reference, and how many free drafts, sends and exports you have used. We never see your card.</dd>
   <dt>Records that keep the service safe</dt>
@@ -35,7 +35,7 @@ export const privacyPage = {
   <dt>Google Firebase</dt>
   <dd>Runs our sign-in, server and database. Our server is in the United States.</dd>
   <dt>{{operator.aiProviderName}}, our AI provider</dt>
-  <dd>With your consent, receives the job's description, recording, transcript and photos, your trade, currency and tax rate, saved prices that bear on the job, and the items that you ask it to change. Your client list is never sent, though anything you say or show in a job is. The provider's own terms govern how long it keeps them.</dd>
+  <dd>With your consent, receives the job's description, recording, transcript and photos, your trade, language, region, currency and tax rate, saved prices that bear on the job, and the items that you ask it to change. Your client list is never sent, though anything you say or show in a job is. The provider's own terms govern how long it keeps them.</dd>
   <dt>{{operator.mailProviderName}}, our email provider</dt>
   <dd>Delivers your one-time codes and the emails that you send, with their PDFs. Your client sees your business name and reply address.</dd>
   <dt>Apple and Google</dt>
@@ -45,6 +45,7 @@ export const privacyPage = {
 <h2>How long we keep it</h2>
 <ul>
   <li>Your books stay until you delete them. Deleting a document erases its client, items and notes. Its number and its history of sends and payments stay until you delete your account, so that your phones agree.</li>
+  <li>Deleting a client leaves their details on the documents made out to them. Delete those too to remove them.</li>
   <li>The result of an AI draft or a send expires after ${RECEIPT_RETENTION_DAYS} days. We keep it so that a retry costs you nothing.</li>
   <li>Codes expire after ${CODE_LIFETIME_MINUTES} minutes and request counts after a day. Expired records are usually erased within another day.</li>
   <li>Deleting your account erases your books and your sign-in straight away. A note that the account was deleted, with no personal details, expires after a day. A subscription's plan, dates and store reference stay, no longer linked to you, for 400 days after the store last reports on it, so that a refunded purchase can't be used again.</li>
