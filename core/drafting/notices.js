@@ -1,4 +1,5 @@
 import { formatAmount } from '../money/index.js';
+import { formatCount } from '../text/index.js';
 
 const MAX_QUOTED_LENGTH = 60;
 
@@ -11,9 +12,6 @@ const quote = description =>
   description.length > MAX_QUOTED_LENGTH
     ? `“${[...description].slice(0, MAX_QUOTED_LENGTH).join('')}…”`
     : `“${description}”`;
-
-const formatCount = (count, noun) =>
-  `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 export const createInvalidLinesNotice = count => ({
   code: 'lines-dropped',

@@ -1,6 +1,7 @@
 import { toMajorUnits } from '../money/index.js';
 import { MAX_PROMPT_DESCRIPTION_LENGTH } from '../pricing/matching/priceMatcher.js';
 import { getPreset, quickAddsFor } from '../pricing/tradePresets.js';
+import { toDataUri } from '../text/index.js';
 import { MAX_ASSUMPTIONS, MAX_DRAFT_LINES, MAX_EXTRAS } from './context.js';
 import {
   createDraftResponseSchema,
@@ -78,9 +79,9 @@ const buildMessages = (instructions, data, photos) => [
     role: 'user',
     content: [
       { type: 'text', text: JSON.stringify(data) },
-      ...photos.map(({ mimeType, base64 }) => ({
+      ...photos.map(photo => ({
         type: 'image_url',
-        image_url: { url: `data:${mimeType};base64,${base64}` },
+        image_url: { url: toDataUri(photo) },
       })),
     ],
   },

@@ -1,3 +1,5 @@
+export { formatCount } from './formatCount.js';
 export { formatUnit } from './formatUnit.js';
 export { memoizeFactory } from './memoizeFactory.js';
 export { createSearchMatcher, normalizeForSearch } from './search.js';
+export { toDataUri } from './toDataUri.js';

@@ -1,3 +1,4 @@
+import { toDataUri } from '@chalkbill/core';
 import { useQuery } from '@tanstack/react-query';
 
 import { useServices } from '../context/index.js';
@@ -18,8 +19,6 @@ export const useJobPhotoUris = ({ jobInput, printedPhotoIds }) => {
   const uris =
     originals.length > 0
       ? originals.map(photo => photo.uri)
-      : Object.values(mediaById).map(
-          ({ mimeType, base64 }) => `data:${mimeType};base64,${base64}`,
-        );
+      : Object.values(mediaById).map(toDataUri);
   return { uris, isLoading: isPending || isLoading };
 };

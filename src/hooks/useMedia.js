@@ -1,3 +1,4 @@
+import { toDataUri } from '@chalkbill/core';
 import { useMemo } from 'react';
 
 import { useMediaRecords } from './useMediaRecords.js';
@@ -5,9 +6,6 @@ import { useMediaRecords } from './useMediaRecords.js';
 export const useMedia = id => {
   const { mediaById, isLoading } = useMediaRecords([id]);
   const media = mediaById[id] ?? null;
-  const uri = useMemo(
-    () => media && `data:${media.mimeType};base64,${media.base64}`,
-    [media],
-  );
+  const uri = useMemo(() => media && toDataUri(media), [media]);
   return { media, uri, isLoading };
 };

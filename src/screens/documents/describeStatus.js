@@ -1,6 +1,4 @@
-import { countDaysBetween } from '@chalkbill/core';
-
-const formatDayCount = count => (count === 1 ? '1 day' : `${count} days`);
+import { countDaysBetween, formatCount } from '@chalkbill/core';
 
 const describeEstimate = ({ document, state, formatMoney, formatDate }) => {
   const { outcome, labels, depositDue } = state;
@@ -69,7 +67,7 @@ const describeInvoice = ({
     };
   }
   if (state.labels.includes('Overdue')) {
-    const delay = formatDayCount(countDaysBetween(dueDate, today));
+    const delay = formatCount(countDaysBetween(dueDate, today), 'day');
     return {
       tone: 'danger',
       icon: 'alarm',

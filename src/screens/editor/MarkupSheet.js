@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { applyMarkup } from '@chalkbill/core';
+import { applyMarkup, formatCount } from '@chalkbill/core';
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import {
   Button,
@@ -14,7 +14,6 @@ import {
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useMarkup } from '../../hooks/useMarkup.js';
 import { spacing } from '../../theme/index.js';
-import { formatItemCount } from './formatItemCount.js';
 
 const COMMON_PERCENTAGES = ['10', '15', '20', '30'];
 
@@ -50,7 +49,7 @@ const MarkupForm = ({ formLines, currency, onTransformLines, onClose }) => {
     formLines,
     { currency, locale },
   );
-  const itemCount = formatItemCount(lineIds.length);
+  const itemCount = formatCount(lineIds.length, 'item');
 
   const handleApply = () => {
     onTransformLines(

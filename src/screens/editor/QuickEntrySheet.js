@@ -1,8 +1,8 @@
+import { formatCount } from '@chalkbill/core';
 import { Button, Sheet, Text, TextField } from '../../components/index.js';
 import { LINE_PAGE_SIZE } from '../../hooks/useEditorLines.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useQuickEntry } from '../../hooks/useQuickEntry.js';
-import { formatItemCount } from './formatItemCount.js';
 import LineSummaryList from './LineSummaryList.js';
 
 const QuickEntryForm = ({ documentId, currency, onAddLines, onClose }) => {
@@ -14,7 +14,7 @@ const QuickEntryForm = ({ documentId, currency, onAddLines, onClose }) => {
   const lineCount = draftLines.length;
 
   const handleAdd = () => {
-    if (onAddLines(draftLines, `Added ${formatItemCount(lineCount)}`)) {
+    if (onAddLines(draftLines, `Added ${formatCount(lineCount, 'item')}`)) {
       setText('');
       onClose();
     }
@@ -45,7 +45,7 @@ const QuickEntryForm = ({ documentId, currency, onAddLines, onClose }) => {
       )}
       <Button
         label={
-          lineCount > 0 ? `Add ${formatItemCount(lineCount)}` : 'Add items'
+          lineCount > 0 ? `Add ${formatCount(lineCount, 'item')}` : 'Add items'
         }
         disabled={lineCount === 0}
         onPress={handleAdd}

@@ -1,4 +1,4 @@
-import { getToday } from '@chalkbill/core';
+import { formatCount, getToday } from '@chalkbill/core';
 
 const WEEKS_PER_YEAR = 52;
 
@@ -7,8 +7,7 @@ const PLAN_WORDS = {
   weekly: { name: 'Weekly', period: 'week' },
 };
 
-const formatTrialLength = ({ unit, count }) =>
-  `${count} ${unit}${count === 1 ? '' : 's'}`;
+const formatTrialLength = ({ unit, count }) => formatCount(count, unit);
 
 // Rounded down, so that the saving is never overstated.
 const getSavingPct = (plan, plans) => {

@@ -1,7 +1,6 @@
-import { renderDocument } from '@chalkbill/core';
+import { renderDocument, toDataUri } from '@chalkbill/core';
 
-const toDataUri = image =>
-  image ? `data:${image.mimeType};base64,${image.base64}` : null;
+const toImageUrl = image => (image ? toDataUri(image) : null);
 
 /** Returns the ids of the media records that `document` prints. */
 export const listMediaIds = ({ businessSnapshot, printedPhotoIds }) =>
@@ -16,12 +15,12 @@ export function attachImages(document, media) {
     ...document,
     businessSnapshot: {
       ...document.businessSnapshot,
-      logoUrl: toDataUri(logo),
-      logoThumbnailUrl: toDataUri(logo?.thumbnail),
+      logoUrl: toImageUrl(logo),
+      logoThumbnailUrl: toImageUrl(logo?.thumbnail),
     },
     printedPhotos: photos.map(photo => ({
-      url: toDataUri(photo),
-      thumbnailUrl: toDataUri(photo.thumbnail),
+      url: toImageUrl(photo),
+      thumbnailUrl: toImageUrl(photo.thumbnail),
     })),
   };
 }

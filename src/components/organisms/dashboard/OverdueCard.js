@@ -1,3 +1,4 @@
+import { formatCount } from '@chalkbill/core';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../../theme/index.js';
 import Text from '../../atoms/Text.js';
@@ -17,9 +18,7 @@ const OverdueCard = ({ currencies, formatAmount, onPress }) => {
       <ListRow
         icon="alarm-outline"
         tone="danger"
-        title={`${invoiceCount} ${
-          invoiceCount === 1 ? 'invoice' : 'invoices'
-        } overdue`}
+        title={`${formatCount(invoiceCount, 'invoice')} overdue`}
         subtitle={
           <Text variant="label" color="danger" tabular>
             {rows

@@ -1,5 +1,6 @@
 import {
   countDaysBetween,
+  formatCount,
   isOverdue,
   listLabels,
   matchesStatus,
@@ -16,7 +17,7 @@ const describeDate = (summary, today, formatDate) => {
 
   if (isOverdue(summary, today)) {
     const dayCount = countDaysBetween(summary.dueDate, today);
-    return dayCount === 1 ? '1 day late' : `${dayCount} days late`;
+    return `${formatCount(dayCount, 'day')} late`;
   }
   return matchesStatus(summary, 'Outstanding') && summary.dueDate
     ? `Due ${formatShortDate(summary.dueDate)}`
