@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { accountEmailSchema, oneTimeCodeSchema } from './accountFields.js';
+import { accountEmailSchema, oneTimeCodeSchema } from '../schemas/index.js';
 
 export const requestCodeRequestSchema = z.strictObject({
   email: accountEmailSchema,

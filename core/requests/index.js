@@ -1,11 +1,4 @@
 export {
-  accountEmailSchema,
-  CODE_LENGTH,
-  MIN_PASSWORD_LENGTH,
-  newPasswordSchema,
-  oneTimeCodeSchema,
-} from './accountFields.js';
-export {
   confirmEmailRequestSchema,
   deleteAccountRequestSchema,
   requestCodeRequestSchema,

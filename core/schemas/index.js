@@ -1,15 +1,16 @@
 export {
-  codeFormSchema,
+  CODE_LENGTH,
+  accountEmailSchema,
+  oneTimeCodeSchema,
+} from './accountFields.js';
+export {
   emailFormSchema,
-  emailMessageFormSchema,
   newPasswordFormSchema,
   signInFormSchema,
 } from './accountForms.js';
-export { activityEntrySchema } from './activity.js';
 export {
   COLLECTIONS,
   DEFAULT_TEMPLATE_ID,
-  DOCUMENT_TYPES,
   PAYMENT_METHODS,
   PAYMENT_METHOD_LABELS,
   PROFILE_ID,
@@ -23,12 +24,7 @@ export {
   toDocumentFormValues,
   toLineFormValues,
 } from './documentForm.js';
-export {
-  createAmountField,
-  createDecimalField,
-  createQuantityField,
-  createRateField,
-} from './formFields.js';
+export { createAmountField, createRateField } from './formFields.js';
 export {
   clientFormSchema,
   createPaymentFormSchema,
@@ -38,28 +34,14 @@ export {
 export { computeFormTotals } from './formTotals.js';
 export { LIMITS } from './limits.js';
 export { createProfileFormSchema, toProfileFormValues } from './profileForm.js';
-export {
-  RECORD_SCHEMAS,
-  clientSchema,
-  documentSchema,
-  documentTombstoneSchema,
-  getRecordSchema,
-  lineSchema,
-  mediaSchema,
-  parseRecord,
-  priceSchema,
-  profileSchema,
-  tombstoneSchema,
-} from './records.js';
+export { getRecordSchema, lineSchema, parseRecord } from './records.js';
 export {
   amountSchema,
   createTextSchema,
   currencySchema,
-  dateSchema,
   emailSchema,
   idSchema,
   quantitySchema,
   ratePctSchema,
-  timestampSchema,
   tradeSchema,
 } from './values.js';

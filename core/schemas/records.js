@@ -181,7 +181,7 @@ export const documentShape = {
   lines: createLinesSchema(lineSchema).refine(hasUniqueIds),
 };
 
-export const documentSchema = z
+const documentSchema = z
   .strictObject(documentShape)
   .superRefine((document, context) => {
     if (context.issues.length === 0) {
@@ -208,7 +208,7 @@ const imageShape = {
     .regex(/^[A-Za-z0-9+/]+={0,2}$/),
 };
 
-export const mediaSchema = z.strictObject({
+const mediaSchema = z.strictObject({
   ...envelopeShape,
   ...imageShape,
   width: z.int().min(1),
@@ -216,16 +216,15 @@ export const mediaSchema = z.strictObject({
   thumbnail: z.strictObject(imageShape).nullable(),
 });
 
-export const tombstoneSchema = z.strictObject({
+const tombstoneSchema = z.strictObject({
   ...envelopeShape,
   deleted: z.literal(true),
   seenActivityIds: z.array(idSchema).max(LIMITS.activityCount),
 });
 
-export const documentTombstoneSchema =
-  tombstoneSchema.extend(documentHistoryShape);
+const documentTombstoneSchema = tombstoneSchema.extend(documentHistoryShape);
 
-export const RECORD_SCHEMAS = {
+const RECORD_SCHEMAS = {
   profile: profileSchema,
   clients: clientSchema,
   documents: documentSchema,

@@ -1,10 +1,10 @@
+import { CODE_LENGTH } from '@chalkbill/core';
 import { useState } from 'react';
 import { useMutation } from '@tanstack/react-query';
 import { useSnackbar } from '../context/index.js';
 import { useCountdown } from './useCountdown.js';
 import { useSessionActions } from './useSessionActions.js';
 
-export const CODE_LENGTH = 6;
 const RESEND_DELAY_SECONDS = 60;
 
 /** State for entering a code that was just sent to `email`. The last digit submits it. */

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
 import { normalizeDigits } from '../money/index.js';
-import { createTextSchema, emailSchema } from '../schemas/index.js';
+import { createTextSchema, emailSchema } from './values.js';
 
 export const CODE_LENGTH = 6;
-export const MIN_PASSWORD_LENGTH = 8;
 
+const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 1000;
 const CODE_MESSAGE = `Enter the ${CODE_LENGTH}-digit code from the email.`;
 
