@@ -1,4 +1,5 @@
 const path = require('node:path');
+const { devDependencies } = require('./package.json');
 
 const RELEASE_ENTRY = path.join(__dirname, 'index.js');
 
@@ -18,7 +19,13 @@ const inlineReleaseSettings = {
 };
 
 module.exports = api => ({
-  presets: ['module:@react-native/babel-preset'],
+  presets: [
+    [
+      'module:@react-native/babel-preset',
+      // Without a version, Babel copies its newer helpers into every module.
+      { enableBabelRuntime: devDependencies['@babel/runtime'] },
+    ],
+  ],
   plugins: [
     // zod 4 uses `export * as`, which the React Native preset does not transform.
     '@babel/plugin-transform-export-namespace-from',

@@ -1,3 +1,4 @@
+const fs = require('node:fs');
 const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
@@ -8,5 +9,7 @@ const toDirectoryPattern = name =>
   new RegExp(`^${path.join(__dirname, name, path.sep).replace(/\W/g, '\\$&')}`);
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Metro's cache key leaves out the project's Babel configuration.
+  cacheVersion: fs.readFileSync(require.resolve('./babel.config.js'), 'utf8'),
   resolver: { blockList: IGNORED_DIRECTORIES.map(toDirectoryPattern) },
 });
