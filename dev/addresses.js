@@ -1,6 +1,6 @@
 export const HOST = '127.0.0.1';
 export const PROJECT_ID = 'demo-chalkbill';
-export const REGION = 'us-central1';
+const REGION = 'us-central1';
 
 // The emulators accept any API key.
 export const FIREBASE_OPTIONS = { projectId: PROJECT_ID, apiKey: 'emulator' };

@@ -1,5 +1,5 @@
 export { PRICE_SOURCE_LABELS, toDocumentLine } from './draftLines.js';
-export { MAX_MARKUP_PCT, applyMarkup } from './markup.js';
+export { applyMarkup } from './markup.js';
 export { listMentionedItems } from './matching/presetMatcher.js';
 export { selectRelevantPrices } from './matching/priceMatcher.js';
 export { createPrice, derivePriceId, learnPrices } from './priceBook.js';

@@ -1,7 +1,7 @@
 import { UserFacingError } from '../errors/index.js';
 import { MAX_AMOUNT, computePercentage } from '../money/index.js';
 
-export const MAX_MARKUP_PCT = 1000;
+const MAX_MARKUP_PCT = 1000;
 
 const markUpLine = (line, markupPct) => {
   const basePrice = line.basePrice ?? line.unitPrice;

@@ -4,7 +4,7 @@ import { findRewordedPrice } from './matching/priceMatcher.js';
 import { normalizeUnit } from './units.js';
 
 /** Identifies a priced thing regardless of case, accents, spacing and unit spelling. */
-export const getPriceKey = ({ description, unit }) =>
+const getPriceKey = ({ description, unit }) =>
   `${normalizeUnit(unit)}|${normalizeForSearch(description)}`;
 
 export const getPriceIdentity = price =>

@@ -4,7 +4,7 @@ export {
   isUndeletion,
   listChangedFields,
 } from './conflicts.js';
-export { getContent, getNumbering, mergeRecords } from './mergeRecords.js';
+export { getNumbering, mergeRecords } from './mergeRecords.js';
 export {
   SYNC_FORMAT_VERSION,
   SYNC_PAGE,

@@ -8,7 +8,7 @@ import { hashKey } from './hash.js';
 import { runTransaction } from './transactions.js';
 
 export const CODE_LIFETIME_MINUTES = 10;
-export const MAX_CODE_ATTEMPTS = 5;
+const MAX_CODE_ATTEMPTS = 5;
 
 // A code is valid only for the purpose that its email names.
 const MESSAGES_BY_PURPOSE = {

@@ -1,6 +1,6 @@
 import { UserFacingError } from '@chalkbill/core';
 
-export const MAX_REQUEST_DEPTH = 16;
+const MAX_REQUEST_DEPTH = 16;
 
 const UNREADABLE_MESSAGE =
   "We couldn't read that request. Update the app and try again.";

@@ -1,3 +1,2 @@
 export { createAuthApi } from './authApi.js';
 export { createFirebaseServices } from './createFirebaseServices.js';
-export { createFunctionsApi } from './functionsApi.js';

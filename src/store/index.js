@@ -1,4 +1,3 @@
-export { MAX_TRANSACTION_RECORDS } from '../repositories/index.js';
 export * from './accountSlice.js';
 export * from './clientSelectors.js';
 export * from './createAppStore.js';

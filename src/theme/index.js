@@ -4,4 +4,3 @@ export { default as ThemeProvider, useTheme } from './ThemeProvider.js';
 export { fonts, typography } from './typography.js';
 export { useIsCompactHeight } from './useIsCompactHeight.js';
 export { useIsLargeText } from './useIsLargeText.js';
-export { withOpacity } from './withOpacity.js';

@@ -4,7 +4,7 @@
 // Each save appends a unique token to a text field. A record's text therefore
 // lists the saves that it contains.
 
-export const TEXT_FIELDS = {
+const TEXT_FIELDS = {
   profile: 'terms',
   clients: 'notes',
   documents: 'notes',

@@ -10,7 +10,7 @@ const getInitials = name =>
     .map(word => Array.from(word)[0].toUpperCase())
     .join('');
 
-const Avatar = ({ name = '', uri, size = 44, style }) => {
+const Avatar = ({ name = '', uri, size = 44 }) => {
   const styles = useStyles();
 
   return (
@@ -20,7 +20,6 @@ const Avatar = ({ name = '', uri, size = 44, style }) => {
         styles.avatar,
         { width: size, height: size },
         uri && styles.paper,
-        style,
       ]}
     >
       {uri ? (

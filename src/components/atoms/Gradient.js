@@ -3,18 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 /** A diagonal gradient that fills its parent; render it as the first child. */
-const Gradient = ({ colors, radius = 0, style }) => {
+const Gradient = ({ colors, radius = 0 }) => {
   const gradientId = useId();
 
   return (
     <View
       aria-hidden
-      style={[
-        StyleSheet.absoluteFill,
-        styles.clip,
-        { borderRadius: radius },
-        style,
-      ]}
+      style={[StyleSheet.absoluteFill, styles.clip, { borderRadius: radius }]}
     >
       <Svg
         width="100%"

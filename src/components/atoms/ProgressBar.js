@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { createThemedStyles, radii, useTheme } from '../../theme/index.js';
 
-const ProgressBar = ({ progress, label, tone = 'primary', style }) => {
+const ProgressBar = ({ progress, label, tone = 'primary' }) => {
   const styles = useStyles();
   const { colors, tones } = useTheme();
   const percent = Math.round(Math.min(Math.max(progress, 0), 1) * 100);
@@ -16,7 +16,7 @@ const ProgressBar = ({ progress, label, tone = 'primary', style }) => {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.track, style]}
+      style={styles.track}
     >
       <View style={[styles.fill, { width: `${percent}%`, backgroundColor }]} />
     </View>

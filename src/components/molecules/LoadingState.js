@@ -3,8 +3,8 @@ import { spacing } from '../../theme/index.js';
 import Spinner from '../atoms/Spinner.js';
 import Text from '../atoms/Text.js';
 
-const LoadingState = ({ label = 'Loading', style }) => (
-  <View style={[styles.container, style]}>
+const LoadingState = ({ label = 'Loading' }) => (
+  <View style={styles.container}>
     <Spinner label={label} size="large" />
     <Text color="textSecondary" align="center">
       {label}

@@ -7,18 +7,16 @@ import Text from '../atoms/Text.js';
 const TopBar = ({
   title,
   subtitle,
-  eyebrow,
   large = false,
   onBack,
   backIcon = 'chevron-back',
   backLabel = 'Back',
   actions,
-  style,
 }) => {
   const align = large ? undefined : 'center';
 
   return (
-    <View style={[styles.bar, large && styles.largeBar, style]}>
+    <View style={[styles.bar, large && styles.largeBar]}>
       {!large && (
         <View style={styles.side}>
           {onBack && (
@@ -31,11 +29,6 @@ const TopBar = ({
         </View>
       )}
       <View style={styles.titles}>
-        {Boolean(eyebrow) && (
-          <Text variant="eyebrow" color="primaryText" align={align}>
-            {eyebrow}
-          </Text>
-        )}
         {Boolean(title) && (
           <Text
             role="heading"

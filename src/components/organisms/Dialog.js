@@ -61,13 +61,12 @@ const Dialog = ({
                   onPress={() => onSelect(option.value)}
                 />
               ))}
-              {cancelLabel !== null && (
-                <Button
-                  label={cancelLabel}
-                  variant="secondary"
-                  onPress={handleCancel}
-                />
-              )}
+
+              <Button
+                label={cancelLabel}
+                variant="secondary"
+                onPress={handleCancel}
+              />
             </View>
           </ScrollView>
         </View>

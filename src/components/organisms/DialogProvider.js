@@ -13,15 +13,7 @@ const createDialogApi = enqueueRequest => {
     return (await choose({ ...dialogProps, options })) === true;
   };
 
-  const showAlert = async dialogProps => {
-    await choose({
-      ...dialogProps,
-      options: [{ label: 'OK', value: true }],
-      cancelLabel: null,
-    });
-  };
-
-  return { choose, confirm, showAlert };
+  return { choose, confirm };
 };
 
 /**

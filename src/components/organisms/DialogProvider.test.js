@@ -54,12 +54,12 @@ test('choose resolves to the value of the pressed option', async () => {
 });
 
 test('a second dialog waits until the first is answered', () => {
-  const { showAlert } = renderDialogApi();
-  openDialog(showAlert, { title: 'First' });
-  openDialog(showAlert, { title: 'Second' });
+  const { confirm } = renderDialogApi();
+  openDialog(confirm, { title: 'First' });
+  openDialog(confirm, { title: 'Second' });
   expect(screen.queryByText('Second')).toBeNull();
 
-  pressButton('OK');
+  pressButton('Continue');
 
   expect(screen.getByText('Second')).toBeOnTheScreen();
 });

@@ -27,8 +27,8 @@ const LineStatus = ({ line, error }) => {
 };
 
 /** `format` is {currency, locale}. `total` is null while a figure is missing. */
-const LineSummary = ({ line, total, error, format, detailsStyle, style }) => (
-  <View style={[styles.summary, style]}>
+const LineSummary = ({ line, total, error, format, detailsStyle }) => (
+  <View style={styles.summary}>
     <View style={styles.heading}>
       <Text variant="bodyStrong" numberOfLines={4} style={styles.description}>
         {line.description}
