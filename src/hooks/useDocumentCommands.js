@@ -10,7 +10,7 @@ import { useAccountActions } from './useAccountActions.js';
 import { useDeleteDocument } from './useDeleteDocument.js';
 import { useDocument } from './useDocument.js';
 import { useDocumentActions } from './useDocumentActions.js';
-import { useExclusiveTask } from './useExclusiveTask.js';
+import { useExclusiveRunner } from './useExclusiveRunner.js';
 import { useOpenDocument } from './useOpenDocument.js';
 import { usePaymentForm } from './usePaymentForm.js';
 
@@ -28,7 +28,7 @@ export const useDocumentCommands = (documentId, { onDeleted } = {}) => {
   const deleteDocument = useDeleteDocument();
   const { confirm } = useDialog();
   const { showSnackbar, showError } = useSnackbar();
-  const { runTask } = useExclusiveTask();
+  const runTask = useExclusiveRunner();
   const paymentForm = usePaymentForm(view);
   const [sendSheet, setSendSheet] = useState({
     visible: false,

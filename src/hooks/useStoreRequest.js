@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { getErrorMessage } from '../config/errorMessages.js';
 import { BillingService } from '../services/billing/index.js';
 import { useAccountActions } from './useAccountActions.js';
-import { useExclusiveTask } from './useExclusiveTask.js';
+import { useExclusiveRunner } from './useExclusiveRunner.js';
 
 const NOTICES_BY_OUTCOME = {
   pending: {
@@ -26,7 +26,7 @@ export const useStoreRequest = () => {
   const restoring = useMutation({ mutationFn: () => restore() });
   const { data: outcome, error } =
     purchasing.submittedAt > restoring.submittedAt ? purchasing : restoring;
-  const { runTask } = useExclusiveTask();
+  const runTask = useExclusiveRunner();
 
   // `isPending` disables a button one render late, so a double tap would buy twice.
   const runRequest = (mutation, planId) =>

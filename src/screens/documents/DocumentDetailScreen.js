@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import {
   Card,
+  Deferred,
   IconButton,
   Screen,
   SectionHeader,
@@ -98,24 +99,26 @@ const DocumentDetailScreen = ({ route, navigation }) => {
         actions={[previewAction, ...listShortcuts(actions, state)]}
       />
       <DetailLinks view={view} invoiceView={invoiceView} />
-      <SectionHeader title="Items" />
-      <DocumentLines document={document} state={state} />
-      {document.notes !== '' && (
-        <>
-          <SectionHeader title="Notes" />
-          <Card>
-            <Text selectable>{document.notes}</Text>
-          </Card>
-        </>
-      )}
-      <ActivitySection
-        view={view}
-        // A carried deposit is corrected on the invoice, whose balance it changes.
-        onSelectPayment={
-          invoiceView.document ? undefined : paymentForm.openStoredEntry
-        }
-      />
-      <JobInputSection document={document} />
+      <Deferred>
+        <SectionHeader title="Items" />
+        <DocumentLines document={document} state={state} />
+        {document.notes !== '' && (
+          <>
+            <SectionHeader title="Notes" />
+            <Card>
+              <Text selectable>{document.notes}</Text>
+            </Card>
+          </>
+        )}
+        <ActivitySection
+          view={view}
+          // A carried deposit is corrected on the invoice, whose balance it changes.
+          onSelectPayment={
+            invoiceView.document ? undefined : paymentForm.openStoredEntry
+          }
+        />
+        <JobInputSection document={document} />
+      </Deferred>
       <DocumentSheets
         commands={commands}
         isMenuOpen={isMenuOpen}
