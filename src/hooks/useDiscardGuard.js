@@ -1,21 +1,14 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 
-import { useDialog } from '../context/index.js';
+import { useDiscardConfirmation } from './useDiscardConfirmation.js';
 
 /** Asks before a screen with unsaved changes is left, and awaits `onDiscard` if it is. */
 export const useDiscardGuard = (hasUnsavedChanges, onDiscard) => {
   const navigation = useNavigation();
-  const { confirm } = useDialog();
+  const confirmDiscard = useDiscardConfirmation();
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    const isConfirmed = await confirm({
-      title: 'Discard your changes?',
-      message: 'What you typed hasn’t been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      tone: 'danger',
-    });
-    if (isConfirmed) {
+    if (await confirmDiscard()) {
       await onDiscard();
       navigation.dispatch(data.action);
     }

@@ -9,6 +9,7 @@ import {
   checkPaymentChange,
 } from '../services/payments/index.js';
 import { useAccountActions } from './useAccountActions.js';
+import { useDiscardConfirmation } from './useDiscardConfirmation.js';
 import { useExclusiveTask } from './useExclusiveTask.js';
 import { useFormatters } from './useFormatters.js';
 import { useToday } from './useToday.js';
@@ -34,6 +35,7 @@ export const usePaymentForm = view => {
   const { locale, formatAmount, formatAmountInput } = useFormatters();
   const today = useToday();
   const { confirm } = useDialog();
+  const confirmDiscard = useDiscardConfirmation();
   const { showSnackbar } = useSnackbar();
   const { isRunning, runTask } = useExclusiveTask();
   const [isOpen, setIsOpen] = useState(false);
@@ -117,14 +119,6 @@ export const usePaymentForm = view => {
       await commitChange('withdrawPayment', {}, 'Removed from your books');
     }
   };
-
-  const confirmDiscard = () =>
-    confirm({
-      title: 'Discard your changes?',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      tone: 'warning',
-    });
 
   return {
     control: form.control,

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 
 import { useDialog, useSnackbar } from '../context/index.js';
 import { useDamagedRecord } from './useDamagedRecord.js';
+import { useDiscardConfirmation } from './useDiscardConfirmation.js';
 import { useFormatters } from './useFormatters.js';
 import { usePriceActions } from './usePriceActions.js';
 import { useProfile } from './useProfile.js';
@@ -23,6 +24,7 @@ export const usePriceForm = () => {
   const { currency: defaultCurrency } = useProfile();
   const { savePrice, deletePrice, listPrices, readPrice } = usePriceActions();
   const { confirm } = useDialog();
+  const confirmDiscard = useDiscardConfirmation();
   const { showSnackbar, showError } = useSnackbar();
   const { removeDamagedRecord } = useDamagedRecord();
   const [isOpen, setIsOpen] = useState(false);
@@ -96,14 +98,6 @@ export const usePriceForm = () => {
       }
     }
   };
-
-  const confirmDiscard = () =>
-    confirm({
-      title: 'Discard your changes?',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      tone: 'warning',
-    });
 
   return {
     control: form.control,

@@ -155,6 +155,6 @@ test('offers an unsaved draft in place of the job that it came from', async ({
   await openNewDocument(page);
   await expect(screen.description).toHaveValue('');
 
-  await screen.getButton(/Continue estimate/).click();
+  await screen.getButton(/Continue your estimate/).click();
   await expect(screen.editorHeading).toBeVisible();
 });

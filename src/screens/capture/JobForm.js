@@ -1,9 +1,11 @@
 import { LIMITS, getExampleText } from '@chalkbill/core';
+import { useNavigation } from '@react-navigation/native';
 import { SegmentedControl, TextField } from '../../components/index.js';
+import { ROUTES } from '../../config/routes.js';
 import { useProfile } from '../../hooks/useProfile.js';
+import UnsavedDrafts from '../editor/UnsavedDrafts.js';
 import ClientChips from './ClientChips.js';
 import PhotosSection from './PhotosSection.js';
-import UnsavedDrafts from './UnsavedDrafts.js';
 import VoiceSection from './VoiceSection.js';
 
 const TYPE_OPTIONS = [
@@ -11,13 +13,20 @@ const TYPE_OPTIONS = [
   { value: 'invoice', label: 'Invoice', icon: 'receipt-outline' },
 ];
 
+// Older drafts appear as these are saved or discarded.
+const MAX_VISIBLE_DRAFTS = 3;
+
 const JobForm = ({ newDocument }) => {
+  const navigation = useNavigation();
   const { job, errors, voiceNote, photos, updateJob } = newDocument;
   const { trade, currency } = useProfile();
 
   return (
     <>
-      <UnsavedDrafts />
+      <UnsavedDrafts
+        maxCount={MAX_VISIBLE_DRAFTS}
+        onOpen={documentId => navigation.replace(ROUTES.Editor, { documentId })}
+      />
       <SegmentedControl
         label="Document type"
         options={TYPE_OPTIONS}

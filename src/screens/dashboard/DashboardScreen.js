@@ -9,10 +9,10 @@ import { useFormatters } from '../../hooks/useFormatters.js';
 import { useRestoreProgress } from '../../hooks/useRestoreProgress.js';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh.js';
 import NoDocumentsState from '../documents/NoDocumentsState.js';
+import UnsavedDrafts from '../editor/UnsavedDrafts.js';
 import SyncAlerts from '../sync/SyncAlerts.js';
 import DashboardHeader from './DashboardHeader.js';
 import RecentDocuments from './RecentDocuments.js';
-import UnsavedDrafts from './UnsavedDrafts.js';
 
 const DashboardScreen = ({ navigation }) => {
   const { currencies, monthReceived, statusCounts, documentCount } =
@@ -54,7 +54,11 @@ const DashboardScreen = ({ navigation }) => {
         formatAmount={formatAmount}
         onPress={() => openDocuments({ status: 'Overdue' })}
       />
-      <UnsavedDrafts />
+      <UnsavedDrafts
+        onOpen={documentId =>
+          navigation.navigate(ROUTES.Editor, { documentId })
+        }
+      />
       {documentCount > 0 ? (
         <>
           <StatusCounts

@@ -1,19 +1,17 @@
 import { StyleSheet, View } from 'react-native';
-import { useNavigation } from '@react-navigation/native';
+import { formatCount } from '@chalkbill/core';
 import { IconButton, ListGroup, ListRow } from '../../components/index.js';
-import { ROUTES } from '../../config/routes.js';
 import { useDialog, useSnackbar } from '../../context/index.js';
 import { useUnsavedDrafts } from '../../hooks/useUnsavedDrafts.js';
 import { spacing } from '../../theme/index.js';
-import { formatItemCount } from '../editor/formatItemCount.js';
 
 const describeDraft = ({ clientName, lineCount }) =>
-  ['Not saved', clientName, formatItemCount(lineCount)]
+  ['Not saved', clientName, formatCount(lineCount, 'item')]
     .filter(Boolean)
     .join(' · ');
 
-const UnsavedDrafts = () => {
-  const navigation = useNavigation();
+/** Lists the first `maxCount` drafts; `onOpen` receives a draft's `documentId`. */
+const UnsavedDrafts = ({ maxCount = Infinity, onOpen }) => {
   const { drafts, discardDraft } = useUnsavedDrafts();
   const { confirm } = useDialog();
   const { showError } = useSnackbar();
@@ -27,6 +25,7 @@ const UnsavedDrafts = () => {
       message: 'It was never saved, so it can’t be brought back.',
       confirmLabel: 'Discard',
       tone: 'danger',
+      icon: 'trash-outline',
     });
     if (isConfirmed) {
       await discardDraft(documentId).catch(showError);
@@ -35,23 +34,19 @@ const UnsavedDrafts = () => {
 
   return (
     <ListGroup label="Unsaved drafts" tone="primary">
-      {drafts.map(draft => (
+      {drafts.slice(0, maxCount).map(draft => (
         <View key={draft.documentId} style={styles.draft}>
           <ListRow
             icon="create-outline"
             title={`Continue your ${draft.type}`}
             subtitle={describeDraft(draft)}
             showChevron={false}
-            onPress={() =>
-              navigation.navigate(ROUTES.Editor, {
-                documentId: draft.documentId,
-              })
-            }
+            onPress={() => onOpen(draft.documentId)}
             style={styles.row}
           />
           <IconButton
             icon="trash-outline"
-            label={`Discard this ${draft.type}`}
+            label={`Discard ${draft.type}: ${describeDraft(draft)}`}
             variant="plain"
             onPress={() => handleDiscard(draft)}
           />
