@@ -1,11 +1,10 @@
 import { PURCHASE_KEY } from '../../dev/billing/localBillingClient.js';
 import { expect, test } from '../support/fixtures.js';
 import { callFunction, createBusiness } from '../support/index.js';
+import { pressButton } from '../support/tabsPage.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-const pressButton = (page, name) =>
-  page.getByRole('button', { name, exact: true }).click();
 const getPlanName = (page, name) => page.getByText(name, { exact: true });
 
 // Both taps arrive before the app renders again.

@@ -1,16 +1,11 @@
 import { expect, test } from '../support/fixtures.js';
 import { createBusiness, getAdmin } from '../support/index.js';
+import { getButton, getField } from '../support/locators.js';
 import {
   createPhotoFile,
   openNewDocument,
 } from '../support/newDocumentPage.js';
 import { openTab } from '../support/tabsPage.js';
-
-const getButton = (page, name) =>
-  page.getByRole('button', { name, exact: true });
-
-const getField = (page, name) =>
-  page.getByRole('textbox', { name, exact: true });
 
 const readProfile = async ({ uid }) =>
   (await getAdmin().firestore.doc(`users/${uid}/profile/profile`).get()).data();

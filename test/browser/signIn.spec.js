@@ -6,13 +6,10 @@ import {
   urls,
   waitForEmail,
 } from '../support/index.js';
+import { getButton, getField } from '../support/locators.js';
 
 const RESEND_DELAY_MS = 60000;
 
-const getButton = (page, name) =>
-  page.getByRole('button', { name, exact: true });
-const getField = (page, name) =>
-  page.getByRole('textbox', { name, exact: true });
 const getDashboardTab = page => page.getByRole('tab', { name: 'Dashboard' });
 
 const submitPassword = async (page, { email, password }) => {

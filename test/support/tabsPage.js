@@ -1,3 +1,5 @@
+import { getButton } from './locators.js';
+
 const getGroup = (scope, name) =>
   scope.getByRole('group', { name, exact: true });
 
@@ -17,8 +19,7 @@ export const getSyncStatus = page =>
 export const waitForSync = page =>
   page.getByRole('button', { name: 'Sync status: Up to date' }).waitFor();
 
-export const pressButton = (scope, name) =>
-  scope.getByRole('button', { name, exact: true }).click();
+export const pressButton = (scope, name) => getButton(scope, name).click();
 
 /** A document for createBusiness with one line of `amount`; `actions` are its steps. */
 export const describeInvoice = (amount, actions = [], fields = {}) => ({
