@@ -1,5 +1,13 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
-import { MAX_FONT_SCALE, typography, useTheme } from '../../theme/index.js';
+import {
+  MAX_FONT_SCALE,
+  MAX_FONT_SIZE,
+  typography,
+  useTheme,
+} from '../../theme/index.js';
+
+const getMaxFontScale = variant =>
+  Math.min(MAX_FONT_SCALE, MAX_FONT_SIZE / typography[variant].fontSize);
 
 const Text = ({
   variant = 'body',
@@ -13,7 +21,7 @@ const Text = ({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       aria-level={textProps.role === 'heading' ? 1 : undefined}
       style={[
         styles[variant],

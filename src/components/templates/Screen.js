@@ -1,9 +1,11 @@
 import { useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, spacing } from '../../theme/index.js';
+import KeyboardAvoider from '../atoms/KeyboardAvoider.js';
 import PullToRefresh from '../atoms/PullToRefresh.js';
+import ScreenFooter from './ScreenFooter.js';
 
 const Screen = ({
   header,
@@ -22,14 +24,8 @@ const Screen = ({
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const contentStyle = [padded && styles.padded, style];
 
-  // Edge-to-edge Android does not resize the window for the keyboard, so both
-  // platforms use padding. The keyboard covers the bottom inset.
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottomInset}
-      style={styles.page}
-    >
+    <KeyboardAvoider bottomInset={bottomInset} style={styles.page}>
       <View
         style={[
           styles.fill,
@@ -58,9 +54,9 @@ const Screen = ({
         ) : (
           <View style={[styles.fill, contentStyle]}>{children}</View>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && <ScreenFooter>{footer}</ScreenFooter>}
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardAvoider>
   );
 };
 
@@ -72,14 +68,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.lg,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.sm,
-  },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-    backgroundColor: colors.page,
   },
 }));
 

@@ -63,7 +63,7 @@ const MarkupForm = ({ formLines, currency, onTransformLines, onClose }) => {
     <View style={styles.header}>
       <TextField
         label="Markup"
-        placeholder="0 removes a markup"
+        hint="0 removes a markup."
         suffix="%"
         inputMode="decimal"
         value={text}

@@ -11,7 +11,13 @@ const Figure = ({
   amountColor = 'text',
   style,
 }) => (
-  <View role="group" aria-label={label} style={style}>
+  <View
+    accessible
+    role="group"
+    aria-label={label}
+    accessibilityValue={{ text: amount }}
+    style={style}
+  >
     <Text variant={labelVariant} color={labelColor}>
       {label}
     </Text>

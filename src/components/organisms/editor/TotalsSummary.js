@@ -5,7 +5,13 @@ import Divider from '../../atoms/Divider.js';
 import Text from '../../atoms/Text.js';
 
 const AmountRow = ({ label, amount, format, emphasized = false }) => (
-  <View role="group" aria-label={label} style={styles.row}>
+  <View
+    accessible
+    role="group"
+    aria-label={label}
+    accessibilityValue={{ text: formatAmount(amount, format) }}
+    style={styles.row}
+  >
     <Text
       variant={emphasized ? 'heading' : 'body'}
       color={emphasized ? 'text' : 'textSecondary'}
