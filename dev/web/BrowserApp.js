@@ -1,6 +1,9 @@
 import App from '../../src/App.js';
 import { createServices } from './createServices.js';
 import { setDeviceSetting } from './deviceSettings.js';
+import { simulateFontScale } from './standIns/fontScale.js';
+
+simulateFontScale();
 
 const services = createServices();
 

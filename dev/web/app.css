@@ -23,6 +23,11 @@ textarea {
   outline: none;
 }
 
+/* Tab labels set allowFontScaling={false}, which react-native-web ignores. */
+[role='tab'] {
+  --font-scale: 1;
+}
+
 /*
  * env(safe-area-inset-*) is always 0 in an iframe, so inside the phone frame
  * an element padded by those variables gets the frame's insets instead.

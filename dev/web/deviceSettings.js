@@ -2,6 +2,7 @@
 // an app restart and the dev panel shares them with the framed app.
 const DEFAULTS = {
   airplaneMode: false,
+  fontScale: 1,
   purchaseOutcome: 'succeed',
   shareResult: 'shared',
 };

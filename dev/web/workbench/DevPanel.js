@@ -17,6 +17,8 @@ const PURCHASE_OUTCOMES = {
   pending: 'Stays pending',
 };
 
+const FONT_SCALES = { 1: '100%', 2: '200%' };
+
 const DevPanel = ({ onDemoSignIn, onRestart }) => {
   const [isAirplaneMode, setAirplaneMode] = useDeviceSetting('airplaneMode');
   const [signInError, setSignInError] = useState(null);
@@ -85,6 +87,11 @@ const DevPanel = ({ onDemoSignIn, onRestart }) => {
           name="purchaseOutcome"
           label="Purchase"
           options={PURCHASE_OUTCOMES}
+        />
+        <DeviceSettingSelect
+          name="fontScale"
+          label="Text size"
+          options={FONT_SCALES}
         />
         <button onClick={onRestart}>Restart the app</button>
       </section>
