@@ -1,6 +1,9 @@
 import { addDays } from '../dates/index.js';
 import { createId } from '../ids/index.js';
-import { getRegionSuggestions } from '../regions/index.js';
+import {
+  getDefaultInvoiceTitle,
+  getRegionSuggestions,
+} from '../regions/index.js';
 import { DEFAULT_TEMPLATE_ID, PROFILE_ID } from '../schemas/constants.js';
 import { pickFields } from '../schemas/pickFields.js';
 import {
@@ -36,7 +39,7 @@ const createEnvelope = ({ id = createId(), userId, now, deviceId }) => ({
 
 /** `fields` must include name, trade and currency. */
 export const createProfile = (fields, { userId, now, deviceId, region }) => {
-  const { taxName, invoiceTitle } = getRegionSuggestions(region);
+  const { taxName } = getRegionSuggestions(region);
   return {
     ...createEnvelope({ id: PROFILE_ID, userId, now, deviceId }),
     logoId: null,
@@ -55,9 +58,9 @@ export const createProfile = (fields, { userId, now, deviceId, region }) => {
     brandColor: null,
     paperFormat: null,
     businessIds: [],
-    // "Quote" can be legally binding, and "Tax Invoice" is only for businesses that charge tax.
+    // "Quote" can be legally binding, so it is only suggested.
     estimateTitle: '',
-    invoiceTitle: fields.taxRatePct > 0 ? invoiceTitle : '',
+    invoiceTitle: getDefaultInvoiceTitle(fields.taxRatePct, region),
     legalNote: '',
     terms: '',
     paymentInstructions: '',

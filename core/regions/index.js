@@ -1,2 +1,7 @@
 export { friendlyFormatIBAN as formatIban } from 'ibantools';
-export { getPaperFormat, getRegionSuggestions } from './suggestions.js';
+export {
+  CLIENT_TAX_ID_LABELS,
+  getDefaultInvoiceTitle,
+  getPaperFormat,
+  getRegionSuggestions,
+} from './suggestions.js';

@@ -55,12 +55,20 @@ const SUGGESTIONS_BY_REGION = {
   },
 };
 
+export const CLIENT_TAX_ID_LABELS = Object.values(SUGGESTIONS_BY_REGION)
+  .map(suggestions => suggestions.clientTaxIdLabel)
+  .filter(Boolean);
+
 /** Returns the labels and paper size customary in `region`, an ISO 3166-1 alpha-2 code. */
 export const getRegionSuggestions = region => ({
   ...DEFAULT_SUGGESTIONS,
   ...SUGGESTIONS_BY_REGION[region],
   paperFormat: LETTER_REGIONS.has(region) ? 'letter' : 'a4',
 });
+
+/** "Tax Invoice" is only for businesses that charge tax. '' selects the standard title. */
+export const getDefaultInvoiceTitle = (taxRatePct, region) =>
+  taxRatePct > 0 ? SUGGESTIONS_BY_REGION[region]?.invoiceTitle ?? '' : '';
 
 export const getPaperFormat = (profile, region) =>
   profile.paperFormat ?? getRegionSuggestions(region).paperFormat;

@@ -9,7 +9,7 @@ const businessName = `<div class="business-name text">{{business.name}}</div>`;
 
 const partyDetails = `
 {{#address}}<div class="address text">{{.}}</div>{{/address}}
-<div class="contacts">{{#contacts}}<div class="text">{{.}}</div>{{/contacts}}</div>
+<div class="contacts">{{#contacts}}<div class="text">{{#segments}}{{.}}<wbr>{{/segments}}</div>{{/contacts}}</div>
 <div class="identifiers">{{#identifiers}}<div class="text">{{.}}</div>{{/identifiers}}</div>`;
 
 const businessDetails = `

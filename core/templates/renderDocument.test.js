@@ -115,12 +115,50 @@ describe.each(LAYOUTS)('%s as %s', (templateId, format) => {
   });
 });
 
+test.each([
+  ['VAT no.', 'GB987654321', 'VAT no. GB987654321'],
+  ['ABN', '53 004 085 616', 'ABN 53 004 085 616'],
+  ['ABN', 'ABN 53 004 085 616', 'ABN 53 004 085 616'],
+  ['License no.', '12-3456789', 'Tax ID 12-3456789'],
+])(
+  'a business with %j prints the client tax id %j as %j',
+  (label, taxId, expected) => {
+    const text = renderText({
+      businessSnapshot: { businessIds: [{ label, value: '1' }] },
+      clientSnapshot: { name: 'Ann Lee', taxId },
+    });
+
+    expect(text).toContain(`Ann Lee ${expected}`);
+  },
+);
+
 describe('totals', () => {
+  test('shows the taxable base after a discount', () => {
+    expect(
+      renderText({
+        lines: [createLine(30000)],
+        discount: 2000,
+        taxRatePct: 10,
+      }),
+    ).toContain('Tax 10% on $280.00 $28.00');
+  });
+
   test('shows tax by rate, with the base of each', () => {
     const lines = [createLine(10000), createLine(4000, { taxRatePct: 5 })];
 
     expect(renderText({ lines, taxRatePct: 20, taxName: 'VAT' })).toContain(
       'VAT 20% on $100.00 $20.00 VAT 5% on $40.00 $2.00 Total $162.00',
+    );
+  });
+
+  test.each([
+    ['GST/HST', 'GST/HST'],
+    ['Umsatzsteuer', 'Tax'],
+  ])('heads the rate column of %j with %j', (taxName, expected) => {
+    const lines = [createLine(10000), createLine(4000, { taxRatePct: 0 })];
+
+    expect(renderText({ lines, taxRatePct: 5, taxName })).toContain(
+      `Price ${expected} Amount`,
     );
   });
 

@@ -28,7 +28,8 @@ h2 { font-size: 13pt; line-height: 1.25; }
 .reference { margin-top: 2pt; font-size: 10pt; letter-spacing: .06em; }
 .parties { gap: 16pt; }
 .client-name, .total-row.strong { font-weight: 700; }
-.job-address, .fact + .fact { margin-top: 6pt; }
+.job-address { margin-top: 10pt; }
+.fact + .fact { margin-top: 6pt; }
 .facts { flex: none; width: 34%; padding-top: 3pt; }
 .fact .label { color: var(--muted); font-size: 8pt; }
 .arch { display: flex; flex: none; flex-direction: column; justify-content: center; align-items: center; width: 184pt; min-height: 190pt; padding: 30pt 14pt 14pt; border-radius: 92pt 92pt 0 0; background: var(--tint); text-align: center; }

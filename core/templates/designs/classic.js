@@ -32,6 +32,7 @@ h1 { color: var(--accent); font-size: 32pt; font-weight: 300; line-height: 1; le
 .client, .job-address { flex: auto; }
 .client-name { font-size: 11pt; font-weight: 700; }
 .facts { flex: none; width: 42%; margin-left: auto; }
+.job-address + .facts { width: 32%; }
 .fact { display: flex; justify-content: space-between; gap: 12pt; padding-bottom: 2pt; }
 .fact .label { flex: none; color: var(--muted); }
 .fact .value { text-align: right; }

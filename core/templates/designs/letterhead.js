@@ -31,6 +31,7 @@ h2, .columns { color: var(--accent); font-size: 7.5pt; font-weight: 700; letter-
 .client, .job-address { flex: auto; }
 .client-name { font-size: 11.5pt; }
 .facts { flex: none; width: 42%; margin-left: auto; }
+.job-address + .facts { width: 32%; }
 .fact { display: flex; align-items: baseline; gap: 5pt; padding-bottom: 2pt; }
 .fact::before { content: ""; flex: 1; order: 1; border-bottom: .75pt dotted var(--muted); }
 .fact .label { flex: none; }

@@ -4,6 +4,11 @@ import { isLongText, isolateDirection, trimText } from './formatters.js';
 
 // Past this many characters of figures, a table leaves no room for descriptions.
 const MAX_FIGURES_LENGTH = 37;
+const MAX_TAX_HEADING_LENGTH = 7;
+
+/** A longer `taxName` does not fit the rate column; the totals show it in full. */
+const getTaxHeading = ({ taxName }) =>
+  taxName && taxName.length <= MAX_TAX_HEADING_LENGTH ? taxName : 'Tax';
 
 /** Rows are separate blocks, so columns are sized from their longest text, in characters. */
 function measureColumns(lines, taxColumn) {
@@ -12,7 +17,9 @@ function measureColumns(lines, taxColumn) {
     quantityLength: getMaxLength(listValues('quantity'), 4),
     unitLength: getMaxLength(listValues('unit'), 4) + 1,
     unitPriceLength: getMaxLength(listValues('unitPrice'), 7) + 1,
-    taxRateLength: taxColumn ? getMaxLength(listValues('taxRate'), 5) + 1 : 0,
+    taxRateLength: taxColumn
+      ? getMaxLength([...listValues('taxRate'), taxColumn], 5) + 1
+      : 0,
     amountLength: getMaxLength(listValues('amount'), 9) + 1,
   };
 }
@@ -31,8 +38,7 @@ export function buildLineTable(document, { lineTotals }, formatters) {
   const ratesPct = document.lines.map(
     line => line.taxRatePct ?? document.taxRatePct,
   );
-  const taxColumn =
-    new Set(ratesPct).size > 1 ? document.taxName || 'Tax' : null;
+  const taxColumn = new Set(ratesPct).size > 1 ? getTaxHeading(document) : null;
 
   // Only these fields reach a template, so priceSource and basePrice cannot print.
   const lines = document.lines.map((line, index) => {

@@ -1,5 +1,11 @@
+import { CLIENT_TAX_ID_LABELS } from '../../regions/index.js';
 import { joinNonEmpty } from '../plainText.js';
 import { trimText } from './formatters.js';
+
+const LEADING_LABEL = /^(?:ABN|EIN|GST|HST|NZBN|QST|Tax|VAT)\b/i;
+
+/** A long email address wraps before its domain instead of in mid-word. */
+const splitContact = text => ({ segments: text.split(/(?=@)/) });
 
 function buildParty(snapshot, labeledIds) {
   const address = trimText(snapshot.address);
@@ -13,7 +19,7 @@ function buildParty(snapshot, labeledIds) {
   return {
     name: trimText(snapshot.name),
     address,
-    contacts,
+    contacts: contacts.map(splitContact),
     identifiers,
     detailLines: [...addressLines, ...contacts, ...identifiers],
   };
@@ -22,11 +28,23 @@ function buildParty(snapshot, labeledIds) {
 export const buildBusiness = ({ businessSnapshot }) =>
   buildParty(businessSnapshot, businessSnapshot.businessIds ?? []);
 
-export function buildClient({ clientSnapshot, type }) {
+/** Follows the business's own id, not the phone's region, so a document prints alike on every phone. */
+function getClientTaxIdLabel({ taxId }, { businessIds = [] }) {
+  if (LEADING_LABEL.test(trimText(taxId))) {
+    return '';
+  }
+  const businessTaxId = businessIds.find(({ label }) =>
+    CLIENT_TAX_ID_LABELS.includes(label),
+  );
+  return businessTaxId?.label ?? 'Tax ID';
+}
+
+export function buildClient({ businessSnapshot, clientSnapshot, type }) {
   if (!clientSnapshot?.name) {
     return null;
   }
-  const labeledIds = [{ label: 'Tax ID', value: clientSnapshot.taxId }];
+  const label = getClientTaxIdLabel(clientSnapshot, businessSnapshot);
+  const labeledIds = [{ label, value: clientSnapshot.taxId }];
   return {
     ...buildParty(clientSnapshot, labeledIds),
     label: type === 'invoice' ? 'Bill to' : 'Prepared for',

@@ -13,10 +13,12 @@ function listDiscountRows({ discountPct }, { discount }, { formatPercent }) {
 }
 
 function listTaxRows({ pricesIncludeTax }, totals, formatters) {
+  // A VAT invoice must state each taxable base, so a row names any base that no other row shows.
+  const printedBase = pricesIncludeTax ? totals.taxable : totals.subtotal;
   const rows = totals.taxes.map(({ name, ratePct, base, amount }) => {
     const rate = formatters.formatPercent(ratePct);
     const baseNote =
-      base === totals.taxable ? '' : ` on ${formatters.formatAmount(base)}`;
+      base === printedBase ? '' : ` on ${formatters.formatAmount(base)}`;
     const inclusionNote = pricesIncludeTax ? ' (included)' : '';
     return createRow(name, amount, { detail: rate + baseNote + inclusionNote });
   });

@@ -46,26 +46,43 @@ const selectBaseVersion = (changes, { openedProfile, profile }) =>
     ? openedProfile
     : profile;
 
+/** A default `invoiceTitle` follows the tax rate; a custom one stays. */
+const resolveInvoiceTitle = (
+  profile,
+  { taxRatePct = profile.taxRatePct },
+  region,
+) =>
+  profile.invoiceTitle ===
+  core.getDefaultInvoiceTitle(profile.taxRatePct, region)
+    ? core.getDefaultInvoiceTitle(taxRatePct, region)
+    : profile.invoiceTitle;
+
 /** A form passes `openedProfile`, the version that it was filled from. */
-export const updateProfile = (changes, { openedProfile } = {}) =>
-  runTransaction(async transaction => {
-    const profile = await transaction.getRecord('profile', core.PROFILE_ID);
-    const loweredField = COUNTER_FIELDS.find(
-      field => changes[field] < profile[field],
+export const updateProfile =
+  (changes, { openedProfile } = {}) =>
+  (dispatch, getState) =>
+    dispatch(
+      runTransaction(async transaction => {
+        const profile = await transaction.getRecord('profile', core.PROFILE_ID);
+        const loweredField = COUNTER_FIELDS.find(
+          field => changes[field] < profile[field],
+        );
+        if (loweredField) {
+          throw new core.UserFacingError(
+            'number-used',
+            `The next number can't go back below ${profile[loweredField]}, because numbers are never reused.`,
+          );
+        }
+        const { versionVector = {} } = selectBaseVersion(changes, {
+          openedProfile,
+          profile,
+        });
+        const { region } = selectLocaleSettings(getState());
+        return transaction.saveRecord('profile', {
+          ...profile,
+          invoiceTitle: resolveInvoiceTitle(profile, changes, region),
+          ...changes,
+          versionVector,
+        });
+      }),
     );
-    if (loweredField) {
-      throw new core.UserFacingError(
-        'number-used',
-        `The next number can't go back below ${profile[loweredField]}, because numbers are never reused.`,
-      );
-    }
-    const { versionVector = {} } = selectBaseVersion(changes, {
-      openedProfile,
-      profile,
-    });
-    return transaction.saveRecord('profile', {
-      ...profile,
-      ...changes,
-      versionVector,
-    });
-  });

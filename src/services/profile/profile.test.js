@@ -32,3 +32,23 @@ test('the next number cannot go back into used numbers', async () => {
     store.dispatch(updateProfile({ nextInvoiceNo: 39 })),
   ).rejects.toMatchObject({ code: 'number-used' });
 });
+
+test.each([
+  [{ taxRatePct: 0 }, 10, 'Tax Invoice'],
+  [{ taxRatePct: 10 }, 0, ''],
+  [{ taxRatePct: 0, invoiceTitle: 'Bill' }, 10, 'Bill'],
+])(
+  'an Australian profile %j changed to rate %d has the invoice title %j',
+  async (profile, taxRatePct, expected) => {
+    const locale = {
+      getLocale: () => 'en-AU',
+      getRegion: () => 'AU',
+      getCurrency: () => 'AUD',
+    };
+    const { store } = await createTestStore({ profile, services: { locale } });
+
+    await store.dispatch(updateProfile({ taxRatePct }));
+
+    expect(selectProfile(store.getState()).invoiceTitle).toBe(expected);
+  },
+);
