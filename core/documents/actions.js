@@ -1,5 +1,6 @@
 import { UserFacingError } from '../errors/index.js';
 import { listSettlingMarks } from './ledger.js';
+import { hasOutdatedSnapshots } from './snapshots.js';
 import { deriveDocumentState } from './state.js';
 
 // The first action of each stage is its suggested next step.
@@ -13,6 +14,7 @@ const ACTIONS_BY_STAGE = {
       'recordPayment',
       'markDeclined',
       'edit',
+      'updateSnapshots',
       'duplicate',
       'delete',
     ],
@@ -23,6 +25,7 @@ const ACTIONS_BY_STAGE = {
       'recordRefund',
       'markDeclined',
       'edit',
+      'updateSnapshots',
       'duplicate',
       'delete',
     ],
@@ -55,6 +58,7 @@ const ACTIONS_BY_STAGE = {
       'send',
       'recordRefund',
       'edit',
+      'updateSnapshots',
       'duplicate',
       'void',
       'delete',
@@ -66,6 +70,7 @@ const ACTIONS_BY_STAGE = {
       'recordPayment',
       'recordRefund',
       'edit',
+      'updateSnapshots',
       'duplicate',
       'void',
       'delete',
@@ -77,10 +82,11 @@ const ACTIONS_BY_STAGE = {
 /**
  * Lists the actions that `document` offers now, the suggested next step first.
  * `hasInvoice` is false for a converted estimate whose invoice was deleted.
+ * Without `profile`, the list omits 'updateSnapshots'.
  */
 export const listDocumentActions = (
   document,
-  { sourceEstimate, hasInvoice = true } = {},
+  { sourceEstimate, profile, client, hasInvoice = true } = {},
 ) => {
   const { status, outcome, total, paid, balance } = deriveDocumentState(
     document,
@@ -96,6 +102,8 @@ export const listDocumentActions = (
     undoReceived:
       listSettlingMarks(document, { currency: document.currency, total })
         .length > 0,
+    updateSnapshots:
+      Boolean(profile) && hasOutdatedSnapshots(document, { profile, client }),
   };
   return ACTIONS_BY_STAGE[document.type][stage].filter(
     action => conditionsByAction[action] ?? true,

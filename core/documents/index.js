@@ -39,6 +39,7 @@ export {
   createBusinessSnapshot,
   createClientSnapshot,
   freezeSnapshots,
+  hasOutdatedPaymentDetails,
 } from './snapshots.js';
 export { deriveDocumentState } from './state.js';
 export { summarizeDocument } from './summary.js';
@@ -49,6 +50,7 @@ export {
   markReminded,
   markSent,
   undoVoid,
+  updateSnapshots,
   voidInvoice,
 } from './transitions.js';
 export {

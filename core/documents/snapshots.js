@@ -8,6 +8,8 @@ import { stampRecord } from '../sync/stampRecord.js';
 import { isDraft } from './activity.js';
 import { isUntouchedConversion } from './conversionIdentity.js';
 
+const PAYMENT_DETAIL_FIELDS = ['paymentInstructions', 'paymentLink', 'iban'];
+
 export const createBusinessSnapshot = profile =>
   pickFields(profile, Object.keys(businessSnapshotShape));
 
@@ -17,11 +19,8 @@ export const createClientSnapshot = client =>
     Object.keys(clientSnapshotShape).map(name => [name, client?.[name] ?? '']),
   );
 
-/** Gives a Draft the current profile and client. A deleted client leaves its last snapshot. */
-export const applyLiveSnapshots = (document, { profile, client }) => {
-  if (!isDraft(document)) {
-    return document;
-  }
+/** Returns the same `document` if its snapshots are current. A deleted client leaves its last snapshot. */
+export const replaceSnapshots = (document, { profile, client }) => {
   const businessSnapshot = createBusinessSnapshot(profile);
   const clientSnapshot =
     client && !client.deleted
@@ -34,6 +33,16 @@ export const applyLiveSnapshots = (document, { profile, client }) => {
     ? document
     : { ...document, businessSnapshot, clientSnapshot };
 };
+
+/** Gives a Draft the current profile and client. */
+export const applyLiveSnapshots = (document, context) =>
+  isDraft(document) ? replaceSnapshots(document, context) : document;
+
+export const hasOutdatedSnapshots = (document, context) =>
+  !isDraft(document) && replaceSnapshots(document, context) !== document;
+
+export const hasOutdatedPaymentDetails = ({ businessSnapshot }, profile) =>
+  PAYMENT_DETAIL_FIELDS.some(name => businessSnapshot[name] !== profile[name]);
 
 /**
  * Writes the live details into a stored Draft that is about to go out. An untouched

@@ -1,4 +1,5 @@
 // Each transition returns the next document, or the same object when it is a repeat.
+import { stampRecord } from '../sync/stampRecord.js';
 import { assertActionAvailable, assertComplete } from './actions.js';
 import {
   createEntry,
@@ -6,7 +7,11 @@ import {
   listActiveEntries,
   withdrawEntries,
 } from './activity.js';
-import { appendEntry, applyLiveSnapshots } from './snapshots.js';
+import {
+  appendEntry,
+  applyLiveSnapshots,
+  replaceSnapshots,
+} from './snapshots.js';
 import { deriveDocumentState } from './state.js';
 
 /** Pass `printedVersion` if the document may have changed since it was printed. */
@@ -33,6 +38,16 @@ export const markReminded = (document, { channel }, context) =>
     createEntry(document, { kind: 'reminded', channel }, context),
     context,
   );
+
+/** Replaces the frozen snapshots with the current profile and client. */
+export const updateSnapshots = (document, context) => {
+  const updated = replaceSnapshots(document, context);
+  if (updated === document) {
+    return document;
+  }
+  assertActionAvailable(document, 'updateSnapshots', context);
+  return stampRecord(updated, document, context);
+};
 
 const setOutcome = (document, { action, kind, outcome }, context) => {
   if (deriveDocumentState(document, context).outcome === outcome) {

@@ -41,6 +41,7 @@ const ACTIONS = {
     tone: 'warning',
   },
   edit: { label: 'Edit', icon: 'create-outline' },
+  updateSnapshots: { label: 'Use latest details', icon: 'refresh-outline' },
   duplicate: { label: 'Duplicate', icon: 'copy-outline' },
   void: { label: 'Void', icon: 'ban-outline', tone: 'danger' },
   undoVoid: { label: 'Undo void', icon: 'arrow-undo-outline' },

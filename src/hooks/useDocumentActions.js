@@ -17,6 +17,7 @@ import {
   undoReceived,
   undoVoid,
   updateDocument,
+  updateSnapshots,
   voidInvoice,
   withdrawPayment,
 } from '../services/documents/index.js';
@@ -41,6 +42,7 @@ const ACTIONS = {
   undoReceived,
   undoVoid,
   updateDocument,
+  updateSnapshots,
   voidInvoice,
   withdrawPayment,
 };

@@ -7,12 +7,14 @@ import { ROUTES } from '../config/routes.js';
 import { useDialog, useSnackbar } from '../context/index.js';
 import { recordSend } from '../services/sending/index.js';
 import { useAccountActions } from './useAccountActions.js';
+import { useClient } from './useClient.js';
 import { useDeleteDocument } from './useDeleteDocument.js';
 import { useDocument } from './useDocument.js';
 import { useDocumentActions } from './useDocumentActions.js';
 import { useExclusiveRunner } from './useExclusiveRunner.js';
 import { useOpenDocument } from './useOpenDocument.js';
 import { usePaymentForm } from './usePaymentForm.js';
+import { useProfile } from './useProfile.js';
 
 const SENDING_ACTIONS = { recordSend };
 
@@ -21,6 +23,8 @@ export const useDocumentCommands = (documentId, { onDeleted } = {}) => {
   const view = useDocument(documentId);
   const { document, state, sourceEstimate } = view;
   const invoiceView = useDocument(state?.convertedInvoiceId ?? null);
+  const profile = useProfile();
+  const { client } = useClient(document?.clientId ?? null);
   const navigation = useNavigation();
   const documentActions = useDocumentActions();
   const sendingActions = useAccountActions(SENDING_ACTIONS);
@@ -62,6 +66,19 @@ export const useDocumentCommands = (documentId, { onDeleted } = {}) => {
     }
   };
 
+  const confirmAndUpdateSnapshots = async () => {
+    const isConfirmed = await confirm({
+      title: `Update ${document.number}?`,
+      message:
+        "It will show your business details, how to pay and the client's details as they are now. Its items and total stay the same.",
+      confirmLabel: 'Update',
+      icon: 'refresh-outline',
+    });
+    if (isConfirmed) {
+      await changeStatus(documentActions.updateSnapshots, 'updated');
+    }
+  };
+
   const handlersById = {
     send: () => openSendSheet('document'),
     remind: () => openSendSheet('reminder'),
@@ -84,6 +101,7 @@ export const useDocumentCommands = (documentId, { onDeleted } = {}) => {
         documentActions.undoReceived,
         'is no longer marked received',
       ),
+    updateSnapshots: confirmAndUpdateSnapshots,
     void: confirmAndVoid,
     undoVoid: () => changeStatus(documentActions.undoVoid, 'is no longer void'),
     convert: () =>
@@ -105,7 +123,12 @@ export const useDocumentCommands = (documentId, { onDeleted } = {}) => {
 
   const hasInvoice = invoiceView.isLoading || Boolean(invoiceView.document);
   const actionIds = document
-    ? listDocumentActions(document, { sourceEstimate, hasInvoice })
+    ? listDocumentActions(document, {
+        sourceEstimate,
+        profile,
+        client,
+        hasInvoice,
+      })
     : [];
 
   return {

@@ -2,7 +2,11 @@ import { openClientDocument } from '../support/documentPage.js';
 import { expect, test } from '../support/fixtures.js';
 import { readAttachment, readPdfText, waitForEmail } from '../support/index.js';
 import { decodeQrCode } from '../support/pdfFixtures.js';
-import { getDashboardTotal, getDocumentRow } from '../support/tabsPage.js';
+import {
+  getDashboardTotal,
+  getDocumentRow,
+  openTab,
+} from '../support/tabsPage.js';
 
 const PAYMENT_LINK = 'https://pay.example.com/brightside';
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -163,4 +167,28 @@ test('deleting a paid invoice says what leaves the books and offers Void', async
   await screen.tapButton('Void instead');
 
   await expect(screen.status).toContainText('Void');
+});
+
+test('a reminder shows new payment details once the invoice is updated', async ({
+  phone,
+  page,
+}) => {
+  const screen = await openClientDocument(phone, SENT, {
+    profile: { paymentInstructions: 'Account 11111111' },
+  });
+  await screen.tapButton('Back');
+  await openTab(page, 'Settings');
+  await screen.tapButton(/Getting paid/);
+  await screen.getField('Payment instructions').fill('Account 22222222');
+  await screen.tapButton('Save');
+  await openTab(page, 'Dashboard');
+  await getDocumentRow(page, 'INV-0001').click();
+
+  await screen.tapButton('Use latest details');
+  await screen.tapButton('Update');
+  await screen.tapButton('Send reminder');
+  await screen.sendEmail();
+
+  const pdf = await receivePdf(screen.clientAddress, /^Reminder/);
+  expect(pdf.text).toContain('Account 22222222');
 });

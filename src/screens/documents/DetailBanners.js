@@ -1,13 +1,22 @@
+import { hasBalanceDue, hasOutdatedPaymentDetails } from '@chalkbill/core';
 import { Banner } from '../../components/index.js';
 import { useSnackbar } from '../../context/index.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
+import { useProfile } from '../../hooks/useProfile.js';
 import { useSyncNotices } from '../../hooks/useSyncNotices.js';
 
-const DetailBanners = ({ document, state, sendAction }) => {
+const DetailBanners = ({ document, state, actions }) => {
   const { lastSent } = state;
   const { formatAmount } = useFormatters();
   const { renumberDocument } = useSyncNotices();
   const { showError } = useSnackbar();
+  const profile = useProfile();
+  const sendAction = actions.find(({ id }) => id === 'send');
+  const updateAction = actions.find(({ id }) => id === 'updateSnapshots');
+  const showsOutdatedPaymentDetails =
+    updateAction &&
+    hasBalanceDue(state) &&
+    hasOutdatedPaymentDetails(document, profile);
 
   return (
     <>
@@ -18,6 +27,15 @@ const DetailBanners = ({ document, state, sendAction }) => {
           message={`Another ${document.type} also went out as ${document.number}.`}
           actionLabel="Renumber"
           onAction={() => renumberDocument(document.id).catch(showError)}
+        />
+      )}
+      {showsOutdatedPaymentDetails && (
+        <Banner
+          tone="warning"
+          title="Your payment details have changed"
+          message="This invoice and its reminders don't show the new ones yet."
+          actionLabel={updateAction.label}
+          onAction={updateAction.onPress}
         />
       )}
       {state.changedSinceSent && sendAction && (

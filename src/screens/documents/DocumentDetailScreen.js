@@ -89,11 +89,7 @@ const DocumentDetailScreen = ({ route, navigation }) => {
       <StatusHero
         {...describeStatus(view, { today, formatAmount, formatDate })}
       />
-      <DetailBanners
-        document={document}
-        state={state}
-        sendAction={actions.find(({ id }) => id === 'send')}
-      />
+      <DetailBanners document={document} state={state} actions={actions} />
       <PriceQuestionCard documentId={documentId} />
       <ShortcutRow
         actions={[previewAction, ...listShortcuts(actions, state)]}

@@ -19,6 +19,7 @@ const createActionWithDetails = transition => (id, details) =>
   );
 
 export const freezeSnapshots = createAction(core.freezeSnapshots);
+export const updateSnapshots = createAction(core.updateSnapshots);
 export const markAccepted = createAction(core.markAccepted);
 export const markDeclined = createAction(core.markDeclined);
 export const markReceived = createAction(core.markReceived);

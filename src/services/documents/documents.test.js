@@ -22,6 +22,8 @@ import {
   saveDocument,
   undoReceived,
   updateDocument,
+  updateSnapshots,
+  voidInvoice,
 } from './index.js';
 
 const PAYMENT = { amount: 3000, date: '2027-01-05', method: 'cash', note: '' };
@@ -262,5 +264,52 @@ describe('deletion', () => {
     const { id } = await saveTestDocument(store, { jobInput: JOB_INPUT });
     await store.dispatch(deleteDocument(id));
     expect(services.mediaStore.removedIds).toEqual(['note.m4a']);
+  });
+});
+
+describe('updateSnapshots', () => {
+  const businessIds = [{ label: 'VAT no.', value: 'GB123456789' }];
+
+  test('gives a sent invoice the current business details', async () => {
+    const { id } = await sendDocument();
+    await store.dispatch(updateProfile({ businessIds }));
+
+    await store.dispatch(updateSnapshots(id));
+
+    expect((await getDocument(id)).businessSnapshot.businessIds).toEqual(
+      businessIds,
+    );
+  });
+
+  test("gives a sent invoice the client's current address", async () => {
+    const client = await store.dispatch(saveClient({ name: 'Ann Lee' }));
+    const { id } = await sendDocument({ clientId: client.id });
+    await store.dispatch(saveClient({ ...client, address: '9 Dock Street' }));
+
+    await store.dispatch(updateSnapshots(id));
+
+    expect((await getDocument(id)).clientSnapshot.address).toBe(
+      '9 Dock Street',
+    );
+  });
+
+  test('labels the invoice as changed, with the same total', async () => {
+    const { id } = await sendDocument();
+    await store.dispatch(updateProfile({ businessIds, taxRatePct: 20 }));
+
+    await store.dispatch(updateSnapshots(id));
+
+    const { state } = await store.dispatch(readDocument(id));
+    expect(state).toMatchObject({ changedSinceSent: true, total: 10000 });
+  });
+
+  test('rejects a void invoice', async () => {
+    const { id } = await sendDocument();
+    await store.dispatch(voidInvoice(id));
+    await store.dispatch(updateProfile({ businessIds }));
+
+    await expect(store.dispatch(updateSnapshots(id))).rejects.toMatchObject({
+      code: 'action-unavailable',
+    });
   });
 });
