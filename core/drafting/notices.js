@@ -8,7 +8,7 @@ export const EMPTY_DRAFT_MESSAGE = "Couldn't build items — try adding detail."
 export const EMPTY_REVISION_MESSAGE =
   "Couldn't tell what to change — try naming the line.";
 
-const quote = description =>
+const quoteDescription = description =>
   description.length > MAX_QUOTED_LENGTH
     ? `“${[...description].slice(0, MAX_QUOTED_LENGTH).join('')}…”`
     : `“${description}”`;
@@ -36,14 +36,14 @@ export const createTruncatedNotice = count => ({
 
 export const createUndescribedLineNotice = line => ({
   code: 'line-not-described',
-  message: `Left ${quote(
+  message: `Left ${quoteDescription(
     line.description,
   )} off the invoice, because you didn't mention it.`,
 });
 
 export const createRestoredPriceNotice = line => ({
   code: 'stated-price-restored',
-  message: `The AI changed your figures for ${quote(
+  message: `The AI changed your figures for ${quoteDescription(
     line.description,
   )}. We kept yours.`,
 });
@@ -52,7 +52,7 @@ export const createReadAsRateNotice = (line, { currency, locale }) => {
   const amount = formatAmount(line.unitPrice, { currency, locale });
   return {
     code: 'amount-read-as-rate',
-    message: `We took ${amount} as the price of one for ${quote(
+    message: `We took ${amount} as the price of one for ${quoteDescription(
       line.description,
     )}. Change it if you meant the total.`,
   };
@@ -60,22 +60,24 @@ export const createReadAsRateNotice = (line, { currency, locale }) => {
 
 export const createReplacedPriceNotice = line => ({
   code: 'own-price-replaced',
-  message: `${quote(
+  message: `${quoteDescription(
     line.description,
   )} has a new unit, so your price no longer fits. Check the new one.`,
 });
 
 export const createUnknownEntryNotice = line => ({
   code: 'unknown-price-entry',
-  message: `No saved price fits ${quote(line.description)}. Check its price.`,
+  message: `No saved price fits ${quoteDescription(
+    line.description,
+  )}. Check its price.`,
 });
 
 export const createUnusedAmountNotice = (mention, { currency, locale }) => {
   const [amount] = mention.amounts;
   const subject =
     mention.unitPrice === null
-      ? quote(mention.description)
-      : `${formatAmount(amount, { currency, locale })} for ${quote(
+      ? quoteDescription(mention.description)
+      : `${formatAmount(amount, { currency, locale })} for ${quoteDescription(
           mention.description,
         )}`;
   return {

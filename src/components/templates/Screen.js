@@ -14,7 +14,6 @@ const Screen = ({
   padded = true,
   refreshing = false,
   onRefresh,
-  scrollRef,
   children,
   style,
 }) => {
@@ -40,7 +39,6 @@ const Screen = ({
         {header}
         {scroll ? (
           <ScrollView
-            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.scrollContent, contentStyle]}
             refreshControl={
