@@ -4,6 +4,7 @@
  */
 import { LIMITS } from '../schemas/limits.js';
 import { emailSchema } from '../schemas/values.js';
+import { joinNonEmpty } from '../text/index.js';
 import { assertMaxLength, createExcerpt, createRowError } from './rows.js';
 
 // A spreadsheet saves a long number as "4.47701E+11", which loses its last digits.
@@ -11,9 +12,6 @@ const SCIENTIFIC_NOTATION = /^\d(?:[.,]\d+)?e\+\d+$/i;
 const MAX_DETAIL_COUNT = 50;
 const NON_VOICE_LABEL = /fax|pager/i;
 const PREFERRED_LABELS = [/pref|main/i, /cell|mobile/i];
-
-export const joinNonEmpty = (parts, separator) =>
-  parts.filter(Boolean).join(separator);
 
 export const formatAddress = ({
   street,

@@ -1,14 +1,11 @@
+import { joinNonEmpty } from '../text/index.js';
 import {
   ADDRESS_PARTS,
   ADDRESS_PREFIXES,
   CLIENT_HEADINGS,
   getAddressField,
 } from './clientHeadings.js';
-import {
-  formatAddress,
-  joinNonEmpty,
-  listPreferredValues,
-} from './contacts.js';
+import { formatAddress, listPreferredValues } from './contacts.js';
 import { getFirstCell, listCells, readTable } from './readTable.js';
 
 // The lookahead keeps "4,47701E+11" in one piece.

@@ -1,9 +1,6 @@
 import ICAL from 'ical.js';
-import {
-  formatAddress,
-  joinNonEmpty,
-  listPreferredValues,
-} from './contacts.js';
+import { joinNonEmpty } from '../text/index.js';
+import { formatAddress, listPreferredValues } from './contacts.js';
 import { assertImportRowCount } from './importFile.js';
 import { LENGTH_ERROR, MAX_ROW_LENGTH } from './rows.js';
 import { listContentLines, upgradeLine } from './vcardLines.js';

@@ -1,5 +1,6 @@
 import { getDocumentTitle } from '../documents/index.js';
-import { joinNonEmpty, toSingleLine } from './plainText.js';
+import { joinNonEmpty } from '../text/index.js';
+import { toSingleLine } from './plainText.js';
 import { createFormatters, trimText } from './view/formatters.js';
 import { derivePrintedState } from './view/printedState.js';
 

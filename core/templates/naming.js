@@ -1,5 +1,6 @@
 import { getDocumentTitle } from '../documents/index.js';
-import { joinNonEmpty, toSingleLine, truncateToBytes } from './plainText.js';
+import { joinNonEmpty } from '../text/index.js';
+import { toSingleLine, truncateToBytes } from './plainText.js';
 
 // Reserved by a file system, or special in the file:// URI that is shared.
 const RESERVED_CHARACTERS = /[/\\:*?"<>|#%]+/g;

@@ -10,9 +10,6 @@ const countCharacterBytes = character =>
 export const toSingleLine = text =>
   text.replace(UNSAFE_CHARACTERS, ' ').replace(/\s+/g, ' ').trim();
 
-export const joinNonEmpty = (parts, separator) =>
-  parts.filter(Boolean).join(separator);
-
 export const getMaxLength = (texts, minLength) =>
   Math.max(minLength, ...texts.map(text => text.length));
 

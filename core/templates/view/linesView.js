@@ -1,5 +1,5 @@
-import { formatUnit } from '../../text/index.js';
-import { getMaxLength, joinNonEmpty } from '../plainText.js';
+import { formatUnit, joinNonEmpty } from '../../text/index.js';
+import { getMaxLength } from '../plainText.js';
 import { isLongText, isolateDirection, trimText } from './formatters.js';
 
 // Past this many characters of figures, a table leaves no room for descriptions.

@@ -1,5 +1,5 @@
 import { CLIENT_TAX_ID_LABELS } from '../../regions/index.js';
-import { joinNonEmpty } from '../plainText.js';
+import { joinNonEmpty } from '../../text/index.js';
 import { trimText } from './formatters.js';
 
 const LEADING_LABEL = /^(?:ABN|EIN|GST|HST|NZBN|QST|Tax|VAT)\b/i;

@@ -1,6 +1,6 @@
 import { PAYMENT_METHOD_LABELS } from '../../schemas/index.js';
+import { joinNonEmpty } from '../../text/index.js';
 import { getPrintedTitle } from '../naming.js';
-import { joinNonEmpty } from '../plainText.js';
 import { createFormatters, isLongText, trimText } from './formatters.js';
 import { selectLogoUrl, selectPhotoUrls } from './imagesView.js';
 import { buildLineTable } from './linesView.js';

@@ -4,8 +4,6 @@ import isEqual from 'fast-deep-equal';
 import { isLiveRecord } from '../../repositories/index.js';
 import { runTransaction, selectLocaleSettings } from '../../store/index.js';
 
-const COUNTER_FIELDS = ['nextEstimateNo', 'nextInvoiceNo'];
-
 const MAX_UNIX_SECONDS = 2 ** 32;
 
 // Below every real timestamp, and lower the later it is made. So a profile from
@@ -64,7 +62,7 @@ export const updateProfile =
     dispatch(
       runTransaction(async transaction => {
         const profile = await transaction.getRecord('profile', core.PROFILE_ID);
-        const loweredField = COUNTER_FIELDS.find(
+        const loweredField = core.COUNTER_FIELDS.find(
           field => changes[field] < profile[field],
         );
         if (loweredField) {

@@ -1,0 +1,2 @@
+export const joinNonEmpty = (parts, separator) =>
+  parts.filter(Boolean).join(separator);
