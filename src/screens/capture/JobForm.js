@@ -39,7 +39,7 @@ const JobForm = ({ newDocument }) => {
       />
       <TextField
         label="Describe the job"
-        placeholder={getExampleText(trade, currency)}
+        placeholder={`For example: ${getExampleText(trade, currency)}`}
         multiline
         characterLimit={LIMITS.jobTextLength}
         value={job.text}
