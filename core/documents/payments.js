@@ -1,6 +1,6 @@
 import { UserFacingError } from '../errors/index.js';
 import { activityEntrySchema } from '../schemas/activity.js';
-import { parseWithSchema } from '../schemas/records.js';
+import { parseWithSchema } from '../schemas/parseRecord.js';
 import { assertActionAvailable, assertComplete } from './actions.js';
 import { createEntry, updateEntries, withdrawEntries } from './activity.js';
 import {

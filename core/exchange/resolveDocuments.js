@@ -1,9 +1,6 @@
 import { applyLiveSnapshots, deriveDocumentState } from '../documents/index.js';
-
-const indexById = records =>
-  new Map(records.map(record => [record.id, record]));
-
-export const compareDates = (a, b) => Number(a > b) - Number(a < b);
+import { indexById } from '../ids/index.js';
+import { compareStrings } from '../text/index.js';
 
 /** Returns each document as the app shows it, with its state and source estimate, oldest first. */
 export const resolveDocuments = (
@@ -14,7 +11,7 @@ export const resolveDocuments = (
   const documentsById = indexById(documents);
   const sortedDocuments = [...documents].sort(
     (a, b) =>
-      compareDates(a.issueDate, b.issueDate) || a.createdAt - b.createdAt,
+      compareStrings(a.issueDate, b.issueDate) || a.createdAt - b.createdAt,
   );
   return mapItems(sortedDocuments, document => {
     const client = clientsById.get(document.clientId);

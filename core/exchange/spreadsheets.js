@@ -1,5 +1,6 @@
+import { compareStrings } from '../text/index.js';
 import { mapAllItems } from './mapItems.js';
-import { compareDates, resolveDocuments } from './resolveDocuments.js';
+import { resolveDocuments } from './resolveDocuments.js';
 import {
   CLIENT_COLUMNS,
   DOCUMENT_COLUMNS,
@@ -43,7 +44,7 @@ const listPaymentRows = ({ documents, period }) =>
         )
         .map(payment => ({ document, payment, currency: payment.currency })),
     )
-    .sort((a, b) => compareDates(a.payment.date, b.payment.date));
+    .sort((a, b) => compareStrings(a.payment.date, b.payment.date));
 
 const SPREADSHEETS = {
   documents: { columns: DOCUMENT_COLUMNS, listRows: listDocumentRows },

@@ -1,1 +1,2 @@
 export { createId, deriveId } from './ids.js';
+export { indexById } from './indexById.js';

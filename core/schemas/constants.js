@@ -8,6 +8,8 @@ export const COLLECTIONS = [
 
 export const PROFILE_ID = 'profile';
 
+export const COUNTER_FIELDS = ['nextEstimateNo', 'nextInvoiceNo'];
+
 export const DEFAULT_TEMPLATE_ID = 'classic';
 
 export const DOCUMENT_TYPES = ['estimate', 'invoice'];

@@ -10,6 +10,7 @@ export {
 } from './accountForms.js';
 export {
   COLLECTIONS,
+  COUNTER_FIELDS,
   DEFAULT_TEMPLATE_ID,
   PAYMENT_METHODS,
   PAYMENT_METHOD_LABELS,
@@ -33,8 +34,9 @@ export {
 } from './forms.js';
 export { computeFormTotals } from './formTotals.js';
 export { LIMITS } from './limits.js';
+export { parseRecord } from './parseRecord.js';
 export { createProfileFormSchema, toProfileFormValues } from './profileForm.js';
-export { getRecordSchema, lineSchema, parseRecord } from './records.js';
+export { getRecordSchema, lineSchema } from './records.js';
 export {
   amountSchema,
   createTextSchema,

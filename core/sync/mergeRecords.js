@@ -1,7 +1,9 @@
 import isEqual from 'fast-deep-equal';
 import stringify from 'fast-json-stable-stringify';
 
-const COUNTER_FIELDS = ['nextEstimateNo', 'nextInvoiceNo'];
+import { COUNTER_FIELDS } from '../schemas/constants.js';
+import { compareStrings } from '../text/index.js';
+
 const NON_CONTENT_FIELDS = [
   ...COUNTER_FIELDS,
   'activity',
@@ -28,10 +30,6 @@ export const getNumbering = ({
   numberRevision,
   hasDuplicateNumber,
 });
-
-// Code-unit order: localeCompare differs between devices.
-const compareStrings = (left, right) =>
-  Number(left > right) - Number(left < right);
 
 // The final tie-breaker, which makes each ordering below total.
 const compareValues = (left, right) =>

@@ -1,7 +1,6 @@
 // Pure operations on the list of form lines.
+import { indexById } from '@chalkbill/core';
 import isEqual from 'fast-deep-equal';
-
-const indexById = lines => new Map(lines.map(line => [line.id, line]));
 
 export const isSuggestedLine = line => line.priceSource === 'suggested';
 

@@ -1,0 +1,2 @@
+export const indexById = records =>
+  new Map(records.map(record => [record.id, record]));
