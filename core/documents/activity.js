@@ -14,7 +14,7 @@ export const isDraft = ({ activity = [] }) =>
   activity.every(entry => entry.withdrawn || entry.kind === 'refund');
 
 /** Returns `now`, or the instant after `previous` if the clock is behind it. */
-export const getNextTimestamp = (now, previous) => Math.max(now, previous + 1);
+const getNextTimestamp = (now, previous) => Math.max(now, previous + 1);
 
 /** Creates an entry that sorts after every entry `document` already has. */
 export const createEntry = (

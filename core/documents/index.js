@@ -1,5 +1,5 @@
 export { listDocumentActions, listSendProblems } from './actions.js';
-export { createSentEntry, getNextTimestamp, isDraft } from './activity.js';
+export { createSentEntry, isDraft } from './activity.js';
 export { changeCurrency } from './changeCurrency.js';
 export { convertEstimate } from './conversion.js';
 export {
@@ -36,7 +36,6 @@ export {
 export { getPrintedVersion } from './printedVersion.js';
 export {
   applyLiveSnapshots,
-  createBusinessSnapshot,
   createClientSnapshot,
   freezeSnapshots,
   hasOutdatedPaymentDetails,

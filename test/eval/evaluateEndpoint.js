@@ -10,7 +10,7 @@ import {
   selectRelevantPrices,
   toMinorUnits,
 } from '@chalkbill/core';
-import { getMedian } from '../bench/helpers.js';
+import { getMedian } from '../bench/timing.js';
 import {
   areFiguresEquivalent,
   listExpectedLines,

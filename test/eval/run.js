@@ -5,7 +5,7 @@ import { readModelSettings } from '../../dev/launcher/modelSettings.js';
 import { startModelServer } from '../../dev/model/modelServer.js';
 import { createDraftingModel } from '../../functions/clients/draftingModel.js';
 import { createOpenAiEndpoint } from '../../functions/clients/openAiEndpoint.js';
-import { checkTarget, printTable } from '../bench/helpers.js';
+import { checkTarget, printTable } from '../bench/output.js';
 import { evaluateEndpoint } from './evaluateEndpoint.js';
 import { isNoteReadCorrectly } from './scoring.js';
 
