@@ -24,6 +24,7 @@ const Snackbar = ({ notice, footerHeight, onActionPress }) => {
 
   return (
     <KeyboardAvoidingView
+      testID="snackbar-layer"
       behavior="padding"
       style={[StyleSheet.absoluteFill, styles.container]}
     >
