@@ -63,6 +63,8 @@ const ReorderList = ({ lines, firstIndex, lineCount, scrollRef, onMove }) => {
       rowGap={spacing.sm}
       customHandle
       dragActivationDelay={0}
+      // By default a drag is canceled if it moves 5 points before its first frame.
+      dragActivationFailOffset={Infinity}
       activeItemScale={1.03}
       overDrag="vertical"
       scrollableRef={scrollRef}

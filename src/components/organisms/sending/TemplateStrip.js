@@ -8,6 +8,7 @@ import {
   spacing,
   useIsCompactHeight,
 } from '../../../theme/index.js';
+import Deferred from '../../atoms/Deferred.js';
 import Icon from '../../atoms/Icon.js';
 import Text from '../../atoms/Text.js';
 import Touchable from '../../atoms/Touchable.js';
@@ -61,10 +62,14 @@ const TemplateStrip = ({ value, brandColor, isTemplateLocked, onChange }) => {
               style={[styles.ring, isSelected && styles.selectedRing]}
             >
               <View style={styles.thumbnail}>
-                <SvgXml
-                  xml={renderTemplateThumbnail(id, { brandColor })}
-                  {...size}
-                />
+                <View style={size}>
+                  <Deferred>
+                    <SvgXml
+                      xml={renderTemplateThumbnail(id, { brandColor })}
+                      {...size}
+                    />
+                  </Deferred>
+                </View>
               </View>
               {isLocked && (
                 <View style={styles.lock}>
