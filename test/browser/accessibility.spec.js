@@ -8,7 +8,7 @@ import {
 } from '../support/accessibility/tours.js';
 import { expect, test } from '../support/fixtures.js';
 
-test.use({ viewport: { width: 360, height: 740 } });
+test.use({ viewport: { width: 320, height: 640 } });
 test.slow();
 
 const auditTour = async (phone, stops) => {

@@ -1,5 +1,10 @@
 import { View } from 'react-native';
-import { createThemedStyles, radii, spacing } from '../../theme/index.js';
+import {
+  createThemedStyles,
+  radii,
+  spacing,
+  useIsLargeText,
+} from '../../theme/index.js';
 import Icon from './Icon.js';
 import Text from './Text.js';
 import Touchable from './Touchable.js';
@@ -15,6 +20,7 @@ const Chip = ({
   ...touchableProps
 }) => {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const getColor = restingColor => (selected ? 'onPrimary' : restingColor);
 
   return (
@@ -25,7 +31,13 @@ const Chip = ({
       style={[styles.target, style]}
       {...touchableProps}
     >
-      <View style={[styles.chip, selected && styles.selected]}>
+      <View
+        style={[
+          styles.chip,
+          isLargeText && styles.wrapping,
+          selected && styles.selected,
+        ]}
+      >
         {icon && <Icon name={icon} size={16} color={getColor('primaryText')} />}
         <Text
           variant="captionStrong"
@@ -58,6 +70,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  wrapping: { flexWrap: 'wrap', borderRadius: radii.hero },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
   label: { flexShrink: 1 },
 }));

@@ -54,7 +54,7 @@ const SettingRow = ({
 };
 
 const styles = StyleSheet.create({
-  value: { maxWidth: '38%' },
+  value: { maxWidth: '50%' },
 });
 
 export default SettingRow;

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { MIN_TARGET_SIZE, spacing } from '../../theme/index.js';
+import { MIN_TARGET_SIZE, spacing, useIsLargeText } from '../../theme/index.js';
 import IconButton from '../atoms/IconButton.js';
 import Text from '../atoms/Text.js';
 
@@ -13,7 +13,9 @@ const TopBar = ({
   backLabel = 'Back',
   actions,
 }) => {
-  const align = large ? undefined : 'center';
+  // In large text the title also takes the width of an empty `actions` slot.
+  const isLargeText = useIsLargeText();
+  const align = large || isLargeText ? undefined : 'center';
 
   return (
     <View style={[styles.bar, large && styles.largeBar]}>
@@ -50,7 +52,9 @@ const TopBar = ({
           </Text>
         )}
       </View>
-      <View style={styles.side}>{actions}</View>
+      {(Boolean(actions) || !isLargeText) && (
+        <View style={styles.side}>{actions}</View>
+      )}
     </View>
   );
 };

@@ -3,8 +3,8 @@ import {
   Button,
   ListGroup,
   ListRow,
+  SettingRow,
   Sheet,
-  Text,
 } from '../../components/index.js';
 import { SYNC_STATUSES } from '../../config/syncStatuses.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
@@ -19,17 +19,6 @@ const TIMESTAMP_FORMAT = {
   hour: 'numeric',
   minute: '2-digit',
 };
-
-const FactRow = ({ label, value }) => (
-  <ListRow
-    title={label}
-    trailing={
-      <Text color="textSecondary" align="right" style={styles.value}>
-        {value}
-      </Text>
-    }
-  />
-);
 
 const SyncDetails = () => {
   const { locale } = useFormatters();
@@ -49,13 +38,13 @@ const SyncDetails = () => {
       />
       <SyncAlerts />
       <ListGroup>
-        <FactRow
+        <SettingRow
           label="Changes waiting"
           value={
             pendingCount > 0 ? pendingCount.toLocaleString(locale) : 'None'
           }
         />
-        <FactRow
+        <SettingRow
           label="Last synced"
           value={
             lastSyncedAt
@@ -84,7 +73,6 @@ const SyncSheet = ({ visible, onClose }) => (
 
 const styles = StyleSheet.create({
   status: { paddingHorizontal: 0, paddingVertical: 0 },
-  value: { maxWidth: '55%' },
 });
 
 export default SyncSheet;

@@ -62,8 +62,13 @@ const PeriodTotals = ({ totals, formatAmount }) => {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  mainFigure: { flex: 1, gap: 2 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+  },
+  mainFigure: { flexGrow: 1, flexShrink: 1, gap: 2 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   figure: { flexGrow: 1, flexShrink: 1, minWidth: '47%', gap: 2 },
 });
