@@ -25,13 +25,10 @@ test.each([
   );
 });
 
-test('the reader misreads only the known development notes', () => {
+test('the reader misreads no development note', () => {
   const misread = developmentNotes.notes.filter(
     note => !isNoteReadCorrectly(note),
   );
 
-  expect(misread.map(note => note.text)).toEqual([
-    'replace 12 outlets and 6 switches at 22 each',
-    'two TikToks and a reel, 300 each',
-  ]);
+  expect(misread.map(note => note.text)).toEqual([]);
 });

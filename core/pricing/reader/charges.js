@@ -51,6 +51,7 @@ export const isCharge = (tokens, priceIndex) => {
     !hasMinusSign &&
     after.word !== 'off' &&
     !price.isUncertain &&
+    !tokens.some(token => token.hasAmbiguousDigits) &&
     !isAccountingLine(tokens) &&
     !followsNonChargeCue(tokens, priceIndex) &&
     (isExpense ||

@@ -25,7 +25,7 @@ export const isCurrencyWord = word =>
   GENERIC_CURRENCY_WORDS.has(word) ||
   word === 'pounds';
 
-const isCurrencySymbol = token => /^\p{Sc}$/u.test(token.word);
+export const isCurrencySymbol = token => /^\p{Sc}$/u.test(token.word);
 
 // "pounds" is absent from CURRENCY_WORDS: elsewhere it is a weight.
 const listLocalMarks = currency => {
@@ -108,6 +108,7 @@ const readAmount = (peek, { isMark, isForeignMark, currency }) => {
     value: cents ? (majorUnits * 100 + cents.value) / 100 : majorUnits,
     centsValue: number.centsValue,
     length: length + (cents ? cents.length : 0),
+    hasAmbiguousDigits: number.hasAmbiguousDigits,
     isUncertain: isForeignMark(mark),
   };
 };

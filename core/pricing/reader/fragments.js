@@ -1,6 +1,8 @@
 import { stemmer } from 'stemmer';
 import { isMeasuredUnit } from '../units.js';
 import { CONJUNCTIONS, createWordSet } from '../words.js';
+import { isAlternativeWord } from './alternatives.js';
+import { isFirstTier } from './tiers.js';
 import { isPrice, isQuantity } from './tokenTypes.js';
 import {
   ATTRIBUTE_NOUNS,
@@ -147,6 +149,9 @@ const absorbSecondAmount = (clause, previous) => {
     };
     return true;
   }
+  if (clause.tokens.some(isAlternativeWord)) {
+    return false;
+  }
   // In "taps 3 45 135", the product shows that 45 is the unit price.
   const product = findCount(previous)?.value * previousPrice.value;
   if (product.toFixed(2) === price.value.toFixed(2)) {
@@ -162,6 +167,7 @@ const absorbSecondAmount = (clause, previous) => {
   // In "Aqua 5000, $1200" and "windows 16, 8 each", the first number was no price.
   const wasBareNumber =
     !previousPrice.isMoney &&
+    !isFirstTier(previous) &&
     previousIndex === previous.tokens.length - 1 &&
     !hasType(previous, 'at');
   if (wasBareNumber && !CONJUNCTIONS.has(clause.tokens[0].word)) {

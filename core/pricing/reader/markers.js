@@ -99,6 +99,7 @@ const readMeasure = peek => {
     length: length + (minutes?.length ?? 0),
     unit,
     unitText: peek(length - 1).text,
+    isAdditional: /^(more|extra|additional)$/.test(peek(1).word),
     isSize: isMeasuredUnit(unit) && isSize(peek, { unit, length }),
   };
 };
@@ -182,7 +183,8 @@ const readSeparator = peek => {
 const readMarker = peek => {
   const { word } = peek(0);
   const marker = matchMarker(peek);
-  const isFinalWord = peek(1).type !== 'word' && peek(1).type !== 'number';
+  const isFinalWord =
+    peek(1).word === 'then' || !['word', 'number'].includes(peek(1).type);
   if (
     marker?.value === 'free' ||
     (word === 'free' && isFinalWord && !peek(0).isHyphenated)

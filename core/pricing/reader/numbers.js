@@ -1,7 +1,8 @@
 import { parseDecimal } from '../../money/index.js';
 import { createWordSet } from '../words.js';
+import { readDigitGroups } from './digitGroups.js';
 import { parseOrNull } from './parseOrNull.js';
-import { peekWhile, shiftPeek } from './rewrite.js';
+import { shiftPeek } from './rewrite.js';
 import { appendScales, readSpokenNumber } from './spokenNumbers.js';
 
 const FRACTION_SYMBOLS = new Map([
@@ -28,24 +29,19 @@ const readFraction = peek => {
   return isFraction ? { value, length: 3 } : null;
 };
 
-/** Lists the "500" of "1 500", where the locale or a leading zero marks it as a digit group. */
-const listDigitGroups = (peek, groupsWithSpaces) =>
-  /^[1-9]\d?$/.test(peek(0).text)
-    ? peekWhile(
-        peek,
-        { offset: 1, maxCount: 2 },
-        ({ text }) =>
-          /^\d{3}([.,]\d\d)?$/.test(text) &&
-          (groupsWithSpaces || text.startsWith('000')),
-      )
-    : [];
-
 const readNumeral = (peek, { locale, groupsWithSpaces }) => {
-  const parts = [peek(0), ...listDigitGroups(peek, groupsWithSpaces)];
+  const { groups, hasAmbiguousDigits } = readDigitGroups(
+    peek,
+    groupsWithSpaces,
+  );
+  const parts = [peek(0), ...groups];
   const numeral = parts.map(part => part.text).join('');
   const value = parseOrNull(() => parseDecimal(numeral, { locale }));
   if (value === null) {
     return null;
+  }
+  if (hasAmbiguousDigits) {
+    return { value, length: parts.length, hasAmbiguousDigits };
   }
   // Mixed numbers: "2 1/2", "2-1/2" and "2½".
   const offset = peek(1).word === '-' && peek(1).isJoined ? 2 : 1;

@@ -1,5 +1,6 @@
 import { MAX_DECIMAL_DIGITS, normalizeDigits } from '../../money/index.js';
 import { LIMITS } from '../../schemas/limits.js';
+import { markAlternatives } from './alternatives.js';
 import { readBreakdown } from './breakdowns.js';
 import { splitClauses } from './clauses.js';
 import { createCurrencyRule } from './currencyMarks.js';
@@ -7,19 +8,19 @@ import { buildDescription } from './description.js';
 import { joinFragments } from './fragments.js';
 import { readGrammarToken, readUnitWithFraction } from './markers.js';
 import { createNumberRule } from './numbers.js';
-import { WHOLE_JOB, adoptUnitNoun, selectSoleQuantity } from './quantities.js';
+import { markPossibleNames } from './numericNames.js';
+import { adoptUnitNoun, selectSoleQuantity } from './quantities.js';
 import { readRange, readReducedPrice } from './ranges.js';
 import { readReference } from './references.js';
 import { rewriteTokens } from './rewrite.js';
 import { assignRole } from './roles.js';
-import { applySharedRates } from './sharedRates.js';
-import { readStatedPrice, toExactAmount } from './statedPrice.js';
+import { applySharedCounts } from './sharedCounts.js';
+import { applySharedRates, readListedArticle } from './sharedRates.js';
+import { UNREAD, readStatedPrice, toExactAmount } from './statedPrice.js';
 import { flattenTables } from './tables.js';
+import { applyTiers } from './tiers.js';
 import { tokenize } from './tokenize.js';
 import { isPrice, isQuantity } from './tokenTypes.js';
-
-// The description keeps every word, for the owner to complete the line.
-const UNREAD = { quantity: WHOLE_JOB, unitPrice: null, priceTokens: [] };
 
 const roundQuantity = value => Number(value.toFixed(MAX_DECIMAL_DIGITS));
 
@@ -99,9 +100,18 @@ export const parseNote = (note, { currency, locale, trade }) => {
     readReducedPrice,
     assignRole,
     readBreakdown,
+    readListedArticle,
   ].reduce(rewriteTokens, tokenize(text));
 
-  const items = joinFragments(splitClauses(tokens))
+  const clauses = [
+    joinFragments,
+    markPossibleNames,
+    applyTiers,
+    applySharedCounts,
+    markAlternatives,
+  ].reduce((result, applyPass) => applyPass(result), splitClauses(tokens));
+
+  const items = clauses
     .filter(clause => !isHeading(clause))
     .map(clause => readItem(clause, { text, currency, locale }))
     .filter(item => item.description !== '');

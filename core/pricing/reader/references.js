@@ -2,6 +2,7 @@ import { PREPOSITIONS, createWordSet } from '../words.js';
 import { countContactTokens } from './contacts.js';
 import { countDateOrTimeTokens } from './datesAndTimes.js';
 import { readDimensions } from './dimensions.js';
+import { readNumericName } from './numericNames.js';
 import { BOUNDARY } from './rewrite.js';
 import { isBareNumber, isNumeric } from './tokenTypes.js';
 import {
@@ -154,5 +155,5 @@ export const readReference = peek => {
     isLabeled(peek) ||
     isReadingOrTerm(peek)
     ? { type: 'reference', isAttribute: isAttribute(peek), length: 1 }
-    : null;
+    : readNumericName(peek);
 };

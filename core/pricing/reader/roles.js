@@ -17,7 +17,7 @@ const MAX_LOOKAHEAD = 12;
 const MIN_BARE_PRICE = 15;
 
 // A whole number below this is a price only with a currency sign or a rate.
-const MIN_PRICE = 5;
+export const MIN_PRICE = 5;
 const MIN_MODEL_NUMBER = 100;
 const CAMEL_CASE = /\p{Ll}\p{Lu}/u;
 const PRICE_CUES = createWordSet(

@@ -2,9 +2,45 @@ import { findPresetItem } from '../matching/presetMatcher.js';
 import { extractTerms } from '../matching/terms.js';
 import { scalePresetPrice } from '../priceLevels.js';
 import { isTimeUnit } from '../units.js';
+import { peekWhile } from './rewrite.js';
+import { isPrice, isQuantity } from './tokenTypes.js';
+import { isSubjectWord } from './vocabulary.js';
 
 // Items whose typical prices differ by a larger factor do not share a rate.
 const MAX_PRICE_RATIO = 2.5;
+const MAX_LIST_TOKENS = 12;
+
+const isAnd = token => ['and', '&'].includes(token.word);
+
+const listTokensUntilPrice = peek =>
+  peekWhile(
+    peek,
+    { offset: 1, maxCount: MAX_LIST_TOKENS },
+    token => !isPrice(token) && !token.endsSentence,
+  );
+
+/** Rewrite rule: makes the article in "two videos and a reel, 300 each" a count of 1. */
+export const readListedArticle = peek => {
+  if (
+    peek(0).type !== 'word' ||
+    !/^an?$/.test(peek(0).word) ||
+    !isSubjectWord(peek(1))
+  ) {
+    return null;
+  }
+  const preceding = listTokensUntilPrice(offset => peek(-offset));
+  const following = listTokensUntilPrice(peek);
+  const [price, rate] = [1, 2].map(offset => peek(following.length + offset));
+  const isListed = isAnd(peek(-1))
+    ? preceding.some(isQuantity)
+    : peek(-1).type === 'separator' && following.some(isAnd);
+  return isListed &&
+    isPrice(price) &&
+    rate.type === 'rate' &&
+    rate.unit === 'each'
+    ? { type: 'quantity', value: 1, length: 1 }
+    : null;
+};
 
 const areSimilarPrices = (first, second) =>
   Math.max(first, second) <= Math.min(first, second) * MAX_PRICE_RATIO;

@@ -15,6 +15,8 @@ import {
   selectRateQuantity,
   selectSoleQuantity,
 } from './quantities.js';
+import { MIN_PRICE } from './roles.js';
+import { isObjectWord } from './vocabulary.js';
 
 const SMALL_RATE_UNITS = ['sq ft', 'ft', 'mile', 'km', 'bag', 'box', 'word'];
 const LARGE_RATE_UNITS = ['', 'day', 'week', 'month', 'square'];
@@ -24,6 +26,9 @@ const QUOTIENT_DIGITS = 14;
 const MAX_IMPLICIT_RATE = 15;
 // No trade bills less than this for an hour, in US dollars.
 const MIN_HOURLY_USD = 20;
+
+// The description keeps every word, for the owner to complete the line.
+export const UNREAD = { quantity: WHOLE_JOB, unitPrice: null, priceTokens: [] };
 
 /** Converts to minor units; null if the currency cannot hold `value` exactly. */
 export const toExactAmount = (value, currency) =>
@@ -68,6 +73,14 @@ const isImplicitRate = (price, quantity, currency) => {
     : price.value < quantity.value && !Number.isInteger(price.value);
 };
 
+/** True for "wax ring 9 bolts 6", which is more likely two prices than 9 bolts for 6. */
+const couldCountBePrice = (tokens, price, { tokens: [count] }) =>
+  !price.isMoney &&
+  !count.startsSegment &&
+  isObjectWord(tokens[tokens.indexOf(count) - 1]) &&
+  count.value >= MIN_PRICE &&
+  price.value < count.value * MIN_PRICE;
+
 /** Spreads a total over its quantity only where that is exact; otherwise the line is 1 × the total. */
 const divideTotal = (total, quantity) => {
   const unitPrice = total / quantity.value;
@@ -99,7 +112,7 @@ const divideBatchRate = ({ value }, batchSize, quantity, currency) => ({
 export const readStatedPrice = (tokens, currency) => {
   const priceIndex = tokens.findIndex(isPrice);
   if (!isCharge(tokens, priceIndex)) {
-    return { quantity: WHOLE_JOB, unitPrice: null, priceTokens: [] };
+    return UNREAD;
   }
   const [before, price, after] = [-1, 0, 1].map(
     offset => tokens[priceIndex + offset],
@@ -124,9 +137,15 @@ export const readStatedPrice = (tokens, currency) => {
   if (!isRate) {
     const total = toExactAmount(price.value, currency);
     const basis = isMarkedTotal ? 'total' : 'unmarked';
-    const divisor = isTrailingCount(tokens, soleQuantity)
-      ? WHOLE_JOB
-      : soleQuantity;
+    const hasTrailingCount = isTrailingCount(tokens, soleQuantity);
+    if (
+      hasTrailingCount &&
+      !isMarkedTotal &&
+      couldCountBePrice(tokens, price, soleQuantity)
+    ) {
+      return UNREAD;
+    }
+    const divisor = hasTrailingCount ? WHOLE_JOB : soleQuantity;
     return { ...divideTotal(total, divisor), basis, priceTokens };
   }
   const quantity = selectRateQuantity(tokens, rates);

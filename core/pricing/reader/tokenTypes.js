@@ -6,3 +6,11 @@ export const isNumeric = token =>
 export const isPrice = token => token.type === 'price';
 
 export const isQuantity = token => token.type === 'quantity';
+
+/** Returns a copy of `clause` whose line keeps its words and has an empty price. */
+export const markPriceUncertain = clause => ({
+  ...clause,
+  tokens: clause.tokens.map(token =>
+    isPrice(token) ? { ...token, isUncertain: true } : token,
+  ),
+});

@@ -42,7 +42,7 @@ const getType = ([, numeral, word, leader]) => {
 
 /**
  * Splits `text` into numerals, words, links and symbols. `word` is the lowercase form,
- * and `isJoined` means that no space precedes the token. The hyphen of a
+ * `gap` is the space before the token, and `isJoined` means there is none. The hyphen of a
  * compound and the period of an abbreviation do not become tokens.
  */
 export const tokenize = text => {
@@ -55,6 +55,7 @@ export const tokenize = text => {
       word: match[0].toLowerCase().replace(/(?<=\p{L})['’]/u, ''),
       start: match.index,
       end: match.index + match[0].length,
+      gap: text.slice(previous?.end ?? 0, match.index),
       isJoined: previous?.end === match.index && previous.text !== '\n',
     };
     const followsHyphen =
