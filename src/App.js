@@ -9,7 +9,7 @@ import {
 import { Provider as StoreProvider } from 'react-redux';
 import { ErrorBoundary, SnackbarProvider } from './components/index.js';
 import { ServicesContext } from './context/index.js';
-import { usePreferences } from './hooks/usePreferences.js';
+import { usePreferences } from './hooks/profile/usePreferences.js';
 import RootNavigator from './navigation/RootNavigator.js';
 import { startSession } from './services/session/index.js';
 import { createAppStore } from './store/index.js';

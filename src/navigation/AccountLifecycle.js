@@ -1,6 +1,6 @@
-import { useBillingLifecycle } from '../hooks/useBillingLifecycle.js';
-import { useRemoteDeletionNotice } from '../hooks/useRemoteDeletionNotice.js';
-import { useSyncLifecycle } from '../hooks/useSyncLifecycle.js';
+import { useBillingLifecycle } from '../hooks/billing/useBillingLifecycle.js';
+import { useRemoteDeletionNotice } from '../hooks/auth/useRemoteDeletionNotice.js';
+import { useSyncLifecycle } from '../hooks/sync/useSyncLifecycle.js';
 
 /** Runs the background work of the open account, whichever screen is shown. */
 const AccountLifecycle = () => {

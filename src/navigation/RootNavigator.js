@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { NavigationContainer } from '@react-navigation/native';
 import { DialogProvider } from '../components/index.js';
 import { ROUTES } from '../config/routes.js';
-import { useSession } from '../hooks/useSession.js';
+import { useSession } from '../hooks/auth/useSession.js';
 import LaunchScreen from '../screens/auth/LaunchScreen.js';
 import NewPasswordScreen from '../screens/auth/NewPasswordScreen.js';
 import RestoreScreen from '../screens/auth/RestoreScreen.js';

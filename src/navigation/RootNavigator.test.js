@@ -2,11 +2,11 @@ import { Text } from 'react-native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { render, screen } from '@testing-library/react-native';
 import { ROUTES } from '../config/routes.js';
-import { useSession } from '../hooks/useSession.js';
+import { useSession } from '../hooks/auth/useSession.js';
 import MainNavigator from './MainNavigator.js';
 import RootNavigator from './RootNavigator.js';
 
-jest.mock('../hooks/useSession.js', () => ({ useSession: jest.fn() }));
+jest.mock('../hooks/auth/useSession.js', () => ({ useSession: jest.fn() }));
 jest.mock('../screens/auth/RestoreScreen.js', () => () => null);
 jest.mock('../screens/onboarding/OnboardingScreen.js', () => () => null);
 jest.mock('./AccountLifecycle.js', () => () => null);

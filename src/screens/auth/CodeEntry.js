@@ -1,6 +1,6 @@
 import { CODE_LENGTH } from '@chalkbill/core';
 import { Button, CodeInput, PageIntro, Text } from '../../components/index.js';
-import { useCodeEntry } from '../../hooks/useCodeEntry.js';
+import { useCodeEntry } from '../../hooks/auth/useCodeEntry.js';
 import RequestErrorBanner from './RequestErrorBanner.js';
 
 /** `onSubmit(code)` returns a promise that rejects when the code is refused. */

@@ -7,8 +7,8 @@ import {
   TopBar,
 } from '../../components/index.js';
 import { useSnackbar } from '../../context/index.js';
-import { useSession } from '../../hooks/useSession.js';
-import { useSessionActions } from '../../hooks/useSessionActions.js';
+import { useSession } from '../../hooks/auth/useSession.js';
+import { useSessionActions } from '../../hooks/auth/useSessionActions.js';
 import CodeEntry from './CodeEntry.js';
 import RequestErrorBanner from './RequestErrorBanner.js';
 

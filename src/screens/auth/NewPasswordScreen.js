@@ -5,7 +5,7 @@ import {
   Screen,
   TopBar,
 } from '../../components/index.js';
-import { useNewPasswordForm } from '../../hooks/useNewPasswordForm.js';
+import { useNewPasswordForm } from '../../hooks/auth/useNewPasswordForm.js';
 import RequestErrorBanner from './RequestErrorBanner.js';
 
 const NewPasswordScreen = () => {

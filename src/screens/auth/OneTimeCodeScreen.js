@@ -1,5 +1,5 @@
 import { Screen, TopBar } from '../../components/index.js';
-import { useSessionActions } from '../../hooks/useSessionActions.js';
+import { useSessionActions } from '../../hooks/auth/useSessionActions.js';
 import CodeEntry from './CodeEntry.js';
 
 const OneTimeCodeScreen = ({ navigation, route }) => {

@@ -6,8 +6,8 @@ import {
   Spinner,
   Text,
 } from '../../components/index.js';
-import { useIsOnline } from '../../hooks/useIsOnline.js';
-import { useRestoreProgress } from '../../hooks/useRestoreProgress.js';
+import { useIsOnline } from '../../hooks/common/useIsOnline.js';
+import { useRestoreProgress } from '../../hooks/sync/useRestoreProgress.js';
 import { spacing } from '../../theme/index.js';
 import SignOutButton from './SignOutButton.js';
 

@@ -1,6 +1,6 @@
 import { Button } from '../../components/index.js';
 import { useSnackbar } from '../../context/index.js';
-import { useSessionActions } from '../../hooks/useSessionActions.js';
+import { useSessionActions } from '../../hooks/auth/useSessionActions.js';
 
 /** The exit from screens that come before the tabs. */
 const SignOutButton = () => {

@@ -1,7 +1,7 @@
 import { ErrorState, Screen } from '../../components/index.js';
 import { useSnackbar } from '../../context/index.js';
-import { useSession } from '../../hooks/useSession.js';
-import { useSessionActions } from '../../hooks/useSessionActions.js';
+import { useSession } from '../../hooks/auth/useSession.js';
+import { useSessionActions } from '../../hooks/auth/useSessionActions.js';
 import SignOutButton from './SignOutButton.js';
 
 /** Shown when stored data is unreadable or comes from a newer app version. */

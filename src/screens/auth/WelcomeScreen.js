@@ -7,7 +7,7 @@ import {
   Text,
 } from '../../components/index.js';
 import { ROUTES } from '../../config/routes.js';
-import { useSignInForm } from '../../hooks/useSignInForm.js';
+import { useSignInForm } from '../../hooks/auth/useSignInForm.js';
 import { spacing } from '../../theme/index.js';
 import RequestErrorBanner from './RequestErrorBanner.js';
 import WelcomeHero from './WelcomeHero.js';

@@ -1,5 +1,5 @@
 import { Button, Screen, TopBar } from '../../components/index.js';
-import { usePaywall } from '../../hooks/usePaywall.js';
+import { usePaywall } from '../../hooks/billing/usePaywall.js';
 import { useIsCompactHeight, useIsLargeText } from '../../theme/index.js';
 import PaywallCheckout from './PaywallCheckout.js';
 import PaywallPitch from './PaywallPitch.js';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Button, Text } from '../../components/index.js';
-import { useLegalPages } from '../../hooks/useLegalPages.js';
+import { useLegalPages } from '../../hooks/common/useLegalPages.js';
 import { spacing } from '../../theme/index.js';
 
 const LEGAL_LINKS = [

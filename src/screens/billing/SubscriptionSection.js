@@ -11,10 +11,10 @@ import {
   Spinner,
 } from '../../components/index.js';
 import AllowanceMeter from '../../components/organisms/billing/AllowanceMeter.js';
-import { useIsOnline } from '../../hooks/useIsOnline.js';
-import { usePaidGate } from '../../hooks/usePaidGate.js';
-import { useStoreRequest } from '../../hooks/useStoreRequest.js';
-import { useSubscription } from '../../hooks/useSubscription.js';
+import { useIsOnline } from '../../hooks/common/useIsOnline.js';
+import { usePaidGate } from '../../hooks/billing/usePaidGate.js';
+import { useStoreRequest } from '../../hooks/billing/useStoreRequest.js';
+import { useSubscription } from '../../hooks/billing/useSubscription.js';
 import { spacing } from '../../theme/index.js';
 
 const PlanSummary = ({ subscription }) => {

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow, SectionHeader } from '../../components/index.js';
-import { useClient } from '../../hooks/useClient.js';
-import { useRecentClients } from '../../hooks/useRecentClients.js';
+import { useClient } from '../../hooks/clients/useClient.js';
+import { useRecentClients } from '../../hooks/clients/useRecentClients.js';
 import { spacing } from '../../theme/index.js';
 import ClientPickerSheet from '../clients/ClientPickerSheet.js';
 

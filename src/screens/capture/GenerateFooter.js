@@ -2,8 +2,8 @@ import { FREE_LIMITS } from '@chalkbill/core';
 import { StyleSheet, View } from 'react-native';
 import { Banner, Button, Text } from '../../components/index.js';
 import { getErrorMessage } from '../../config/errorMessages.js';
-import { useAllowance } from '../../hooks/useAllowance.js';
-import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { useAllowance } from '../../hooks/billing/useAllowance.js';
+import { useIsOnline } from '../../hooks/common/useIsOnline.js';
 import { spacing } from '../../theme/index.js';
 
 const describeFailure = error =>

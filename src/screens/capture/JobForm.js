@@ -2,7 +2,7 @@ import { LIMITS, getExampleText } from '@chalkbill/core';
 import { useNavigation } from '@react-navigation/native';
 import { SegmentedControl, TextField } from '../../components/index.js';
 import { ROUTES } from '../../config/routes.js';
-import { useProfile } from '../../hooks/useProfile.js';
+import { useProfile } from '../../hooks/profile/useProfile.js';
 import UnsavedDrafts from '../editor/UnsavedDrafts.js';
 import ClientChips from './ClientChips.js';
 import PhotosSection from './PhotosSection.js';

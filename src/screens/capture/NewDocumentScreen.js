@@ -1,6 +1,6 @@
 import { IconButton, Screen, TopBar } from '../../components/index.js';
 import { useDialog } from '../../context/index.js';
-import { useNewDocument } from '../../hooks/useNewDocument.js';
+import { useNewDocument } from '../../hooks/capture/useNewDocument.js';
 import GenerateFooter from './GenerateFooter.js';
 import GenerationProgress from './GenerationProgress.js';
 import JobForm from './JobForm.js';

@@ -8,7 +8,7 @@ import {
   Touchable,
 } from '../../components/index.js';
 import PermissionNotice from '../../components/organisms/capture/PermissionNotice.js';
-import { useStoredFileUri } from '../../hooks/useStoredFileUri.js';
+import { useStoredFileUri } from '../../hooks/media/useStoredFileUri.js';
 import { createThemedStyles, radii, spacing } from '../../theme/index.js';
 
 // Some pickers let more than the limit be chosen; the extra photos are dropped.

@@ -11,10 +11,10 @@ import {
 import CurrencyTotals from '../../components/organisms/dashboard/CurrencyTotals.js';
 import OverdueCard from '../../components/organisms/dashboard/OverdueCard.js';
 import { ROUTES } from '../../config/routes.js';
-import { useClient } from '../../hooks/useClient.js';
-import { useClientDocuments } from '../../hooks/useClientDocuments.js';
-import { useDeleteClient } from '../../hooks/useDeleteClient.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
+import { useClient } from '../../hooks/clients/useClient.js';
+import { useClientDocuments } from '../../hooks/clients/useClientDocuments.js';
+import { useDeleteClient } from '../../hooks/clients/useDeleteClient.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { spacing } from '../../theme/index.js';
 import DocumentList from '../documents/DocumentList.js';
 import RestoreBanner from '../sync/RestoreBanner.js';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { getRegionSuggestions } from '@chalkbill/core';
 import { ListGroup, Text } from '../../components/index.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { spacing } from '../../theme/index.js';
 
 const ClientFacts = ({ client }) => {

@@ -7,9 +7,9 @@ import {
   TopBar,
 } from '../../components/index.js';
 import { ROUTES } from '../../config/routes.js';
-import { useClient } from '../../hooks/useClient.js';
-import { useClientForm } from '../../hooks/useClientForm.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
+import { useClient } from '../../hooks/clients/useClient.js';
+import { useClientForm } from '../../hooks/clients/useClientForm.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
 import UnavailableClient from './UnavailableClient.js';
 
 const ClientForm = ({ client, onClose, onSaved }) => {

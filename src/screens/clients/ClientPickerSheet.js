@@ -8,7 +8,7 @@ import {
   SearchField,
   Sheet,
 } from '../../components/index.js';
-import { useClients } from '../../hooks/useClients.js';
+import { useClients } from '../../hooks/clients/useClients.js';
 import { spacing } from '../../theme/index.js';
 import QuickClientForm from './QuickClientForm.js';
 

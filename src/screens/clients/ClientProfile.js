@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Card, Icon, Text } from '../../components/index.js';
-import { useContactActions } from '../../hooks/useContactActions.js';
+import { useContactActions } from '../../hooks/clients/useContactActions.js';
 import { spacing } from '../../theme/index.js';
 
 /** The client's name above one-tap buttons to call, text, email or find them. */

@@ -12,9 +12,9 @@ import {
 } from '../../components/index.js';
 import ClientCard from '../../components/organisms/lists/ClientCard.js';
 import { ROUTES } from '../../config/routes.js';
-import { useClients } from '../../hooks/useClients.js';
-import { useRestoreProgress } from '../../hooks/useRestoreProgress.js';
-import { useSyncRefresh } from '../../hooks/useSyncRefresh.js';
+import { useClients } from '../../hooks/clients/useClients.js';
+import { useRestoreProgress } from '../../hooks/sync/useRestoreProgress.js';
+import { useSyncRefresh } from '../../hooks/sync/useSyncRefresh.js';
 import { spacing } from '../../theme/index.js';
 import RestoreBanner from '../sync/RestoreBanner.js';
 

@@ -1,7 +1,7 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { StyleSheet } from 'react-native';
 import { Button, FormTextField } from '../../components/index.js';
-import { useQuickClientForm } from '../../hooks/useQuickClientForm.js';
+import { useQuickClientForm } from '../../hooks/clients/useQuickClientForm.js';
 import { spacing } from '../../theme/index.js';
 
 const QuickClientForm = ({ name, onCreated, onBack }) => {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Avatar, IconButton, Text } from '../../components/index.js';
-import { useMedia } from '../../hooks/useMedia.js';
-import { useProfile } from '../../hooks/useProfile.js';
+import { useMedia } from '../../hooks/media/useMedia.js';
+import { useProfile } from '../../hooks/profile/useProfile.js';
 import { spacing, useIsLargeText } from '../../theme/index.js';
 import SyncStatusButton from '../sync/SyncStatusButton.js';
 

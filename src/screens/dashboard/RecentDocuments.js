@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { ListGroup, SectionHeader } from '../../components/index.js';
 import DocumentRow from '../../components/organisms/lists/DocumentRow.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useOpenDocument } from '../../hooks/useOpenDocument.js';
-import { useRecentDocuments } from '../../hooks/useRecentDocuments.js';
-import { useToday } from '../../hooks/useToday.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { useOpenDocument } from '../../hooks/documents/useOpenDocument.js';
+import { useRecentDocuments } from '../../hooks/documents/useRecentDocuments.js';
+import { useToday } from '../../hooks/common/useToday.js';
 
 const RecentDocumentRow = memo(({ summary }) => {
   const today = useToday();

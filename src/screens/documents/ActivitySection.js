@@ -1,6 +1,6 @@
 import { describeActivity } from '@chalkbill/core';
 import { ListGroup, ListRow, SectionHeader } from '../../components/index.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
 
 const ICONS_BY_KIND = {
   sent: { icon: 'paper-plane-outline', tone: 'info' },

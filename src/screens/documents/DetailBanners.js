@@ -1,9 +1,9 @@
 import { hasBalanceDue, hasOutdatedPaymentDetails } from '@chalkbill/core';
 import { Banner } from '../../components/index.js';
 import { useSnackbar } from '../../context/index.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useProfile } from '../../hooks/useProfile.js';
-import { useSyncNotices } from '../../hooks/useSyncNotices.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { useProfile } from '../../hooks/profile/useProfile.js';
+import { useSyncNotices } from '../../hooks/sync/useSyncNotices.js';
 
 const DetailBanners = ({ document, state, actions }) => {
   const { lastSent } = state;

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { ListGroup, ListRow } from '../../components/index.js';
 import { ROUTES } from '../../config/routes.js';
-import { useClient } from '../../hooks/useClient.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useOpenDocument } from '../../hooks/useOpenDocument.js';
+import { useClient } from '../../hooks/clients/useClient.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { useOpenDocument } from '../../hooks/documents/useOpenDocument.js';
 
 /** The document's client, its linked estimate or invoice, and its date and job address. */
 const DetailLinks = ({ view, invoiceView }) => {

@@ -11,10 +11,10 @@ import {
 import ShortcutRow from '../../components/organisms/detail/ShortcutRow.js';
 import StatusHero from '../../components/organisms/detail/StatusHero.js';
 import { ROUTES } from '../../config/routes.js';
-import { useDocumentCommands } from '../../hooks/useDocumentCommands.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useSyncRefresh } from '../../hooks/useSyncRefresh.js';
-import { useToday } from '../../hooks/useToday.js';
+import { useDocumentCommands } from '../../hooks/documents/useDocumentCommands.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { useSyncRefresh } from '../../hooks/sync/useSyncRefresh.js';
+import { useToday } from '../../hooks/common/useToday.js';
 import JobInputSection from '../editor/JobInputSection.js';
 import ActivitySection from './ActivitySection.js';
 import { describeStatus } from './describeStatus.js';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Card } from '../../components/index.js';
 import TotalsSummary from '../../components/organisms/editor/TotalsSummary.js';
-import { LINE_PAGE_SIZE } from '../../hooks/useEditorLines.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
+import { LINE_PAGE_SIZE } from '../../hooks/editor/useEditorLines.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
 import LinePager from '../editor/LinePager.js';
 import LineSummaryList from '../editor/LineSummaryList.js';
 

@@ -2,11 +2,11 @@ import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { RecordList, SectionHeader } from '../../components/index.js';
 import DocumentCard from '../../components/organisms/lists/DocumentCard.js';
-import { useDeleteDocument } from '../../hooks/useDeleteDocument.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useOpenDocument } from '../../hooks/useOpenDocument.js';
-import { useSyncRefresh } from '../../hooks/useSyncRefresh.js';
-import { useToday } from '../../hooks/useToday.js';
+import { useDeleteDocument } from '../../hooks/documents/useDeleteDocument.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { useOpenDocument } from '../../hooks/documents/useOpenDocument.js';
+import { useSyncRefresh } from '../../hooks/sync/useSyncRefresh.js';
+import { useToday } from '../../hooks/common/useToday.js';
 import { spacing } from '../../theme/index.js';
 import DocumentMenu from './DocumentMenu.js';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Sheet } from '../../components/index.js';
-import { useDocumentCommands } from '../../hooks/useDocumentCommands.js';
+import { useDocumentCommands } from '../../hooks/documents/useDocumentCommands.js';
 import RecordErrorState from '../sync/RecordErrorState.js';
 import DocumentSheets from './DocumentSheets.js';
 

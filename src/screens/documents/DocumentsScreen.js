@@ -7,9 +7,9 @@ import {
   TopBar,
 } from '../../components/index.js';
 import DocumentFilters from '../../components/organisms/lists/DocumentFilters.js';
-import { useDashboard } from '../../hooks/useDashboard.js';
-import { useDocumentList } from '../../hooks/useDocumentList.js';
-import { useSyncRefresh } from '../../hooks/useSyncRefresh.js';
+import { useDashboard } from '../../hooks/documents/useDashboard.js';
+import { useDocumentList } from '../../hooks/documents/useDocumentList.js';
+import { useSyncRefresh } from '../../hooks/sync/useSyncRefresh.js';
 import { spacing } from '../../theme/index.js';
 import RestoreBanner from '../sync/RestoreBanner.js';
 import SyncStatusButton from '../sync/SyncStatusButton.js';

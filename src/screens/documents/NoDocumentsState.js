@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { EmptyState, LoadingState } from '../../components/index.js';
 import { ROUTES } from '../../config/routes.js';
-import { useRestoreProgress } from '../../hooks/useRestoreProgress.js';
+import { useRestoreProgress } from '../../hooks/sync/useRestoreProgress.js';
 
 const NoDocumentsState = () => {
   const navigation = useNavigation();

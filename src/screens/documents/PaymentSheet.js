@@ -9,7 +9,7 @@ import {
 } from '../../components/index.js';
 import PaymentMethodPicker from '../../components/organisms/detail/PaymentMethodPicker.js';
 import { getErrorMessage } from '../../config/errorMessages.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
 import NumberField from '../editor/NumberField.js';
 
 const getEntryNoun = (entry, document) => {

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, IconDisc, Text } from '../../components/index.js';
 import ButtonPair from '../../components/organisms/sending/ButtonPair.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { usePriceQuestions } from '../../hooks/usePriceQuestions.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { usePriceQuestions } from '../../hooks/prices/usePriceQuestions.js';
 import { spacing } from '../../theme/index.js';
 
 /** A card instead of a dialog, so that a send needs no further tap. */

@@ -1,7 +1,7 @@
 import { getCurrencySymbol } from '@chalkbill/core';
 import { useController, useWatch } from 'react-hook-form';
 import { Icon, Text, Touchable } from '../../components/index.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { createThemedStyles, radii, spacing } from '../../theme/index.js';
 import NumberField from './NumberField.js';
 

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWatch } from 'react-hook-form';
 import { ListGroup, ListRow } from '../../components/index.js';
-import { useClient } from '../../hooks/useClient.js';
+import { useClient } from '../../hooks/clients/useClient.js';
 import { spacing } from '../../theme/index.js';
 import SectionError from './SectionError.js';
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { FormTextField } from '../../components/index.js';
 import DraftLineChips from '../../components/organisms/editor/DraftLineChips.js';
-import { useCompletions } from '../../hooks/useCompletions.js';
+import { useCompletions } from '../../hooks/editor/useCompletions.js';
 import { spacing } from '../../theme/index.js';
 
 /** Offers completions from the first keystroke until one is chosen. */

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useWatch } from 'react-hook-form';
 import { Deferred, FormTextField, Screen } from '../../components/index.js';
-import { useEditor } from '../../hooks/useEditor.js';
+import { useEditor } from '../../hooks/editor/useEditor.js';
 import { spacing } from '../../theme/index.js';
 import ClientSection from './ClientSection.js';
 import DatesSection from './DatesSection.js';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useDocument } from '../../hooks/useDocument.js';
-import { useUnsavedInput } from '../../hooks/useUnsavedInput.js';
+import { useDocument } from '../../hooks/documents/useDocument.js';
+import { useUnsavedInput } from '../../hooks/common/useUnsavedInput.js';
 import { getEditorInputKey } from '../../services/records/index.js';
 import UnavailableDocument from '../documents/UnavailableDocument.js';
 import EditorForm from './EditorForm.js';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { IconButton, TopBar } from '../../components/index.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { useLiveTotals } from './LiveTotalsProvider.js';
 
 const RunningTotal = ({ status }) => {

@@ -9,7 +9,7 @@ import {
   Text,
   Touchable,
 } from '../../components/index.js';
-import { useJobPhotoUris } from '../../hooks/useJobPhotoUris.js';
+import { useJobPhotoUris } from '../../hooks/capture/useJobPhotoUris.js';
 import { radii, spacing } from '../../theme/index.js';
 
 const THUMBNAIL_SIZE = 76;

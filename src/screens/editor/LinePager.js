@@ -1,5 +1,5 @@
 import { SelectField } from '../../components/index.js';
-import { LINE_PAGE_SIZE } from '../../hooks/useEditorLines.js';
+import { LINE_PAGE_SIZE } from '../../hooks/editor/useEditorLines.js';
 
 const listPageOptions = lineCount =>
   Array.from({ length: Math.ceil(lineCount / LINE_PAGE_SIZE) }, (_, index) => {

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { listQuickAdds } from '@chalkbill/core';
 import DraftLineChips from '../../components/organisms/editor/DraftLineChips.js';
 import ToolButton from '../../components/organisms/editor/ToolButton.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { usePriceBook } from '../../hooks/usePriceBook.js';
-import { useProfile } from '../../hooks/useProfile.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { usePriceBook } from '../../hooks/prices/usePriceBook.js';
+import { useProfile } from '../../hooks/profile/useProfile.js';
 import { spacing } from '../../theme/index.js';
 
 const LineTools = ({ currency, hasLines, onAddLines, onOpenSheet }) => {

@@ -7,8 +7,8 @@ import {
   Text,
 } from '../../components/index.js';
 import { ReorderList } from '../../components/organisms/editor/ReorderList.js';
-import { LINE_PAGE_SIZE } from '../../hooks/useEditorLines.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
+import { LINE_PAGE_SIZE } from '../../hooks/editor/useEditorLines.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { isSuggestedLine } from '../../services/editor/index.js';
 import { spacing } from '../../theme/index.js';
 import LineEditor from './LineEditor.js';

@@ -1,6 +1,6 @@
 import { createContext, useCallback, useContext } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useFormatters } from '../../hooks/useFormatters.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { computeLiveTotals } from '../../services/editor/index.js';
 
 const LiveTotalsContext = createContext(null);

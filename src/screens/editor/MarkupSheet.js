@@ -11,8 +11,8 @@ import {
   Sheet,
   TextField,
 } from '../../components/index.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useMarkup } from '../../hooks/useMarkup.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { useMarkup } from '../../hooks/editor/useMarkup.js';
 import { spacing } from '../../theme/index.js';
 
 const COMMON_PERCENTAGES = ['10', '15', '20', '30'];

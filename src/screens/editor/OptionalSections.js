@@ -11,7 +11,7 @@ import {
 } from '../../components/index.js';
 import FieldRow from '../../components/organisms/editor/FieldRow.js';
 import { EDITOR_SECTION_FIELDS } from '../../config/editorSections.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
 import AdjustmentField from './AdjustmentField.js';
 import NumberField from './NumberField.js';
 

@@ -1,8 +1,8 @@
 import { formatCount } from '@chalkbill/core';
 import { Button, Sheet, Text, TextField } from '../../components/index.js';
-import { LINE_PAGE_SIZE } from '../../hooks/useEditorLines.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useQuickEntry } from '../../hooks/useQuickEntry.js';
+import { LINE_PAGE_SIZE } from '../../hooks/editor/useEditorLines.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { useQuickEntry } from '../../hooks/editor/useQuickEntry.js';
 import LineSummaryList from './LineSummaryList.js';
 
 const QuickEntryForm = ({ documentId, currency, onAddLines, onClose }) => {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Card, SectionHeader, Text } from '../../components/index.js';
 import DraftLineChips from '../../components/organisms/editor/DraftLineChips.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { spacing } from '../../theme/index.js';
 
 /** What the generated draft assumed, and the extras that it may have missed. */

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { LIMITS } from '@chalkbill/core';
 import { Banner, Button, Text, TextField } from '../../components/index.js';
 import VoiceRecorder from '../../components/organisms/capture/VoiceRecorder.js';
-import { useAllowance } from '../../hooks/useAllowance.js';
-import { useIsOnline } from '../../hooks/useIsOnline.js';
-import { useVoiceNote } from '../../hooks/useVoiceNote.js';
+import { useAllowance } from '../../hooks/billing/useAllowance.js';
+import { useIsOnline } from '../../hooks/common/useIsOnline.js';
+import { useVoiceNote } from '../../hooks/capture/useVoiceNote.js';
 
 const RevisionRequestForm = ({
   revision,

@@ -1,9 +1,9 @@
 import { applyChanges } from '@chalkbill/core';
 import { Banner, Button, Sheet } from '../../components/index.js';
 import ChangeList from '../../components/organisms/editor/ChangeList.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useRevision } from '../../hooks/useRevision.js';
-import { useUnsavedText } from '../../hooks/useUnsavedText.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { useRevision } from '../../hooks/editor/useRevision.js';
+import { useUnsavedText } from '../../hooks/common/useUnsavedText.js';
 import RevisionRequestForm from './RevisionRequestForm.js';
 
 const RevisionSteps = ({

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatCount } from '@chalkbill/core';
 import { IconButton, ListGroup, ListRow } from '../../components/index.js';
 import { useDialog, useSnackbar } from '../../context/index.js';
-import { useUnsavedDrafts } from '../../hooks/useUnsavedDrafts.js';
+import { useUnsavedDrafts } from '../../hooks/editor/useUnsavedDrafts.js';
 import { spacing } from '../../theme/index.js';
 
 const describeDraft = ({ clientName, lineCount }) =>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button, EmptyState, Screen } from '../../components/index.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { formatRecordCount } from './importKinds.js';
 
 const DoneStep = ({ kind, header, importer }) => {

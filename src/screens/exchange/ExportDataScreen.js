@@ -11,9 +11,9 @@ import {
   TopBar,
 } from '../../components/index.js';
 import PeriodPicker from '../../components/organisms/reports/PeriodPicker.js';
-import { useDataExport } from '../../hooks/useDataExport.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { usePeriod } from '../../hooks/usePeriod.js';
+import { useDataExport } from '../../hooks/exchange/useDataExport.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { usePeriod } from '../../hooks/reports/usePeriod.js';
 import RestoreBanner from '../sync/RestoreBanner.js';
 
 const ALL_TIME = { id: 'all-time', label: 'All time' };

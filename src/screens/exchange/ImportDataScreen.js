@@ -1,5 +1,5 @@
 import { TopBar } from '../../components/index.js';
-import { useImport } from '../../hooks/useImport.js';
+import { useImport } from '../../hooks/exchange/useImport.js';
 import ChooseFileStep from './ChooseFileStep.js';
 import DoneStep from './DoneStep.js';
 import { IMPORT_KINDS } from './importKinds.js';

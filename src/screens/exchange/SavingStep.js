@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { IconDisc, ProgressBar, Screen, Text } from '../../components/index.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { spacing } from '../../theme/index.js';
 import { formatRecordCount } from './importKinds.js';
 

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { getRegionSuggestions } from '@chalkbill/core';
 import { useWatch } from 'react-hook-form';
 import { Avatar, Divider, Text } from '../../components/index.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useMedia } from '../../hooks/useMedia.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { useMedia } from '../../hooks/media/useMedia.js';
 import { radii, spacing } from '../../theme/index.js';
 import PaperPreview from './PaperPreview.js';
 

@@ -5,7 +5,7 @@ import {
   FormTextField,
   PageIntro,
 } from '../../components/index.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
 import TotalsPreview from './TotalsPreview.js';
 
 const MoneyStep = ({ control }) => {

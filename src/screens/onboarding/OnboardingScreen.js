@@ -6,7 +6,7 @@ import {
   ProgressBar,
   Screen,
 } from '../../components/index.js';
-import { useOnboardingForm } from '../../hooks/useOnboardingForm.js';
+import { useOnboardingForm } from '../../hooks/profile/useOnboardingForm.js';
 import { spacing } from '../../theme/index.js';
 import BusinessStep from './BusinessStep.js';
 import ContactStep from './ContactStep.js';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/index.js';
-import { useSession } from '../../hooks/useSession.js';
+import { useSession } from '../../hooks/auth/useSession.js';
 import { spacing } from '../../theme/index.js';
 import SignOutButton from '../auth/SignOutButton.js';
 

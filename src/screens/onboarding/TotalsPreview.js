@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { computeTotals, createRateField, toMinorUnits } from '@chalkbill/core';
 import { useWatch } from 'react-hook-form';
 import { Divider, Text } from '../../components/index.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
 import PaperPreview from './PaperPreview.js';
 
 const EXAMPLE_PRICE = 1000;

@@ -11,8 +11,8 @@ import {
 } from '../../components/index.js';
 import RecordList from '../../components/organisms/RecordList.js';
 import { ROUTES } from '../../config/routes.js';
-import { usePriceForm } from '../../hooks/usePriceForm.js';
-import { usePrices } from '../../hooks/usePrices.js';
+import { usePriceForm } from '../../hooks/prices/usePriceForm.js';
+import { usePrices } from '../../hooks/prices/usePrices.js';
 import { spacing } from '../../theme/index.js';
 import PriceRow from './PriceRow.js';
 import PriceSheet from './PriceSheet.js';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Card, Text } from '../../components/index.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { spacing } from '../../theme/index.js';
 
 const describeUseCount = useCount => {

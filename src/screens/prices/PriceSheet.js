@@ -8,7 +8,7 @@ import {
   Sheet,
 } from '../../components/index.js';
 import FieldRow from '../../components/organisms/editor/FieldRow.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
 import NumberField from '../editor/NumberField.js';
 
 const PriceFields = ({ control, isNew }) => {

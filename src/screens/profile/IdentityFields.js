@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { FormTextField, LogoField } from '../../components/index.js';
-import { useLogoPicker } from '../../hooks/useLogoPicker.js';
+import { useLogoPicker } from '../../hooks/media/useLogoPicker.js';
 
 const IdentityFields = ({ control }) => {
   const { field } = useController({ control, name: 'logoId' });

@@ -11,8 +11,8 @@ import MonthlyReceived from '../../components/organisms/reports/MonthlyReceived.
 import PeriodPicker from '../../components/organisms/reports/PeriodPicker.js';
 import PeriodTotals from '../../components/organisms/reports/PeriodTotals.js';
 import { ROUTES } from '../../config/routes.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useReport } from '../../hooks/useReport.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { useReport } from '../../hooks/reports/useReport.js';
 import RestoreBanner from '../sync/RestoreBanner.js';
 
 const ReportContent = ({ report, onCreateInvoice }) => {

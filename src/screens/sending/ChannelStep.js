@@ -8,8 +8,8 @@ import {
   Text,
 } from '../../components/index.js';
 import { getErrorMessage } from '../../config/errorMessages.js';
-import { useAllowance } from '../../hooks/useAllowance.js';
-import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { useAllowance } from '../../hooks/billing/useAllowance.js';
+import { useIsOnline } from '../../hooks/common/useIsOnline.js';
 import { createThemedStyles, radii, spacing } from '../../theme/index.js';
 import { describeRemainingExports } from './describeRemainingExports.js';
 import PdfFormatField from './PdfFormatField.js';

@@ -8,7 +8,7 @@ import {
 } from '../../components/index.js';
 import ButtonPair from '../../components/organisms/sending/ButtonPair.js';
 import { getErrorMessage } from '../../config/errorMessages.js';
-import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { useIsOnline } from '../../hooks/common/useIsOnline.js';
 import { spacing, useIsCompactHeight } from '../../theme/index.js';
 import PdfFormatField from './PdfFormatField.js';
 

@@ -1,6 +1,6 @@
 import { ActionSheet } from '../../components/index.js';
 import { getPageFormatOption } from '../../config/pageFormats.js';
-import { useAllowance } from '../../hooks/useAllowance.js';
+import { useAllowance } from '../../hooks/billing/useAllowance.js';
 import { describeRemainingExports } from './describeRemainingExports.js';
 
 const ExportSheet = ({ visible, paperFormat, onExport, onClose }) => {

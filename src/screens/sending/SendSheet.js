@@ -1,7 +1,7 @@
 import { Sheet } from '../../components/index.js';
-import { useDocument } from '../../hooks/useDocument.js';
-import { useExclusiveTask } from '../../hooks/useExclusiveTask.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
+import { useDocument } from '../../hooks/documents/useDocument.js';
+import { useExclusiveTask } from '../../hooks/common/useExclusiveTask.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
 import SendSteps from './SendSteps.js';
 
 const getTitle = ({ type, number }, purpose) => {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useSendFlow } from '../../hooks/useSendFlow.js';
+import { useSendFlow } from '../../hooks/sending/useSendFlow.js';
 import ChannelStep from './ChannelStep.js';
 import EmailStep from './EmailStep.js';
 

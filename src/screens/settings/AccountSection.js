@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { ListGroup, SettingRow } from '../../components/index.js';
 import { ROUTES } from '../../config/routes.js';
-import { useLegalPages } from '../../hooks/useLegalPages.js';
-import { useSignOut } from '../../hooks/useSignOut.js';
+import { useLegalPages } from '../../hooks/common/useLegalPages.js';
+import { useSignOut } from '../../hooks/auth/useSignOut.js';
 import SettingsSection from './SettingsSection.js';
 
 // A component of its own, because useSignOut re-renders at every queued change.

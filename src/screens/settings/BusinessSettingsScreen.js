@@ -1,6 +1,6 @@
 import { FormField, SelectField } from '../../components/index.js';
 import { TRADE_OPTIONS } from '../../config/trades.js';
-import { useProfileForm } from '../../hooks/useProfileForm.js';
+import { useProfileForm } from '../../hooks/profile/useProfileForm.js';
 import ContactFields from '../profile/ContactFields.js';
 import IdentityFields from '../profile/IdentityFields.js';
 import FormSection from './FormSection.js';

@@ -8,8 +8,8 @@ import {
   TopBar,
 } from '../../components/index.js';
 import { ROUTES } from '../../config/routes.js';
-import { useAccountDeletion } from '../../hooks/useAccountDeletion.js';
-import { useSubscription } from '../../hooks/useSubscription.js';
+import { useAccountDeletion } from '../../hooks/auth/useAccountDeletion.js';
+import { useSubscription } from '../../hooks/billing/useSubscription.js';
 
 const DeleteAccountScreen = ({ navigation }) => {
   const { requestDeletion, isDeleting, errorMessage } = useAccountDeletion();

@@ -2,7 +2,7 @@ import { formatDocumentNumber, getTemplate } from '@chalkbill/core';
 import { useNavigation } from '@react-navigation/native';
 import { ListGroup, SettingRow } from '../../components/index.js';
 import { ROUTES } from '../../config/routes.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
 import SettingsSection from './SettingsSection.js';
 
 const joinDetails = (...details) => details.filter(Boolean).join(' · ');

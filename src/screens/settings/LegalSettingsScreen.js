@@ -1,8 +1,8 @@
 import { getRegionSuggestions } from '@chalkbill/core';
 import { FormTextField } from '../../components/index.js';
 import FieldRow from '../../components/organisms/editor/FieldRow.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useProfileForm } from '../../hooks/useProfileForm.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { useProfileForm } from '../../hooks/profile/useProfileForm.js';
 import BusinessIdFields from './BusinessIdFields.js';
 import FormSection from './FormSection.js';
 import ProfileFormPage from './ProfileFormPage.js';

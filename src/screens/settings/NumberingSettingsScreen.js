@@ -4,9 +4,9 @@ import { useWatch } from 'react-hook-form';
 import { FormTextField, Text } from '../../components/index.js';
 import FieldRow from '../../components/organisms/editor/FieldRow.js';
 import { useDialog } from '../../context/index.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useProfile } from '../../hooks/useProfile.js';
-import { useProfileForm } from '../../hooks/useProfileForm.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { useProfile } from '../../hooks/profile/useProfile.js';
+import { useProfileForm } from '../../hooks/profile/useProfileForm.js';
 import FormSection from './FormSection.js';
 import ProfileFormPage from './ProfileFormPage.js';
 

@@ -1,6 +1,6 @@
 import { FormTextField } from '../../components/index.js';
 import FieldRow from '../../components/organisms/editor/FieldRow.js';
-import { useProfileForm } from '../../hooks/useProfileForm.js';
+import { useProfileForm } from '../../hooks/profile/useProfileForm.js';
 import FormSection from './FormSection.js';
 import ProfileFormPage from './ProfileFormPage.js';
 

@@ -6,8 +6,8 @@ import {
   SwitchRow,
 } from '../../components/index.js';
 import { useServices, useSnackbar } from '../../context/index.js';
-import { useAiConsent } from '../../hooks/useAiConsent.js';
-import { usePreferences } from '../../hooks/usePreferences.js';
+import { useAiConsent } from '../../hooks/capture/useAiConsent.js';
+import { usePreferences } from '../../hooks/profile/usePreferences.js';
 import SettingsSection from './SettingsSection.js';
 
 const APPEARANCE_OPTIONS = [

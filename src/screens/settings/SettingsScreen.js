@@ -9,9 +9,9 @@ import {
   TopBar,
 } from '../../components/index.js';
 import { ROUTES } from '../../config/routes.js';
-import { useMedia } from '../../hooks/useMedia.js';
-import { useProfile } from '../../hooks/useProfile.js';
-import { useSession } from '../../hooks/useSession.js';
+import { useMedia } from '../../hooks/media/useMedia.js';
+import { useProfile } from '../../hooks/profile/useProfile.js';
+import { useSession } from '../../hooks/auth/useSession.js';
 import SubscriptionSection from '../billing/SubscriptionSection.js';
 import AccountSection from './AccountSection.js';
 import DataSection from './DataSection.js';

@@ -11,8 +11,8 @@ import {
   SwitchRow,
 } from '../../components/index.js';
 import FieldRow from '../../components/organisms/editor/FieldRow.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useProfileForm } from '../../hooks/useProfileForm.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { useProfileForm } from '../../hooks/profile/useProfileForm.js';
 import ProfileFormPage from './ProfileFormPage.js';
 
 const FIELD_NAMES = [

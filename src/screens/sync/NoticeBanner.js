@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Banner } from '../../components/index.js';
 import { ROUTES } from '../../config/routes.js';
-import { useNoticeCommands } from '../../hooks/useNoticeCommands.js';
+import { useNoticeCommands } from '../../hooks/sync/useNoticeCommands.js';
 
 const TONES_BY_KIND = {
   lostEdit: 'warning',

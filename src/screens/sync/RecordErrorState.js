@@ -1,6 +1,6 @@
 import { ErrorState } from '../../components/index.js';
 import { getErrorMessage } from '../../config/errorMessages.js';
-import { useDamagedRecord } from '../../hooks/useDamagedRecord.js';
+import { useDamagedRecord } from '../../hooks/sync/useDamagedRecord.js';
 
 /** Says why a record did not open. A null `error` means that it was deleted. */
 const RecordErrorState = ({ title, collection, id, error, onRemoved }) => {

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Card, Icon, ProgressBar, Text } from '../../components/index.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useIsOnline } from '../../hooks/useIsOnline.js';
-import { useRestoreProgress } from '../../hooks/useRestoreProgress.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { useIsOnline } from '../../hooks/common/useIsOnline.js';
+import { useRestoreProgress } from '../../hooks/sync/useRestoreProgress.js';
 import { radii, spacing } from '../../theme/index.js';
 
 /** Renders nothing once every record has arrived. */

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { Banner, Button } from '../../components/index.js';
 import { useSnackbar } from '../../context/index.js';
-import { useSession } from '../../hooks/useSession.js';
-import { useSessionActions } from '../../hooks/useSessionActions.js';
-import { useStorageProblems } from '../../hooks/useStorageProblems.js';
-import { useSyncNotices } from '../../hooks/useSyncNotices.js';
-import { useSyncRefresh } from '../../hooks/useSyncRefresh.js';
-import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { useSession } from '../../hooks/auth/useSession.js';
+import { useSessionActions } from '../../hooks/auth/useSessionActions.js';
+import { useStorageProblems } from '../../hooks/sync/useStorageProblems.js';
+import { useSyncNotices } from '../../hooks/sync/useSyncNotices.js';
+import { useSyncRefresh } from '../../hooks/sync/useSyncRefresh.js';
+import { useSyncStatus } from '../../hooks/sync/useSyncStatus.js';
 import { isConnectionError } from '../../services/sync/index.js';
 import NoticeBanner from './NoticeBanner.js';
 import RestoreBanner from './RestoreBanner.js';

@@ -7,10 +7,10 @@ import {
   Sheet,
 } from '../../components/index.js';
 import { SYNC_STATUSES } from '../../config/syncStatuses.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useIsOnline } from '../../hooks/useIsOnline.js';
-import { useSyncRefresh } from '../../hooks/useSyncRefresh.js';
-import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { useIsOnline } from '../../hooks/common/useIsOnline.js';
+import { useSyncRefresh } from '../../hooks/sync/useSyncRefresh.js';
+import { useSyncStatus } from '../../hooks/sync/useSyncStatus.js';
 import SyncAlerts from './SyncAlerts.js';
 
 const TIMESTAMP_FORMAT = {

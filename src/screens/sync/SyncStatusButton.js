@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, IconButton, Text, Touchable } from '../../components/index.js';
 import { SYNC_STATUSES } from '../../config/syncStatuses.js';
-import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { useSyncStatus } from '../../hooks/sync/useSyncStatus.js';
 import SyncSheet from './SyncSheet.js';
 
 /** Shows the sync status, as an icon alone if `compact`, and opens its details. */

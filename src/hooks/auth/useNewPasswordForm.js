@@ -1,0 +1,30 @@
+import { newPasswordFormSchema } from '@chalkbill/core';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { useForm } from 'react-hook-form';
+import { useSnackbar } from '../../context/index.js';
+import { useSessionActions } from './useSessionActions.js';
+
+export const useNewPasswordForm = () => {
+  const { setPassword, skipNewPassword } = useSessionActions();
+  const { showSnackbar } = useSnackbar();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(newPasswordFormSchema),
+    defaultValues: { password: '' },
+  });
+
+  const passwordUpdate = useMutation({
+    mutationFn: password => setPassword(password),
+    onSuccess: () => showSnackbar({ message: 'Password saved' }),
+  });
+
+  return {
+    control,
+    error: passwordUpdate.error,
+    isSaving: passwordUpdate.isPending,
+    submitPassword: handleSubmit(({ password }) =>
+      passwordUpdate.mutate(password),
+    ),
+    skipPassword: () => skipNewPassword(),
+  };
+};

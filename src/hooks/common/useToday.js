@@ -1,0 +1,5 @@
+import { useSelector } from 'react-redux';
+
+import { selectToday } from '../../store/index.js';
+
+export const useToday = () => useSelector(selectToday);

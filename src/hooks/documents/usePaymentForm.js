@@ -1,0 +1,160 @@
+import { createId, createPaymentFormSchema } from '@chalkbill/core';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { useDialog, useSnackbar } from '../../context/index.js';
+import {
+  applyPaymentChange,
+  checkPaymentChange,
+} from '../../services/payments/index.js';
+import { useAccountActions } from '../common/useAccountActions.js';
+import { useDiscardConfirmation } from '../common/useDiscardConfirmation.js';
+import { useExclusiveTask } from '../common/useExclusiveTask.js';
+import { useFormatters } from '../common/useFormatters.js';
+import { useToday } from '../common/useToday.js';
+
+const ACTIONS = { applyPaymentChange, checkPaymentChange };
+const DEFAULT_METHOD = 'transfer';
+const RECORD_OPERATIONS = { payment: 'recordPayment', refund: 'recordRefund' };
+
+const resolveValues = (values, context, options) =>
+  zodResolver(createPaymentFormSchema(context))(values, context, options);
+
+const getSuggestedAmount = (kind, { document, state }) => {
+  if (kind === 'refund') {
+    return state.overpaid > 0 ? state.overpaid : state.paid;
+  }
+  return document.type === 'estimate' ? state.depositDue : state.balance;
+};
+
+/** The form that records, corrects and removes a payment or refund of `view`, from `useDocument`. */
+export const usePaymentForm = view => {
+  const { document, state } = view;
+  const actions = useAccountActions(ACTIONS);
+  const { locale, formatAmount, formatAmountInput } = useFormatters();
+  const today = useToday();
+  const { confirm } = useDialog();
+  const confirmDiscard = useDiscardConfirmation();
+  const { showSnackbar } = useSnackbar();
+  const { isRunning, runTask } = useExclusiveTask();
+  const [isOpen, setIsOpen] = useState(false);
+  const [entry, setEntry] = useState(null);
+  const [error, setError] = useState(null);
+  const isNewRefund = entry?.isNew && entry.kind === 'refund';
+  const form = useForm({
+    resolver: resolveValues,
+    context: {
+      locale,
+      currency: entry?.currency,
+      maxAmount: isNewRefund ? state?.paid : null,
+    },
+  });
+  const { isDirty } = form.formState;
+
+  const openForm = ({ amount, date, method, note, ...identity }) => {
+    form.reset({
+      amount:
+        amount === 0
+          ? ''
+          : formatAmountInput(Math.abs(amount), identity.currency),
+      date,
+      method: method ?? DEFAULT_METHOD,
+      note,
+    });
+    setEntry(identity);
+    setError(null);
+    setIsOpen(true);
+  };
+
+  const confirmOverpayment = message =>
+    confirm({
+      title: 'More than the total',
+      message,
+      confirmLabel: 'Record anyway',
+      tone: 'warning',
+    });
+
+  const commitChange = async (operation, fields, successMessage) => {
+    const change = {
+      operation,
+      documentId: entry.documentId,
+      payment: { id: entry.id, ...fields },
+    };
+    const warning = await actions.checkPaymentChange(document.id, change, {
+      locale,
+    });
+    if (warning === null || (await confirmOverpayment(warning))) {
+      await actions.applyPaymentChange(change);
+      setIsOpen(false);
+      showSnackbar({ message: successMessage });
+    }
+  };
+
+  const saveEntry = fields => {
+    if (entry.isNew) {
+      const amount = formatAmount(fields.amount, entry.currency);
+      return commitChange(
+        RECORD_OPERATIONS[entry.kind],
+        fields,
+        `${amount} ${entry.kind} recorded`,
+      );
+    }
+    // The amount of a "Mark received" entry is derived, and it has no method or note.
+    const changes = entry.kind === 'settled' ? { date: fields.date } : fields;
+    return commitChange('correctPayment', changes, 'Changes saved');
+  };
+
+  const confirmAndRemove = async () => {
+    const isConfirmed = await confirm({
+      title:
+        entry.kind === 'refund'
+          ? 'Remove this refund?'
+          : 'Remove this payment?',
+      message: 'It will leave your books as if it had never been recorded.',
+      confirmLabel: 'Remove',
+      tone: 'danger',
+    });
+    if (isConfirmed) {
+      await commitChange('withdrawPayment', {}, 'Removed from your books');
+    }
+  };
+
+  return {
+    control: form.control,
+    entry,
+    error,
+    isOpen,
+    isSaving: isRunning,
+
+    /** `kind` is 'payment' or 'refund'. The id is fixed here, so a repeated save records once. */
+    openNewEntry: kind =>
+      openForm({
+        id: createId(),
+        isNew: true,
+        kind,
+        documentId: document.id,
+        currency: document.currency,
+        amount: getSuggestedAmount(kind, view),
+        date: today,
+        method: state.payments.at(-1)?.method,
+        note: '',
+      }),
+
+    openStoredEntry: id =>
+      openForm({
+        ...state.payments.find(payment => payment.id === id),
+        isNew: false,
+      }),
+
+    closeForm: async () => {
+      if (!isDirty || (await confirmDiscard())) {
+        setIsOpen(false);
+      }
+    },
+
+    submitForm: () => runTask(form.handleSubmit(saveEntry)).catch(setError),
+
+    removeEntry: () => runTask(confirmAndRemove).catch(setError),
+  };
+};

@@ -1,0 +1,5 @@
+import { useSelector } from 'react-redux';
+
+import { selectQueuedCount } from '../../store/index.js';
+
+export const useUnsyncedCount = () => useSelector(selectQueuedCount);

@@ -1,5 +1,0 @@
-import { useSelector } from 'react-redux';
-
-import { selectIsOnline } from '../store/index.js';
-
-export const useIsOnline = () => useSelector(selectIsOnline);

@@ -1,6 +1,0 @@
-import { createProfile, updateProfile } from '../services/profile/index.js';
-import { useAccountActions } from './useAccountActions.js';
-
-const ACTIONS = { createProfile, updateProfile };
-
-export const useProfileActions = () => useAccountActions(ACTIONS);
