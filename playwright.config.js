@@ -7,6 +7,8 @@ module.exports = defineConfig({
   outputDir: `test-results/${process.env.DEV_PORT_OFFSET ?? 'default'}`,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
+  // The remaining CPU serves the emulators and the PDF printer.
+  workers: '75%',
   // Generous, because these bound a hang; speed is measured by `npm run bench`.
   timeout: 180000,
   expect: { timeout: 20000 },
