@@ -46,12 +46,10 @@ beforeEach(async () => {
   };
   billingClient = {
     store: 'appStore',
-    requestPurchase: jest
-      .fn()
-      .mockResolvedValue({
-        status: 'purchased',
-        storePurchase: STORE_PURCHASE,
-      }),
+    requestPurchase: jest.fn().mockResolvedValue({
+      status: 'purchased',
+      storePurchase: STORE_PURCHASE,
+    }),
     listPurchases: jest.fn().mockResolvedValue([STORE_PURCHASE]),
     refreshPurchases: jest.fn().mockResolvedValue(true),
     finishPurchase: jest.fn().mockResolvedValue(),
