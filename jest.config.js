@@ -82,6 +82,7 @@ module.exports = {
     {
       ...nodeProject,
       displayName: 'server',
+      setupFiles: ['<rootDir>/test/functions/support/disableKeepAlive.js'],
       testMatch: ['<rootDir>/test/{functions,rules}/**/*.test.js'],
     },
   ],
