@@ -1,7 +1,9 @@
 import './disableMetadataProbe.js';
 import { generateKeyPairSync } from 'node:crypto';
 import { cert, initializeApp } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
 import { getPorts, HOST, PROJECT_ID } from '../addresses.js';
+import { retryClosedTransactions } from './retryClosedTransactions.js';
 
 /**
  * Initializes the default Admin SDK app for the emulators at `portOffset`. With
@@ -13,7 +15,7 @@ export const initializeEmulatorApp = portOffset => {
   process.env.FIREBASE_AUTH_EMULATOR_HOST = `${HOST}:${ports.auth}`;
 
   const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
-  return initializeApp({
+  const app = initializeApp({
     projectId: PROJECT_ID,
     credential: cert({
       projectId: PROJECT_ID,
@@ -21,4 +23,6 @@ export const initializeEmulatorApp = portOffset => {
       privateKey: privateKey.export({ type: 'pkcs8', format: 'pem' }),
     }),
   });
+  retryClosedTransactions(getFirestore(app));
+  return app;
 };
