@@ -36,6 +36,16 @@ export const createEmulatorClient = urls => {
     return { uid: localId, email, password, idToken };
   };
 
+  const signInUser = credentials =>
+    authenticate('signInWithPassword', credentials);
+
+  // The emulator's signUp reads the clock for `auth_time` before `validSince`, so
+  // its token is already revoked when the two straddle a second boundary.
+  const signUpUser = async credentials => {
+    await authenticate('signUp', credentials);
+    return signInUser(credentials);
+  };
+
   /** Rejects with the callable's `code` (such as 'invalid-argument') and `details`. */
   const callFunction = async (name, data = null, user = null) => {
     const { error, result } = await post(
@@ -53,8 +63,8 @@ export const createEmulatorClient = urls => {
   };
 
   return {
-    signUpUser: credentials => authenticate('signUp', credentials),
-    signInUser: credentials => authenticate('signInWithPassword', credentials),
+    signUpUser,
+    signInUser,
     deleteUser: ({ idToken }) => callAuth('delete', { idToken }),
     callFunction,
   };
