@@ -13,6 +13,7 @@ export {
 } from './protocol.js';
 export { stampRecord } from './stampRecord.js';
 export {
+  JOB_FILE_RETENTION_DAYS,
   createTombstone,
   reconcileRecords,
   supersedeContent,

@@ -1,5 +1,8 @@
 import { getNumbering, mergeRecords } from './mergeRecords.js';
 
+/** How long a phone keeps a deleted document's job files, in case it is undeleted. */
+export const JOB_FILE_RETENTION_DAYS = 30;
+
 // A conversion counts because the invoice's balance includes the estimate's deposit.
 const UNDELETING_KINDS = ['sent', 'settled', 'payment', 'refund', 'converted'];
 

@@ -1,3 +1,5 @@
+import { JOB_FILE_RETENTION_DAYS } from '@chalkbill/core';
+
 import { RECEIPT_RETENTION_DAYS } from '../lib/allowance.js';
 import { CODE_LIFETIME_MINUTES } from '../lib/codes.js';
 
@@ -44,7 +46,7 @@ export const privacyPage = {
 
 <h2>How long we keep it</h2>
 <ul>
-  <li>Your books stay until you delete them. Deleting a document erases its client, items and notes. Its number and its history of sends and payments stay until you delete your account, so that your phones agree.</li>
+  <li>Your books stay until you delete them. Deleting a document erases its client, items and notes. Its number and its history of sends and payments stay until you delete your account, so that your phones agree. Its voice note and job photos stay on the phone that took them for ${JOB_FILE_RETENTION_DAYS} more days, in case another of your phones has sent it or taken a payment for it.</li>
   <li>Deleting a client leaves their details on the documents made out to them. Delete those too to remove them.</li>
   <li>The result of an AI draft or a send expires after ${RECEIPT_RETENTION_DAYS} days. We keep it so that a retry costs you nothing.</li>
   <li>Codes expire after ${CODE_LIFETIME_MINUTES} minutes and request counts after a day. Expired records are usually erased within another day.</li>

@@ -107,28 +107,6 @@ describe('a payment note', () => {
   });
 });
 
-test("a deletion removes the job's files from the other phone", async () => {
-  const { phoneA, phoneB, id } = await createSharedDocument({
-    jobInput: JOB_INPUT,
-  });
-
-  await phoneB.dispatch(deleteDocument(id));
-  await syncInOrder(phoneB, phoneA);
-
-  expect(phoneA.mediaStore.removedIds).toEqual(['note.m4a']);
-});
-
-test("an edit keeps the job's files on the other phone", async () => {
-  const { phoneA, phoneB, id } = await createSharedDocument({
-    jobInput: JOB_INPUT,
-  });
-
-  await phoneB.dispatch(updateDocument(id, { notes: 'Edited' }));
-  await syncInOrder(phoneB, phoneA);
-
-  expect(phoneA.mediaStore.removedIds).toEqual([]);
-});
-
 test('a document stays deleted when its deleter saw every payment', async () => {
   const { phoneA, phoneB, id } = await createSharedDocument();
   await phoneB.dispatch(recordPayment(id, createTestPayment(800)));

@@ -1,5 +1,3 @@
-import { listJobFileIds } from '../../repositories/index.js';
-import { reportBackgroundError } from '../records/index.js';
 import { LOCAL_NAMES } from '../sync/localNames.js';
 
 /**
@@ -14,26 +12,3 @@ export const releasePhotos = (transaction, photoIds) => {
     ]);
   }
 };
-
-/**
- * Removes the job's photos and audio that `previous` had and `next` lacks (either
- * may be null), unless a conversion or duplicate still uses them. The document is
- * already saved or deleted, so a failure here is reported instead of thrown.
- */
-export const removeUnusedJobFiles =
-  (account, previous, next) =>
-  async (dispatch, getState, { mediaStore }) => {
-    const unusedIds = new Set(listJobFileIds(previous));
-    listJobFileIds(next).forEach(id => unusedIds.delete(id));
-    if (unusedIds.size === 0) {
-      return;
-    }
-    try {
-      for (const summary of await account.loadSummaries('documents')) {
-        summary.attachmentIds.forEach(id => unusedIds.delete(id));
-      }
-      await Promise.all([...unusedIds].map(id => mediaStore.remove(id)));
-    } catch (error) {
-      dispatch(reportBackgroundError(error));
-    }
-  };

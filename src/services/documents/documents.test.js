@@ -27,18 +27,11 @@ import {
 } from './index.js';
 
 const PAYMENT = { amount: 3000, date: '2027-01-05', method: 'cash', note: '' };
-const JOB_INPUT = {
-  text: '',
-  transcript: '',
-  audioId: 'note.m4a',
-  photoIds: ['wall.jpg'],
-};
 
 let store;
-let services;
 
 beforeEach(async () => {
-  ({ store, services } = await createTestStore());
+  ({ store } = await createTestStore());
 });
 
 const sendDocument = async fields => {
@@ -247,23 +240,6 @@ describe('sending', () => {
     await store.dispatch(markSent(id, { channel: 'email', entry }));
     await store.dispatch(markSent(id, { channel: 'email', entry }));
     expect((await getDocument(id)).activity).toEqual([entry]);
-  });
-});
-
-describe('deletion', () => {
-  test("removes the job's files", async () => {
-    const { id } = await saveTestDocument(store, { jobInput: JOB_INPUT });
-    await store.dispatch(deleteDocument(id));
-    expect(services.mediaStore.removedIds).toEqual(['note.m4a', 'wall.jpg']);
-  });
-
-  test('keeps a file that another document uses', async () => {
-    await saveTestDocument(store, {
-      jobInput: { ...JOB_INPUT, audioId: null },
-    });
-    const { id } = await saveTestDocument(store, { jobInput: JOB_INPUT });
-    await store.dispatch(deleteDocument(id));
-    expect(services.mediaStore.removedIds).toEqual(['note.m4a']);
   });
 });
 

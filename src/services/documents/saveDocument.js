@@ -13,6 +13,7 @@ import {
 import { isLiveRecord } from '../../repositories/index.js';
 import {
   getOpenAccount,
+  runTransaction,
   selectClientsById,
   selectProfile,
   selectRecord,
@@ -23,8 +24,9 @@ import {
   getUnsavedInputName,
 } from '../records/index.js';
 import { listSendingLocalNames } from '../sending/localNames.js';
-import { releasePhotos, removeUnusedJobFiles } from './attachments.js';
+import { releasePhotos } from './attachments.js';
 import { loadLiveDocument, readDocumentContext } from './documentContext.js';
+import { releaseJobFiles } from './jobFiles.js';
 
 /** An unsaved Draft with an id and the profile's defaults. It takes no number. */
 export const buildDraft =
@@ -100,24 +102,19 @@ export const writeDocument = async (transaction, edited) => {
   );
 };
 
-const listRemovedPhotoIds = ({ previous, next }) =>
+const listRemovedPhotoIds = (previous, next) =>
   (previous?.printedPhotoIds ?? []).filter(
     photoId => !next?.printedPhotoIds.includes(photoId),
   );
 
-const editDocument = (id, applyEdit) => async dispatch => {
-  const account = dispatch(getOpenAccount());
-  const { previous, next } = await account.runTransaction(async transaction => {
-    const versions = {
-      previous: await transaction.findLiveRecord('documents', id),
-      next: await applyEdit(transaction),
-    };
-    releasePhotos(transaction, listRemovedPhotoIds(versions));
-    return versions;
+const editDocument = (id, applyEdit) =>
+  runTransaction(async transaction => {
+    const previous = await transaction.findLiveRecord('documents', id);
+    const next = await applyEdit(transaction);
+    releasePhotos(transaction, listRemovedPhotoIds(previous, next));
+    releaseJobFiles(transaction, previous, next);
+    return next;
   });
-  await dispatch(removeUnusedJobFiles(account, previous, next));
-  return next;
-};
 
 export const saveDocument = document =>
   editDocument(document.id, transaction =>

@@ -1,15 +1,17 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { listJobFileIds } from '../../repositories/index.js';
 import {
   getOpenAccount,
   selectLocalValue,
   selectLocalValues,
   selectLocaleSettings,
 } from '../../store/index.js';
-import { removeUnusedJobFiles } from '../documents/attachments.js';
+import { removeUnusedJobFiles } from '../documents/jobFiles.js';
 import {
   getEditorInputKey,
   getUnsavedInputName,
+  reportBackgroundError,
   setLocalValue,
 } from '../records/index.js';
 import { toEditorValues } from './editorValues.js';
@@ -49,7 +51,10 @@ export const discardUnsavedDraft = documentId => async (dispatch, getState) => {
   const account = dispatch(getOpenAccount());
   const input = selectLocalValue(getState(), getLocalName(documentId));
   await dispatch(setLocalValue(getLocalName(documentId), null));
-  await dispatch(removeUnusedJobFiles(account, input?.document ?? null, null));
+  // The draft is already discarded, so a failure is reported instead of thrown.
+  await dispatch(
+    removeUnusedJobFiles(account, listJobFileIds(input?.document)),
+  ).catch(error => dispatch(reportBackgroundError(error)));
 };
 
 /** Lists the drafts that were never saved, newest first. */

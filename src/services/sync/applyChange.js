@@ -6,6 +6,7 @@ import {
   reconcileRecords,
 } from '@chalkbill/core';
 
+import { releaseJobFiles } from '../documents/jobFiles.js';
 import { addNotice, getNoticeId, updateDuplicateNotice } from './notices.js';
 
 const addConflictNotices = (transaction, collection, local, merged) => {
@@ -46,6 +47,7 @@ export const applyChange = async (transaction, { collection, record }) => {
   }
   if (collection === 'documents') {
     updateDuplicateNotice(transaction, merged);
+    releaseJobFiles(transaction, local, merged);
   }
   // The merge can recover what a deletion took from the server: content or payment notes.
   const shouldQueue = local !== null && !isSameVersion(merged, record);

@@ -86,10 +86,7 @@ const updateRestoreProgress = (transaction, { request, reply }) => {
   );
 };
 
-/**
- * `exchange` is `{request, entries, reply, sentAt, receivedAt}`. Resolves to the
- * local versions of the documents that the reply replaced.
- */
+/** `exchange` is `{request, entries, reply, sentAt, receivedAt}`. */
 export const applyReply = async (transaction, exchange) => {
   const { reply, receivedAt } = exchange;
   updateClockOffset(transaction, exchange);
@@ -121,7 +118,4 @@ export const applyReply = async (transaction, exchange) => {
   if (!reply.hasMore) {
     transaction.setLocal(LOCAL_NAMES.lastSyncedAt, receivedAt);
   }
-  return replacedVersions
-    .filter(({ collection }) => collection === 'documents')
-    .map(({ record }) => record);
 };

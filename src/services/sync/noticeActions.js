@@ -1,29 +1,19 @@
 import { supersedeContent } from '@chalkbill/core';
 
-import {
-  getOpenAccount,
-  runTransaction,
-  selectLocalValue,
-} from '../../store/index.js';
+import { runTransaction, selectLocalValue } from '../../store/index.js';
 import { releasePhotos } from '../documents/attachments.js';
-import { removeReplacedJobFiles } from './attachments.js';
+import { releaseJobFiles } from '../documents/jobFiles.js';
 import { renumberDocument, syncNow } from './runSync.js';
 
-export const dismissNotice = noticeId => async dispatch => {
-  const account = dispatch(getOpenAccount());
-  const lostDocument = await account.runTransaction(transaction => {
+export const dismissNotice = noticeId =>
+  runTransaction(transaction => {
     const notice = transaction.getLocal(noticeId);
     transaction.setLocal(noticeId, null);
-    if (notice?.kind !== 'lostEdit' || notice.collection !== 'documents') {
-      return null;
+    if (notice?.kind === 'lostEdit' && notice.collection === 'documents') {
+      releasePhotos(transaction, notice.record.printedPhotoIds);
+      releaseJobFiles(transaction, notice.record, null);
     }
-    releasePhotos(transaction, notice.record.printedPhotoIds);
-    return notice.record;
   });
-  if (lostDocument) {
-    await dispatch(removeReplacedJobFiles(account, [lostDocument]));
-  }
-};
 
 /** Saves the lost content as a new edit. Activity, number and counters stay. */
 const restoreLostEdit = ({ id, collection, record }) =>

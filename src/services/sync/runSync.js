@@ -11,8 +11,8 @@ import {
 } from '../../store/index.js';
 import { eraseAccount } from '../session/index.js';
 import { applyReply } from './applyReply.js';
-import { removeReplacedJobFiles } from './attachments.js';
 import { buildRequest, listPushableEntries } from './buildRequest.js';
+import { expireJobFiles } from './jobFiles.js';
 import { LOCAL_NAMES } from './localNames.js';
 import { deleteReleasedPhotos, hasPhotoDeletion } from './printedPhotos.js';
 
@@ -56,12 +56,12 @@ const exchangePage =
       // applyReply looks for each deleted photo in every document's summary.
       await account.loadSummaries('documents');
     }
-    const { replacedDocuments, hasPushableEntries } =
-      await account.runTransaction(async transaction => ({
-        replacedDocuments: await applyReply(transaction, exchange),
-        hasPushableEntries: listPushableEntries(transaction).length > 0,
-      }));
-    await dispatch(removeReplacedJobFiles(account, replacedDocuments));
+    const hasPushableEntries = await account.runTransaction(
+      async transaction => {
+        await applyReply(transaction, exchange);
+        return listPushableEntries(transaction).length > 0;
+      },
+    );
     return (
       reply.hasMore ||
       hasPushableEntries ||
@@ -79,6 +79,7 @@ const exchangeAllPages =
       while (hasMore) {
         hasMore = await dispatch(exchangePage(account, []));
       }
+      await dispatch(expireJobFiles(account));
       dispatchWhileOpen(syncSucceeded());
     } catch (error) {
       const code = error instanceof UserFacingError ? error.code : 'internal';
