@@ -5,7 +5,11 @@ import { createAccountDeletedError, ensureMarker } from './accounts.js';
 import { verifyRequestToken } from './authentication.js';
 import { logUnlessRefusal } from './logging.js';
 import { enforceRateLimit, getCallerAddress } from './rateLimits.js';
-import { checkRequestBounds, parseRequest } from './validation.js';
+import {
+  checkRequestDepth,
+  checkRequestSize,
+  parseRequest,
+} from './validation.js';
 
 const DEFAULT_MAX_REQUEST_BYTES = 10000;
 
@@ -50,6 +54,22 @@ const authorizeRequest = async (services, request, access) => {
 };
 
 /**
+ * onCall decodes the body recursively before its handler runs, so deep nesting would
+ * overflow the stack. A Proxy keeps the properties by which `callable` is deployed.
+ */
+const withDepthCheck = callable =>
+  new Proxy(callable, {
+    apply: (target, thisArgument, [request, response]) => {
+      try {
+        checkRequestDepth(request);
+      } catch (error) {
+        return response.status(400).json({ error: toHttpsError(error) });
+      }
+      return target(request, response);
+    },
+  });
+
+/**
  * Wraps a definition in the checks that every callable shares.
  *
  * `access` is 'activeAccount', 'anyAccount' (also one whose deletion has begun)
@@ -66,10 +86,10 @@ export const createCallable = (
     access = 'activeAccount',
     maxRequestBytes = DEFAULT_MAX_REQUEST_BYTES,
   },
-) =>
-  onCall(options, async request => {
+) => {
+  const handleRequest = async request => {
     try {
-      checkRequestBounds(request, maxRequestBytes);
+      checkRequestSize(request.rawRequest, maxRequestBytes);
       const { uid, email } = await authorizeRequest(services, request, access);
       const data = parseRequest(schema, request.data);
       await enforceRateLimit(services, name, {
@@ -82,4 +102,6 @@ export const createCallable = (
       logUnlessRefusal(services, name, error);
       throw toHttpsError(error);
     }
-  });
+  };
+  return withDepthCheck(onCall(options, handleRequest));
+};

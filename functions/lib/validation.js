@@ -11,12 +11,14 @@ const isDeeperThan = (value, maxDepth) =>
   (maxDepth === 0 ||
     Object.values(value).some(child => isDeeperThan(child, maxDepth - 1)));
 
-/** Refuses an oversized or deeply nested callable request, without any I/O. */
-export const checkRequestBounds = ({ rawRequest, data }, maxRequestBytes) => {
-  if (rawRequest.rawBody.length > maxRequestBytes) {
+export const checkRequestSize = ({ rawBody }, maxRequestBytes) => {
+  if (rawBody.length > maxRequestBytes) {
     throw new UserFacingError('invalid-argument', "That's too large to send.");
   }
-  if (isDeeperThan(data, MAX_REQUEST_DEPTH)) {
+};
+
+export const checkRequestDepth = ({ body }) => {
+  if (isDeeperThan(body?.data, MAX_REQUEST_DEPTH)) {
     throw new UserFacingError('invalid-argument', UNREADABLE_MESSAGE);
   }
 };
