@@ -1,6 +1,7 @@
 import * as logger from 'firebase-functions/logger';
 
 import { createAppStoreNotifications } from './appStoreNotifications.js';
+import { checkAccount } from './checkAccount.js';
 import { confirmEmail } from './confirmEmail.js';
 import { deleteAccount } from './deleteAccount.js';
 import { createFinishAccountDeletions } from './finishAccountDeletions.js';
@@ -19,6 +20,7 @@ import { verifyPurchase } from './verifyPurchase.js';
 const REGION = 'us-central1';
 
 const CALLABLES = {
+  checkAccount,
   confirmEmail,
   deleteAccount,
   generateDocument,

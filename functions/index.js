@@ -93,6 +93,7 @@ const services = {
 
 export const {
   appStoreNotifications,
+  checkAccount,
   confirmEmail,
   deleteAccount,
   finishAccountDeletions,

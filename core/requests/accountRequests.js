@@ -1,6 +1,10 @@
 import { z } from 'zod';
 
-import { accountEmailSchema, oneTimeCodeSchema } from '../schemas/index.js';
+import {
+  accountEmailSchema,
+  idSchema,
+  oneTimeCodeSchema,
+} from '../schemas/index.js';
 
 export const requestCodeRequestSchema = z.strictObject({
   email: accountEmailSchema,
@@ -16,3 +20,5 @@ export const confirmEmailRequestSchema = z.strictObject({
 });
 
 export const deleteAccountRequestSchema = z.strictObject({});
+
+export const checkAccountRequestSchema = z.strictObject({ uid: idSchema });

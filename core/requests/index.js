@@ -1,4 +1,5 @@
 export {
+  checkAccountRequestSchema,
   confirmEmailRequestSchema,
   deleteAccountRequestSchema,
   requestCodeRequestSchema,

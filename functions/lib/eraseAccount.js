@@ -3,8 +3,8 @@ import { getMarkerRef, getUserRef } from './accounts.js';
 import { DAY_MS } from './durations.js';
 import { deleteUserIfExists } from './users.js';
 
-// Outlasts every ID token (one hour) and every call that was in flight.
-const MARKER_RETENTION_MS = DAY_MS;
+// For this long, checkAccount can tell the account's other phones to erase their copies.
+export const MARKER_RETENTION_DAYS = 400;
 
 /** Erases an account's records and its Auth user. Safe to repeat. */
 export const eraseAccount = async ({ firestore, auth, now }, uid) => {
@@ -19,6 +19,6 @@ export const eraseAccount = async ({ firestore, auth, now }, uid) => {
   await deleteUserIfExists(auth, uid);
   await markerRef.set({
     status: 'deleted',
-    deleteAt: new Date(now() + MARKER_RETENTION_MS),
+    deleteAt: new Date(now() + MARKER_RETENTION_DAYS * DAY_MS),
   });
 };

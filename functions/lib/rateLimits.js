@@ -35,6 +35,7 @@ export const RATE_LIMITS = {
   verifyCode: { caller: CODE_CHECK_LIMIT },
   confirmEmail: { caller: CODE_CHECK_LIMIT },
   pages: { caller: CODE_CHECK_LIMIT },
+  checkAccount: { caller: { perHour: 600, perDay: 3000 } },
   deleteAccount: { account: { perHour: 20, perDay: 100 } },
 };
 

@@ -51,7 +51,7 @@ export const deletionDonePage = {
   path: PATH,
   title: 'Your account is deleted',
   content: `
-<p>We erased the account for <strong>{{email}}</strong> and everything in it. To remove the copy on your phone, uninstall the app.</p>
+<p>We erased the account for <strong>{{email}}</strong> and everything in it. To remove the copy on your phone, open the app while online, or uninstall it.</p>
 <div class="card"><p>${SUBSCRIPTION_NOTICE}</p></div>`,
 };
 

@@ -2,6 +2,7 @@ import { JOB_FILE_RETENTION_DAYS } from '@chalkbill/core';
 
 import { RECEIPT_RETENTION_DAYS } from '../lib/allowance.js';
 import { CODE_LIFETIME_MINUTES } from '../lib/codes.js';
+import { MARKER_RETENTION_DAYS } from '../lib/eraseAccount.js';
 
 export const privacyPage = {
   path: 'privacy',
@@ -50,7 +51,7 @@ export const privacyPage = {
   <li>Deleting a client leaves their details on the documents made out to them. Delete those too to remove them.</li>
   <li>The result of an AI draft or a send expires after ${RECEIPT_RETENTION_DAYS} days. We keep it so that a retry costs you nothing.</li>
   <li>Codes expire after ${CODE_LIFETIME_MINUTES} minutes and request counts after a day. Expired records are usually erased within another day.</li>
-  <li>Deleting your account erases your books and your sign-in straight away. A note that the account was deleted, with no personal details, expires after a day. A subscription's plan, dates and store reference stay, no longer linked to you, for 400 days after the store last reports on it, so that a refunded purchase can't be used again.</li>
+  <li>Deleting your account erases your books and your sign-in straight away. A note that the account was deleted, with no personal details, stays for ${MARKER_RETENTION_DAYS} days, so that your other phones erase their copies when you next open the app online. A subscription's plan, dates and store reference stay, no longer linked to you, for 400 days after the store last reports on it, so that a refunded purchase can't be used again.</li>
 </ul>
 
 <h2>Your choices</h2>

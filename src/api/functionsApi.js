@@ -6,6 +6,7 @@ import { createApiError } from './errors.js';
 // The SDK does not abort a request that times out, so a function with side
 // effects gets longer than its own deadline on the server.
 const TIMEOUTS_MS = {
+  checkAccount: 30000,
   confirmEmail: 30000,
   deleteAccount: 550000,
   generateDocument: 130000,

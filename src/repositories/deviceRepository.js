@@ -14,7 +14,8 @@ const deviceStateSchema = z.object({
   appearance: z.enum(['system', 'light', 'dark']),
   user: z.object({ uid: z.string() }).nullable(),
   signedOutUid: z.string().nullable(),
-  deletionRequestedUids: z.array(z.string()),
+  // The accounts that have a copy on this phone, signed in or not.
+  storedUids: z.array(z.string()),
   erasingUids: z.array(z.string()),
 });
 
@@ -26,7 +27,7 @@ const createInitialState = () => ({
   appearance: 'system',
   user: null,
   signedOutUid: null,
-  deletionRequestedUids: [],
+  storedUids: [],
   erasingUids: [],
 });
 

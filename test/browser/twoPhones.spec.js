@@ -202,3 +202,21 @@ test('a phone says why it signs out of an account deleted elsewhere', async ({
   await expect(page.getByRole('textbox', { name: 'Password' })).toBeVisible();
   await expect(page.getByText(/^This account was deleted/)).toBeVisible();
 });
+
+test('a phone that was closed during the deletion erases its copy at launch', async ({
+  phone,
+  page,
+  account,
+}) => {
+  phone.allowConsoleError(/status of 40/);
+  const listStorageKeys = () =>
+    page.evaluate(() => window.devPhone.services.storage.getAllKeys());
+  await phone.signIn(account);
+  await page.goto('about:blank');
+  await callFunction('deleteAccount', {}, account);
+
+  await phone.restart();
+
+  await expect(page.getByRole('textbox', { name: 'Password' })).toBeVisible();
+  await expect.poll(listStorageKeys).toEqual(['device']);
+});

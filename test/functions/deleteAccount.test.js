@@ -33,6 +33,8 @@ afterAll(() => host.close());
 
 const deleteAccount = () => host.callFunction('deleteAccount', {}, owner);
 
+const checkAccount = uid => host.callFunction('checkAccount', { uid });
+
 const findRemains = async () => {
   const collections = await getUserRef(firestore, owner.uid).listCollections();
   const purchases = await firestore
@@ -97,6 +99,10 @@ describe('an interrupted deletion', () => {
     expect(await getOutcome(callSync(host, owner))).toBe('account-deleted');
   });
 
+  test('is already reported by checkAccount', async () => {
+    expect(await checkAccount(owner.uid)).toEqual({ isDeleted: true });
+  });
+
   test('is completed by a retry', async () => {
     await deleteAccount();
 
@@ -107,5 +113,27 @@ describe('an interrupted deletion', () => {
     await host.functions.finishAccountDeletions.run({});
 
     expect(await findRemains()).toEqual(NO_REMAINS);
+  });
+});
+
+describe('checkAccount', () => {
+  test('reports a deleted account', async () => {
+    await deleteAccount();
+
+    expect(await checkAccount(owner.uid)).toEqual({ isDeleted: true });
+  });
+
+  test('does not report a disabled account', async () => {
+    await host.services.auth.updateUser(owner.uid, { disabled: true });
+
+    expect(await checkAccount(owner.uid)).toEqual({ isDeleted: false });
+  });
+
+  test('does not report a uid that the project never had', async () => {
+    expect(await checkAccount('unknownUid')).toEqual({ isDeleted: false });
+  });
+
+  test('refuses a uid that is a path', async () => {
+    expect(await getOutcome(checkAccount('a/b/c'))).toBe('invalid-argument');
   });
 });

@@ -52,9 +52,10 @@ export const openAccount =
       await dispatch(closeAccount());
     }
     try {
-      const { deviceId } = await deviceRepository.updateState(() => ({
+      const { deviceId } = await deviceRepository.updateState(state => ({
         user,
         signedOutUid: null,
+        storedUids: addUid(state.storedUids, user.uid),
       }));
       const { account, snapshot, profile, isProfileUnreadable } =
         await openAccountRepository({

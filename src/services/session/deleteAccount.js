@@ -1,6 +1,10 @@
 import { UserFacingError } from '@chalkbill/core';
 
-import { selectIsOnline, selectSession } from '../../store/index.js';
+import {
+  selectIsOnline,
+  selectSession,
+  syncFailed,
+} from '../../store/index.js';
 import {
   addUid,
   closeAccount,
@@ -8,6 +12,12 @@ import {
   removeUid,
 } from './accountLifecycle.js';
 import { requestAuthSignOut } from './requestAuthSignOut.js';
+
+// useRemoteDeletionNotice tells the owner why the account closes.
+const ACCOUNT_DELETED_ERROR = {
+  code: 'account-deleted',
+  message: 'This account has been deleted.',
+};
 
 /** Erases an account that the server has deleted: its records, queue and files. */
 export const eraseAccount =
@@ -17,7 +27,7 @@ export const eraseAccount =
       const isSignedIn = selectSession(getState()).user?.uid === uid;
       await deviceRepository.updateState(state => ({
         erasingUids: addUid(state.erasingUids, uid),
-        deletionRequestedUids: removeUid(state.deletionRequestedUids, uid),
+        storedUids: removeUid(state.storedUids, uid),
         ...(isSignedIn && { user: null, signedOutUid: uid }),
       }));
       if (isSignedIn) {
@@ -27,18 +37,37 @@ export const eraseAccount =
       await dispatch(finishErasure(uid));
     });
 
-const withdrawDeletionRequest = (deviceRepository, uid) =>
-  deviceRepository.updateState(({ deletionRequestedUids }) => ({
-    deletionRequestedUids: removeUid(deletionRequestedUids, uid),
-  }));
+const isAccountDeleted = async (api, uid) => {
+  try {
+    return (await api.checkAccount({ uid })).isDeleted;
+  } catch {
+    // The next launch or reconnection asks again.
+    return false;
+  }
+};
 
-/** If the user still exists, the deletion never ran, and a later lost sign-in must not erase. */
-export const checkDeletionRequest =
-  uid =>
-  async (dispatch, getState, { auth, deviceRepository }) => {
-    const [{ value: user }] = await Promise.allSettled([auth.refreshUser()]);
-    if (user?.uid === uid) {
-      await withdrawDeletionRequest(deviceRepository, uid);
+/**
+ * Erases each stored account that has no sign-in to sync with, if the server says
+ * that it was deleted. A lost sign-in alone proves nothing: the Auth SDK reports a
+ * deletion, a revocation and a password change as the same error.
+ */
+export const eraseDeletedAccounts =
+  () =>
+  async (dispatch, getState, { api, deviceRepository }) => {
+    if (!selectIsOnline(getState())) {
+      return;
+    }
+    const { storedUids, user } = await deviceRepository.loadState();
+    const uids = selectSession(getState()).isSignInLost
+      ? storedUids
+      : removeUid(storedUids, user?.uid);
+    for (const uid of uids) {
+      if (await isAccountDeleted(api, uid)) {
+        if (selectSession(getState()).user?.uid === uid) {
+          dispatch(syncFailed(ACCOUNT_DELETED_ERROR));
+        }
+        await dispatch(eraseAccount(uid));
+      }
     }
   };
 
@@ -57,15 +86,11 @@ const assertCanReachAccount = state => {
   }
 };
 
-/** The request is noted first, because the reply can be lost after the server has acted. */
 export const deleteAccount =
   () =>
-  async (dispatch, getState, { api, deviceRepository }) => {
+  async (dispatch, getState, { api }) => {
     assertCanReachAccount(getState());
     const { uid } = selectSession(getState()).user;
-    await deviceRepository.updateState(({ deletionRequestedUids }) => ({
-      deletionRequestedUids: addUid(deletionRequestedUids, uid),
-    }));
     await api.deleteAccount();
     await dispatch(eraseAccount(uid));
   };

@@ -14,7 +14,7 @@ import {
 } from '../../store/index.js';
 import { reportBackgroundError } from '../records/index.js';
 import { finishErasure, openAccount } from './accountLifecycle.js';
-import { checkDeletionRequest, eraseAccount } from './deleteAccount.js';
+import { eraseDeletedAccounts } from './deleteAccount.js';
 import { requestAuthSignOut } from './requestAuthSignOut.js';
 
 // A timer set for midnight would miss a suspended app and a change of time zone.
@@ -63,15 +63,9 @@ const applyAuthUser =
 
 const handleAuthChange =
   authUser =>
-  async (dispatch, getState, { deviceRepository, runSessionChange }) => {
+  async (dispatch, getState, { runSessionChange }) => {
     await runSessionChange(() => dispatch(applyAuthUser(authUser)));
-    const { deletionRequestedUids } = await deviceRepository.loadState();
-    const { user, isSignInLost } = selectSession(getState());
-    if (deletionRequestedUids.includes(user?.uid)) {
-      await dispatch(
-        isSignInLost ? eraseAccount(user.uid) : checkDeletionRequest(user.uid),
-      );
-    }
+    await dispatch(eraseDeletedAccounts());
   };
 
 /** Opens the saved session, follows auth, connectivity and the date, and returns `stop`. */
@@ -79,14 +73,15 @@ export const startSession =
   () =>
   (dispatch, getState, { auth, connectivity, getTime }) => {
     dispatch(openSavedSession());
+    const runInBackground = thunk =>
+      dispatch(thunk).catch(error => dispatch(reportBackgroundError(error)));
     const unsubscribeAuth = auth.subscribe(authUser =>
-      dispatch(handleAuthChange(authUser)).catch(error =>
-        dispatch(reportBackgroundError(error)),
-      ),
+      runInBackground(handleAuthChange(authUser)),
     );
-    const unsubscribeConnectivity = connectivity.subscribe(isOnline =>
-      dispatch(connectivityChanged(isOnline)),
-    );
+    const unsubscribeConnectivity = connectivity.subscribe(isOnline => {
+      dispatch(connectivityChanged(isOnline));
+      runInBackground(eraseDeletedAccounts());
+    });
     const dateTimer = setInterval(() => {
       const today = getToday(getTime());
       if (today !== selectToday(getState())) {
