@@ -98,8 +98,8 @@ describe('a stated price', () => {
   });
 
   test('that the model takes as the price of each raises a notice', () => {
-    const { notices } = groundReply({ text: '3 taps 135' }, [
-      { quantity: 3, unitPrice: 135 },
+    const { notices } = groundReply({ text: '3 taps 600' }, [
+      { quantity: 3, unitPrice: 600 },
     ]);
 
     expect(notices).toMatchObject([{ code: 'amount-read-as-rate' }]);
@@ -324,3 +324,27 @@ test.each(['', 'Sorry', '{"lines": [', '{"lines": 3}'])(
     );
   },
 );
+
+describe('an amount that the reader finds unclear', () => {
+  test("keeps the model's reading as a suggestion, with a notice", () => {
+    const draft = groundReply(
+      { text: '3 taps 135', priceBook: [FAUCET_PRICE] },
+      [{ quantity: 3, unitPrice: 135 }],
+    );
+
+    expect(draft).toMatchObject({
+      lines: [{ quantity: 3, unitPrice: 13500, priceSource: 'suggested' }],
+      notices: [{ code: 'amount-unclear' }],
+    });
+  });
+
+  test("does not replace the model's price", () => {
+    const { lines } = groundReply({ text: 'replace faucet showing error 24' }, [
+      { unitPrice: 250 },
+    ]);
+
+    expect(lines).toMatchObject([
+      { unitPrice: 25000, priceSource: 'suggested' },
+    ]);
+  });
+});

@@ -7,10 +7,12 @@ import { LIMITS } from '../schemas/index.js';
 import {
   createReadAsRateNotice,
   createRestoredPriceNotice,
+  createUnclearAmountNotice,
   createUnknownEntryNotice,
 } from './notices.js';
 import {
   enforceStatedPrice,
+  findUnclearMention,
   hasOpenQuantity,
   isReadAsRate,
   pairStatedPrices,
@@ -88,6 +90,17 @@ export const groundUnstatedLine = (modelLine, context) => {
   };
 };
 
+/** Keeps the model's reading of an amount that the reader left unclear, as a suggestion; null if it uses none. */
+const groundUnclearLine = (modelLine, context) => {
+  const mention = findUnclearMention(modelLine, context);
+  return (
+    mention && {
+      line: createDraftLine({ ...modelLine, priceSource: 'suggested' }),
+      notices: [createUnclearAmountNotice(mention)],
+    }
+  );
+};
+
 /**
  * Enforces stated, then price book, then suggested on validated model lines.
  * Returns `{modelLine, line, stated, notices}` for each line that remains.
@@ -110,7 +123,8 @@ export const groundLines = (modelLines, context) => {
       return {
         modelLine,
         stated: null,
-        ...groundUnstatedLine(modelLine, context),
+        ...(groundUnclearLine(modelLine, context) ??
+          groundUnstatedLine(modelLine, context)),
       };
     }
     const { stated } = sibling;

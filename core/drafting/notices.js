@@ -58,6 +58,13 @@ export const createReadAsRateNotice = (line, { currency, locale }) => {
   };
 };
 
+export const createUnclearAmountNotice = mention => ({
+  code: 'amount-unclear',
+  message: `We weren't sure how to bill ${quoteDescription(
+    mention.description,
+  )}. Check that line.`,
+});
+
 export const createReplacedPriceNotice = line => ({
   code: 'own-price-replaced',
   message: `${quoteDescription(

@@ -99,6 +99,19 @@ export const enforceStatedPrice = (line, stated) => {
     : { line: { ...repriced, quantity, unit }, wasAltered: true };
 };
 
+/** Finds the mention with no definite price whose work and amount `line` uses, or null. */
+export const findUnclearMention = (line, { mentions }) => {
+  const { subjects } = extractTerms(line.description);
+  return (
+    mentions.find(
+      mention =>
+        mention.unitPrice === null &&
+        usesAmount(line, mention) &&
+        countShared(subjects, extractTerms(mention.description).subjects) > 0,
+    ) ?? null
+  );
+};
+
 /** Lists the owner's mentions of money that none of the grounded `results` accounts for. */
 export const listUnusedMentions = (results, { mentions }) =>
   mentions.filter(

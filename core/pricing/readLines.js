@@ -18,7 +18,7 @@ export const readLines = (
       `That note is too long. Add up to ${LIMITS.notesLength} characters at a time.`,
     );
   }
-  return parseNote(text, { currency, locale, trade }).map(item =>
+  return parseNote(text, { currency, locale, trade, priceBook }).map(item =>
     createDraftLine(
       item.amounts.length > 0
         ? { ...item, priceSource: 'stated' }

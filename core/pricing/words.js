@@ -15,7 +15,7 @@ export const PREPOSITIONS = createWordSet(`
 export const CONJUNCTIONS = createWordSet('and plus then also & +');
 
 export const DETERMINERS = createWordSet(`
-  a an the all both another some any other these those this that her his its my
+  a an the all both either another some any other these those this that her his its my
   our their your`);
 
 /** Words that name no work: a clause made only of these has no subject. */

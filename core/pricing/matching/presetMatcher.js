@@ -1,3 +1,4 @@
+import { PRESETS } from '../presets/index.js';
 import { getPreset } from '../tradePresets.js';
 import {
   areActionsCompatible,
@@ -30,6 +31,19 @@ const getNames = trade => {
     namesByTrade.set(trade, getPreset(trade).items.flatMap(listItemNames));
   }
   return namesByTrade.get(trade);
+};
+
+let presetSubjects = null;
+
+/** True if a preset item of any trade has `word`, or a synonym, in one of its names. */
+export const isPresetWord = word => {
+  presetSubjects ??= new Set(
+    Object.keys(PRESETS)
+      .flatMap(getNames)
+      .flatMap(({ terms }) => [...terms.subjects]),
+  );
+  const { subjects } = extractTerms(word);
+  return countShared(subjects, presetSubjects) === subjects.size;
 };
 
 const isMentioned = ({ terms, allowedActions }, query) =>

@@ -1,5 +1,6 @@
 import { createWordSet } from '../words.js';
 import { BOUNDARY } from './rewrite.js';
+import { joinWords } from './tokenTypes.js';
 import { isSubjectWord } from './vocabulary.js';
 
 // An amount in a clause with one of these words is not a charge for work.
@@ -9,6 +10,8 @@ const NON_CHARGE_WORDS = createWordSet(`
 // The app computes these, so a clause that names nothing else would bill them twice.
 const ACCOUNTING_WORDS = createWordSet(`
   tax sales vat gst hst pst balance due owing outstanding remaining received`);
+// The client has yet to accept a price offered in these words.
+const OFFER_CUE = /\b(optional(ly)?|if \w+ (wants?|prefers?|likes?|go|goes))\b/;
 const MAX_CUE_WORDS = 3;
 const NON_CHARGE_CUES = [
   /\b(less|knock off)$/,
@@ -31,10 +34,9 @@ const isAccountingLine = tokens => {
 };
 
 const followsNonChargeCue = (tokens, priceIndex) => {
-  const phrase = tokens
-    .slice(Math.max(0, priceIndex - MAX_CUE_WORDS), priceIndex)
-    .map(token => token.word)
-    .join(' ');
+  const phrase = joinWords(
+    tokens.slice(Math.max(0, priceIndex - MAX_CUE_WORDS), priceIndex),
+  );
   return NON_CHARGE_CUES.some(cue => cue.test(phrase));
 };
 
@@ -51,6 +53,8 @@ export const isCharge = (tokens, priceIndex) => {
     !hasMinusSign &&
     after.word !== 'off' &&
     !price.isUncertain &&
+    !price.couldBeName &&
+    !OFFER_CUE.test(joinWords(tokens)) &&
     !tokens.some(token => token.hasAmbiguousDigits) &&
     !isAccountingLine(tokens) &&
     !followsNonChargeCue(tokens, priceIndex) &&

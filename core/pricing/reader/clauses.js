@@ -30,6 +30,10 @@ const splitAt = (tokens, indexes) =>
     .map((start, index) => tokens.slice(start, indexes[index]))
     .filter(part => part.length > 0);
 
+/** Splits `clauses` into runs, each starting where `startsGroup(clause)` is true. */
+export const groupClauses = (clauses, startsGroup) =>
+  splitAt(clauses, listIndexes(clauses, startsGroup));
+
 /** Counts the leading tokens that complete a price: "per hour plus VAT x 3". */
 const countSuffixTokens = tokens => {
   let count = 0;

@@ -3,7 +3,7 @@ import { isMeasuredUnit } from '../units.js';
 import { CONJUNCTIONS, createWordSet } from '../words.js';
 import { isAlternativeWord } from './alternatives.js';
 import { isFirstTier } from './tiers.js';
-import { isPrice, isQuantity } from './tokenTypes.js';
+import { hasPrice, isPrice, isQuantity } from './tokenTypes.js';
 import {
   ATTRIBUTE_NOUNS,
   CHARGE_NOUNS,
@@ -43,8 +43,6 @@ const namesWork = tokens =>
 
 const hasType = (clause, ...types) =>
   clause.tokens.some(token => types.includes(token.type));
-
-const hasPrice = clause => hasType(clause, 'price');
 
 const findCount = clause =>
   clause.tokens.find(
@@ -161,16 +159,29 @@ const absorbSecondAmount = (clause, previous) => {
   const isSum =
     hasType(clause, 'total', 'equals') ||
     clause.tokens.some(token => ['so', 'thats'].includes(token.word));
-  if (isSum) {
+  const endsItem = previousIndex === previous.tokens.length - 1;
+  // "Aqua 600 install, $575 all in" has only one price.
+  const isInsideName = previousPrice.couldBeName && !endsItem;
+  if (isSum && !isInsideName) {
     return true;
   }
   // In "Aqua 5000, $1200" and "windows 16, 8 each", the first number was no price.
   const wasBareNumber =
     !previousPrice.isMoney &&
     !isFirstTier(previous) &&
-    previousIndex === previous.tokens.length - 1 &&
+    (endsItem || isInsideName) &&
     !hasType(previous, 'at');
-  if (wasBareNumber && !CONJUNCTIONS.has(clause.tokens[0].word)) {
+  // "1 bed 120, 2 bed 150" and "tap 120, 85" may well have two prices.
+  const isSecondAmountClearer =
+    previousPrice.couldBeName ||
+    !clause.startsSegment ||
+    price.isMoney ||
+    hasType(clause, 'rate');
+  if (
+    wasBareNumber &&
+    isSecondAmountClearer &&
+    !CONJUNCTIONS.has(clause.tokens[0].word)
+  ) {
     const type =
       hasType(clause, 'rate') && !findCount(previous)
         ? 'quantity'

@@ -1,6 +1,5 @@
 import { createWordSet } from '../words.js';
-import { isPrice, markPriceUncertain } from './tokenTypes.js';
-import { CHARGE_NOUNS, isObjectWord } from './vocabulary.js';
+import { isObjectWord } from './vocabulary.js';
 
 const TAX_FORM_NOUNS = createWordSet(
   'form forms filing return returns prep tax',
@@ -20,7 +19,6 @@ const NOUNS_BY_NUMBER = new Map([
   ['220', VOLTAGE_NOUNS],
   ['240', VOLTAGE_NOUNS],
 ]);
-const FEE_WORDS = createWordSet('call trip fee charge minimum diagnostic');
 
 /**
  * Reads the number of a well-known name, such as "360 feedback". Between two
@@ -35,36 +33,4 @@ export const readNumericName = peek => {
     hasAmbiguousDigits: isObjectWord(peek(-1)),
     length: 1,
   };
-};
-
-const startsWithPrice = ({ tokens }) => isPrice(tokens[0]);
-
-const couldPriceBeName = ({ tokens }, listsPricesFirst) => {
-  const index = tokens.findIndex(isPrice);
-  const [before, price, after] = [-1, 0, 1].map(
-    offset => tokens[index + offset],
-  );
-  if (!price || !after) {
-    return false;
-  }
-  return (
-    (before ? /^(an?|the)$/.test(before.word) : !listsPricesFirst) &&
-    !price.isMoney &&
-    /^\d+$/.test(price.text) &&
-    isObjectWord(after) &&
-    !tokens.some(({ word }) => CHARGE_NOUNS.has(word) || FEE_WORDS.has(word))
-  );
-};
-
-/**
- * A bare number that opens an item, as in "502 gateway fix", may be part of its
- * name. It is a definite price only if another item also has its price first.
- */
-export const markPossibleNames = clauses => {
-  const listsPricesFirst = clauses.filter(startsWithPrice).length > 1;
-  return clauses.map(clause =>
-    couldPriceBeName(clause, listsPricesFirst)
-      ? markPriceUncertain(clause)
-      : clause,
-  );
 };

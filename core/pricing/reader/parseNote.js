@@ -8,19 +8,21 @@ import { buildDescription } from './description.js';
 import { joinFragments } from './fragments.js';
 import { readGrammarToken, readUnitWithFraction } from './markers.js';
 import { createNumberRule } from './numbers.js';
-import { markPossibleNames } from './numericNames.js';
+import { markPossibleNames } from './possibleNames.js';
 import { adoptUnitNoun, selectSoleQuantity } from './quantities.js';
 import { readRange, readReducedPrice } from './ranges.js';
 import { readReference } from './references.js';
 import { rewriteTokens } from './rewrite.js';
 import { assignRole } from './roles.js';
-import { applySharedCounts } from './sharedCounts.js';
 import { applySharedRates, readListedArticle } from './sharedRates.js';
 import { UNREAD, readStatedPrice, toExactAmount } from './statedPrice.js';
+import { markStrayNumbers } from './strayNumbers.js';
 import { flattenTables } from './tables.js';
 import { applyTiers } from './tiers.js';
 import { tokenize } from './tokenize.js';
-import { isPrice, isQuantity } from './tokenTypes.js';
+import { isPrice, isQuantity, markPriceUncertain } from './tokenTypes.js';
+import { markUncountedRates } from './uncountedRates.js';
+import { isReadingDoubtful } from './unmarkedAmounts.js';
 
 const roundQuantity = value => Number(value.toFixed(MAX_DECIMAL_DIGITS));
 
@@ -51,10 +53,8 @@ const isPossibleCount = token =>
 
 const readItem = (clause, { text, currency, locale }) => {
   const { tokens } = clause;
-  const { quantity, unitPrice, basis, priceTokens } = readFigures(
-    tokens,
-    currency,
-  );
+  const { quantity, unitPrice, basis, isBasisInferred, priceTokens } =
+    readFigures(tokens, currency);
   const { unit } = quantity;
   // A range such as "2-3 hours" stays in the description; the line takes its low end.
   const quantityTokens = quantity.tokens.filter(token => !token.isUncertain);
@@ -65,6 +65,7 @@ const readItem = (clause, { text, currency, locale }) => {
     unit,
     unitPrice,
     basis,
+    isBasisInferred,
     listSeparator: getListSeparator(clause),
     numbers: tokens.flatMap(token => token.value ?? []),
     counts: tokens.filter(isPossibleCount).map(token => token.value),
@@ -72,6 +73,13 @@ const readItem = (clause, { text, currency, locale }) => {
       .filter(isPrice)
       .map(price => toExactAmount(price.value, currency)),
   };
+};
+
+const readCheckedItem = (clause, options) => {
+  const item = readItem(clause, options);
+  return isReadingDoubtful(item, clause.tokens, options)
+    ? readItem(markPriceUncertain(clause), options)
+    : item;
 };
 
 const isHeading = ({ tokens }) =>
@@ -83,12 +91,13 @@ const isHeading = ({ tokens }) =>
  * - `unit`: '' where the note gives no quantity;
  * - `unitPrice`: null unless the note states a definite charge;
  * - `basis`: whether that was given as a 'rate', a 'total', or 'unmarked';
+ * - `isBasisInferred`: true if no word such as "each" or "total" gave the basis;
  * - `amounts`: the money that it mentions, whether a charge or not;
  * - `numbers`: every number in it;
  * - `counts`: those of `numbers` that could be its quantity;
  * - `listSeparator`: the 'and' or ',' by which it continues a list of counted items, or null.
  */
-export const parseNote = (note, { currency, locale, trade }) => {
+export const parseNote = (note, { currency, locale, trade, priceBook }) => {
   const text = flattenTables(normalizeDigits(note));
   const tokens = [
     readUnitWithFraction,
@@ -103,17 +112,20 @@ export const parseNote = (note, { currency, locale, trade }) => {
     readListedArticle,
   ].reduce(rewriteTokens, tokenize(text));
 
+  const fragments = markPossibleNames(splitClauses(tokens), locale);
   const clauses = [
     joinFragments,
-    markPossibleNames,
+    markStrayNumbers,
     applyTiers,
-    applySharedCounts,
+    markUncountedRates,
     markAlternatives,
-  ].reduce((result, applyPass) => applyPass(result), splitClauses(tokens));
+  ].reduce((result, applyPass) => applyPass(result), fragments);
 
   const items = clauses
     .filter(clause => !isHeading(clause))
-    .map(clause => readItem(clause, { text, currency, locale }))
+    .map(clause =>
+      readCheckedItem(clause, { text, currency, locale, trade, priceBook }),
+    )
     .filter(item => item.description !== '');
   return applySharedRates(items, { trade, currency });
 };

@@ -6,10 +6,12 @@ import {
   isTimeUnit,
 } from '../units.js';
 import { DETERMINERS } from '../words.js';
+import { MIN_MODEL_NUMBER } from './roles.js';
 import { isPrice, isQuantity } from './tokenTypes.js';
 import {
   CREW_NOUNS,
   UNIT_NOUNS,
+  isCapitalized,
   isObjectWord,
   isPlural,
 } from './vocabulary.js';
@@ -100,6 +102,31 @@ const selectImpliedCount = (tokens, rate) => {
   };
 };
 
+/** True for the later number of "4 sheets 7/16 OSB", "6 Rain Bird 5000 heads" and "4 posts 900 words each". */
+const describesEarlierCount = (tokens, count) => {
+  const index = tokens.indexOf(count);
+  return (
+    !Number.isInteger(count.value) ||
+    (isCapitalized(tokens[index - 1]) && count.value >= MIN_MODEL_NUMBER) ||
+    (count.nouns?.length === 1 && tokens[index + 2]?.type === 'rate')
+  );
+};
+
+const listCountedThings = tokens =>
+  listCounts(tokens)
+    .filter(count => !isMeasuredUnit(count.unit) && !count.isCrew)
+    .filter(
+      (count, index) => index === 0 || !describesEarlierCount(tokens, count),
+    );
+
+/** True for the 6 ft of "8 cedars 6 ft at 79". */
+const couldBeSize = (count, thing) =>
+  thing?.start < count.start &&
+  thing.nouns?.length > 0 &&
+  Number.isInteger(thing.value) &&
+  thing.value !== count.value &&
+  (!count.unit || isPhysicalUnit(count.unit));
+
 /** Finds the quantity that "each", "per door", "at" or "x" refers to. */
 const selectCount = (tokens, rate) => {
   const counts = listCounts(tokens);
@@ -107,25 +134,27 @@ const selectCount = (tokens, rate) => {
   const isBesideOperator = token =>
     token === tokens[priceIndex - 2] &&
     ['at', 'times'].includes(tokens[priceIndex - 1].type);
-  const things = counts.filter(
-    token => !isMeasuredUnit(token.unit) && !token.isCrew,
-  );
+  const things = listCountedThings(tokens);
   // "outlets 12 switches 6 all at 22"
   if (things.length > 1 && tokens[priceIndex - 2]?.word === 'all') {
     return { value: sumValues(things), unit: 'each', tokens: [] };
   }
-  const count =
+  const tiedCount =
     counts.find(
       token =>
         rate?.noun &&
         (token.unit === rate.unit || token.nouns?.includes(rate.noun)),
     ) ??
-    (rate && things[0]) ??
-    counts.find(isBesideOperator) ??
-    counts.find(token => !token.isCrew) ??
-    counts[0];
+    (rate && things.length === 1 ? things[0] : undefined) ??
+    counts.find(
+      token => isBesideOperator(token) && !couldBeSize(token, things[0]),
+    );
+  const count = tiedCount ?? counts.find(token => !token.isCrew) ?? counts[0];
   if (count) {
-    return toSelection(count, rate?.unit ?? 'each');
+    // "2 rooms 6 windows at 20" does not say which count the price multiplies.
+    const isAmbiguous =
+      !tiedCount && (things.length > 1 || counts.some(isBesideOperator));
+    return { ...toSelection(count, rate?.unit ?? 'each'), isAmbiguous };
   }
   return rate ? selectImpliedCount(tokens, rate) : WHOLE_JOB;
 };

@@ -14,11 +14,11 @@ import {
 // Every lookahead is bounded, which keeps the reader linear in the note's length.
 const MAX_LOOKAHEAD = 12;
 // Without other evidence, a smaller whole number is a count and a larger one a price.
-const MIN_BARE_PRICE = 15;
+export const MIN_BARE_PRICE = 15;
 
 // A whole number below this is a price only with a currency sign or a rate.
 export const MIN_PRICE = 5;
-const MIN_MODEL_NUMBER = 100;
+export const MIN_MODEL_NUMBER = 100;
 const CAMEL_CASE = /\p{Ll}\p{Lu}/u;
 const PRICE_CUES = createWordSet(
   'for is was were are be of about around cost costs',
@@ -100,7 +100,17 @@ const getRoleBeforeTimes = peek => {
       Number.isInteger(factor.value) &&
       factor.value < MIN_PRICE &&
       peek(3).type !== 'rate');
-  return isFactorQuantity && !isSmallCount(number) ? 'price' : 'quantity';
+  if (!isFactorQuantity || isSmallCount(number)) {
+    return 'quantity';
+  }
+  // In "Sage 229 x 2 tins at 62", the tins have a price of their own.
+  const hasOwnPrice = peek(3).type === 'at' && peek(4).type === 'number';
+  if (!hasOwnPrice) {
+    return 'price';
+  }
+  return isCapitalized(peek(-1)) && number.value >= MIN_MODEL_NUMBER
+    ? 'reference'
+    : 'quantity';
 };
 
 /** True after "install" or "put up", but not after the noun in "toilet install". */

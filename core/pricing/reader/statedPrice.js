@@ -106,7 +106,7 @@ const divideBatchRate = ({ value }, batchSize, quantity, currency) => ({
 });
 
 /**
- * Reads a priced clause as `{quantity, unitPrice, basis, priceTokens}`.
+ * Reads a priced clause as `{quantity, unitPrice, basis, isBasisInferred, priceTokens}`.
  * `unitPrice` is null where the amount is not a definite charge.
  */
 export const readStatedPrice = (tokens, currency) => {
@@ -126,13 +126,15 @@ export const readStatedPrice = (tokens, currency) => {
   const hasOperator =
     ['at', 'times'].includes(before?.type) || after?.type === 'times';
   const isMarkedTotal =
+    before?.type === 'equals' ||
     totalMarks.some(token => token.start > price.start || !hasOperator) ||
     (!hasOperator && [before?.word, after?.word].includes('for'));
+  const isMarkedRate =
+    price.isUnitPrice || rates.length > 0 || (hasOperator && !isMarkedTotal);
+  const isBasisInferred = !isMarkedRate && !isMarkedTotal;
   const isRate =
-    price.isUnitPrice ||
-    rates.length > 0 ||
-    (!isMarkedTotal &&
-      (hasOperator || isImplicitRate(price, soleQuantity, currency)));
+    isMarkedRate ||
+    (isBasisInferred && isImplicitRate(price, soleQuantity, currency));
 
   if (!isRate) {
     const total = toExactAmount(price.value, currency);
@@ -146,14 +148,22 @@ export const readStatedPrice = (tokens, currency) => {
       return UNREAD;
     }
     const divisor = hasTrailingCount ? WHOLE_JOB : soleQuantity;
-    return { ...divideTotal(total, divisor), basis, priceTokens };
+    return {
+      ...divideTotal(total, divisor),
+      basis,
+      isBasisInferred,
+      priceTokens,
+    };
   }
   const quantity = selectRateQuantity(tokens, rates);
+  if (quantity.isAmbiguous) {
+    return UNREAD;
+  }
   const batchSize = rates[0]?.batchSize;
   if (batchSize) {
     const figures = divideBatchRate(price, batchSize, quantity, currency);
     return { ...figures, basis: 'rate', priceTokens };
   }
   const unitPrice = toExactAmount(resolveSpokenRate(price, quantity), currency);
-  return { quantity, unitPrice, basis: 'rate', priceTokens };
+  return { quantity, unitPrice, basis: 'rate', isBasisInferred, priceTokens };
 };

@@ -7,6 +7,10 @@ export const isPrice = token => token.type === 'price';
 
 export const isQuantity = token => token.type === 'quantity';
 
+export const hasPrice = clause => clause.tokens.some(isPrice);
+
+export const joinWords = tokens => tokens.map(token => token.word).join(' ');
+
 /** Returns a copy of `clause` whose line keeps its words and has an empty price. */
 export const markPriceUncertain = clause => ({
   ...clause,

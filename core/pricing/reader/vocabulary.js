@@ -21,7 +21,9 @@ export const PARTICLES = createWordSet(
   'up out off down away extra additional new',
 );
 
-const IRREGULAR_PLURALS = createWordSet('men women people children feet staff');
+const IRREGULAR_PLURALS = createWordSet(
+  'men women people children feet staff menus skus',
+);
 
 /** After a number, these words give a size or specification, never a quantity. */
 export const SPECIFICATION_WORDS = createWordSet(`
@@ -63,20 +65,26 @@ export const CHARGE_NOUNS = createWordSet(`
 
 /** A number directly after one of these names a model. */
 export const BRANDS = createWordSet(`
-  baxi behr bosch carrier daikin delta dulux eaton ecotec fluidmaster gaf
-  goodman greenstar grohe honeywell ideal kohler lennox leviton logic lutron
-  mira moen navien nest pfister rheem rinnai ruud siemens trane triton vaillant
-  velux viessmann worcester badger insinkerator cat merv schedule sch iphone ipad galaxy pixel kwikset schlage`);
+  aprilaire audi badger baxi behr bmw bosch bryant canon carrier cat chamberlain
+  chevy daikin dell delta dewalt dulux eaton ecobee ecotec epson fiat fluidmaster
+  ford fujitsu gaf galaxy generac goodman greenstar grohe grundfos honda
+  honeywell husqvarna ideal insinkerator ipad iphone kenmore kohler kubota
+  kwikset laserjet lennox leviton liftmaster logic lutron mazda mercedes merv
+  mira mitsubishi moen navien nest nikon nokia peugeot pfister pixel potterton
+  rainbird rheem rinnai ruud samsung sch schedule schlage siemens silverado stihl
+  toro trane triton vaillant velux viessmann volvo whirlpool worcester zoeller`);
 
 const SINGULAR_MEASURES = createWordSet('foot gallon litre liter ton minute');
 
 export const isSizeWord = word =>
   SPECIFICATION_WORDS.has(word) || SINGULAR_MEASURES.has(word);
 
-export const isPlural = ({ type, word }) =>
+export const isPlural = ({ type, word, text }) =>
   type === 'word' &&
   !FILLER_WORDS.has(word) &&
-  (IRREGULAR_PLURALS.has(word) || /^.{2,}(?<![su]|^ga)s$/.test(word));
+  (IRREGULAR_PLURALS.has(word) ||
+    /\p{Lu}{2}s$/u.test(text) ||
+    /^.{2,}(?<![su]|^ga)s$/.test(word));
 
 export const isWorkVerb = token =>
   token.type === 'word' &&
