@@ -368,3 +368,9 @@ test('states no price where a count could be a price', () => {
     [1, 12000],
   ]);
 });
+
+test('keeps the unit of a rate whose price is left empty', () => {
+  const [, line] = readLines('6 rooms 300/room, bathrooms 200/room', OPTIONS);
+
+  expect(line.description).toBe('Bathrooms 200/room');
+});

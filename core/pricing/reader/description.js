@@ -15,7 +15,8 @@ const isEdgeNoise = (token, nameWords) =>
       !nameWords.has(token.word) &&
       !token.isHyphenated &&
       !token.isJoined
-    : OPERATOR_TYPES.includes(token.type) || /^[&+>/]$/.test(token.word);
+    : OPERATOR_TYPES.includes(token.type) ||
+      (token.type !== 'rate' && /^[&+>/]$/.test(token.word));
 
 /** Drops `usedTokens`, with the "at", "x" or "of" that tied them to the rest. */
 const listRemainingTokens = (tokens, usedTokens) => {
