@@ -19,8 +19,10 @@ img { object-fit: contain; }
 .business-details, .caption, .calculation, .line .unit, .currency-note, .legal { color: var(--muted); }
 .mark { display: inline-block; margin-left: 4pt; padding: 0 6pt; border: 1.5pt solid; border-radius: 2pt; font-size: 11pt; letter-spacing: .08em; text-transform: uppercase; }
 
+table { width: 100%; table-layout: fixed; border-spacing: 0; }
+td { padding: 0; vertical-align: top; }
 .cells { display: flex; justify-content: space-between; align-items: baseline; gap: 10pt; }
-.columns { page-break-after: avoid; }
+thead { page-break-after: avoid; }
 .position { display: none; }
 .description { flex: 1; }
 .quantity, .unit-price, .tax-rate, .amount { flex: none; text-align: right; }

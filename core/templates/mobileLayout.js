@@ -8,8 +8,7 @@ export const MOBILE_LAYOUT = `
 {{>heading}}
 {{>facts}}
 {{>client}}
-{{>lineList}}
-{{>stackedSummary}}
+{{>narrowCharges}}
 {{>closing}}
 {{>sender}}`;
 
@@ -32,7 +31,7 @@ h2 { color: var(--accent); }
 .fact .label { flex: none; color: var(--muted); }
 .fact .value { text-align: right; }
 .client, .job-address, .sender { padding-top: 12pt; }
-.columns { display: none; }
+thead { display: none; }
 .lines { margin-top: 14pt; border-top: .75pt solid var(--ink); }
 .line { padding-top: 8pt; }
 .summary { padding-top: 9pt; }

@@ -2,6 +2,7 @@
 // `.text` marks user input: it keeps line breaks and its own direction.
 // iOS honors `page-break-inside` only on plain blocks, so each unbreakable
 // block (`.line`, `.keep`) wraps its flex row instead of being one.
+import { LINE_PARTIALS } from './linePartials.js';
 
 const logo = `{{#logoUrl}}<img class="logo" src="{{.}}" alt="">{{/logoUrl}}`;
 
@@ -58,55 +59,6 @@ const headline = `
 </div>
 {{/headline}}`;
 
-const lineTable = `
-<div class="lines line-table">
-  <div class="columns cells label">
-    <div class="position">No.</div>
-    <div class="description">Description</div>
-    <div class="quantity">Qty</div>
-    {{#hasUnits}}<div class="unit">Unit</div>{{/hasUnits}}
-    <div class="unit-price">Price</div>
-    {{#taxColumn}}<div class="tax-rate text">{{.}}</div>{{/taxColumn}}
-    <div class="amount">Amount</div>
-  </div>
-  {{#lines}}
-  <div class="line{{#isLong}} breakable{{/isLong}}">
-    {{#isLong}}<div class="prose text">{{description}}</div>{{/isLong}}
-    <div class="cells">
-      <div class="position">{{position}}</div>
-      <div class="description text">{{^isLong}}{{description}}{{/isLong}}</div>
-      <div class="quantity">{{quantity}}</div>
-      {{#hasUnits}}<div class="unit text">{{unit}}</div>{{/hasUnits}}
-      <div class="unit-price">{{unitPrice}}</div>
-      {{#taxColumn}}<div class="tax-rate">{{taxRate}}</div>{{/taxColumn}}
-      <div class="amount">{{amount}}</div>
-    </div>
-  </div>
-  {{/lines}}
-</div>`;
-
-const lineList = `
-<div class="lines line-list">
-  <div class="columns cells label">
-    <div class="description">Description</div>
-    <div class="amount">Amount</div>
-  </div>
-  {{#lines}}
-  <div class="line{{#isLong}} breakable{{/isLong}}">
-    {{#isLong}}
-    <div class="prose text">{{description}}</div>
-    <div class="cells"><div class="calculation">{{calculation}}</div><div class="amount">{{amount}}</div></div>
-    {{/isLong}}
-    {{^isLong}}
-    <div class="cells"><div class="description text">{{description}}</div><div class="amount">{{amount}}</div></div>
-    <div class="calculation">{{calculation}}</div>
-    {{/isLong}}
-  </div>
-  {{/lines}}
-</div>`;
-
-const lines = `{{#fitsTable}}{{>lineTable}}{{/fitsTable}}{{^fitsTable}}{{>lineList}}{{/fitsTable}}`;
-
 const totals = `
 <div class="totals">
   {{#totalRows}}
@@ -133,16 +85,6 @@ const payment = `
 
 const paymentSection = `
 {{#payment}}<div class="section{{^hasLongPayment}} keep{{/hasLongPayment}}">{{>payment}}</div>{{/payment}}`;
-
-const summary = `
-<div class="keep summary">
-  <div class="summary-row">{{>totals}}{{^hasLongPayment}}{{>payment}}{{/hasLongPayment}}</div>
-</div>
-{{#hasLongPayment}}{{>paymentSection}}{{/hasLongPayment}}`;
-
-const stackedSummary = `
-<div class="keep summary">{{>totals}}</div>
-{{>paymentSection}}`;
 
 const closing = `
 {{#briefRemarks.length}}
@@ -171,13 +113,9 @@ export const PARTIALS = {
   client,
   facts,
   headline,
-  lineTable,
-  lineList,
-  lines,
+  ...LINE_PARTIALS,
   totals,
   payment,
   paymentSection,
-  summary,
-  stackedSummary,
   closing,
 };

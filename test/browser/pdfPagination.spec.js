@@ -1,21 +1,28 @@
 import { getPageMargin, templates } from '@chalkbill/core';
+import { readPdf } from '../support/pdf.js';
 import { expect, test } from '../support/pdfFixtures.js';
-import { createDetailedDocument } from '../support/sampleDocuments.js';
+import {
+  createDetailedDocument,
+  createSampleDocument,
+} from '../support/sampleDocuments.js';
 import { createSampleLogo } from '../support/sampleImages.js';
 import { exportSamplePdf } from '../support/samplePdf.js';
 
 // iOS fits 1.25 CSS pixels in a point, where Chromium fits 4/3.
 const IOS_PAGE_SCALE = 1.25 / (4 / 3);
+// iOS ignores `avoid` as a value of these two properties.
+const IOS_BREAK_STYLE =
+  '<style>* { break-before: auto !important; break-after: auto !important; }</style>';
 
 const scaleToIos = sizes =>
   Object.fromEntries(
     Object.entries(sizes).map(([name, size]) => [name, size * IOS_PAGE_SCALE]),
   );
 
-const createIosScalePrinter = printer => ({
+const createIosLikePrinter = printer => ({
   printHtml: ({ html, margin, ...size }) =>
     printer.printHtml({
-      html,
+      html: html.replace('</head>', `${IOS_BREAK_STYLE}</head>`),
       margin: scaleToIos(margin),
       ...scaleToIos(size),
     }),
@@ -36,6 +43,14 @@ const readFooter = page =>
     .filter(item => item.y > page.height - getPageMargin('a4').bottom)
     .map(item => item.text)
     .join('');
+
+const readTopRow = page => {
+  const topY = Math.min(...page.items.map(item => item.y));
+  return page.items
+    .filter(item => item.y === topY)
+    .map(item => item.text.replaceAll(' ', ''))
+    .join('');
+};
 
 for (const { id: templateId, name } of templates) {
   test.describe(name, () => {
@@ -59,6 +74,17 @@ for (const { id: templateId, name } of templates) {
       );
     });
 
+    test('repeats the column headings above the rows of each page', async ({
+      exportPdf,
+    }) => {
+      const { pages } = await exportPdf({ templateId, lines: createLines(60) });
+
+      expect(pages.length).toBeGreaterThan(2);
+      for (const page of pages.slice(1)) {
+        expect(readTopRow(page)).toMatch(/Description.*Amount/i);
+      }
+    });
+
     test('flows a description longer than a page, from the first page on', async ({
       exportPdf,
     }) => {
@@ -78,7 +104,7 @@ for (const { id: templateId, name } of templates) {
       const document = createDetailedDocument({ templateId, lineCount: 12 });
 
       const { pageCount } = await exportSamplePdf(
-        createIosScalePrinter(printer),
+        createIosLikePrinter(printer),
         { document, media: [createSampleLogo()], format: 'mobile' },
       );
 
@@ -127,6 +153,23 @@ test('keeps the totals together on the last page as lines cross a page edge', as
     });
 
     expect(pages.at(-1).text).toMatch(/Subtotal.+Tax 10%.+Total/s);
+    pageCounts.add(pages.length);
+  }
+  expect([...pageCounts]).toEqual([1, 2]);
+});
+
+test('keeps the last line with the totals under the break rules of iOS', async ({
+  printer,
+}) => {
+  const pageCounts = new Set();
+  for (let lineCount = 8; lineCount <= 13; lineCount += 1) {
+    const { base64 } = await exportSamplePdf(createIosLikePrinter(printer), {
+      document: createSampleDocument({ lines: createLines(lineCount) }),
+    });
+    const { pages } = await readPdf(base64);
+
+    const totalsPage = pages.find(page => page.text.includes('Subtotal'));
+    expect(totalsPage.text).toContain(`Start ${lineCount - 1}`);
     pageCounts.add(pages.length);
   }
   expect([...pageCounts]).toEqual([1, 2]);

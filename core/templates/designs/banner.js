@@ -16,8 +16,7 @@ export const banner = {
   {{>client}}
   {{>sender}}
 </div>
-{{>lines}}
-{{>summary}}
+{{>wideCharges}}
 {{>closing}}`,
 
   css: `
@@ -44,7 +43,7 @@ h2, .columns { color: var(--accent); font-size: 8.5pt; font-weight: 700; }
 .business-details { color: inherit; }
 .lines { margin-top: 10pt; }
 .columns, .line { padding: 3.75pt 20pt; }
-.line:nth-child(even) { background: var(--tint); }
+td > .line:nth-child(odd), .last-block:nth-child(odd) .line { background: var(--tint); }
 .summary, .section { padding-left: 20pt; }
 .section, .total-row, .currency-note { padding-right: 20pt; }
 .summary-row .totals { min-width: 46%; }

@@ -14,8 +14,7 @@ export const boutique = {
   </div>
   <div class="arch">{{>logo}}{{>businessName}}{{>businessDetails}}</div>
 </header>
-{{>lines}}
-{{>summary}}
+{{>wideCharges}}
 {{>closing}}`,
 
   css: `

@@ -12,8 +12,7 @@ export const classic = {
   <div class="masthead">{{>heading}}{{>headline}}</div>
 </header>
 <div class="row parties">{{>client}}{{>facts}}</div>
-{{>lines}}
-{{>summary}}
+{{>wideCharges}}
 {{>closing}}`,
 
   css: `

@@ -15,8 +15,7 @@ export const docket = {
   <div class="boxes">{{>sender}}{{>client}}</div>
   {{>facts}}
 </div>
-{{>lines}}
-{{>summary}}
+{{>wideCharges}}
 {{>closing}}`,
 
   css: `
@@ -47,7 +46,7 @@ h1 { padding: 3pt 14pt; background: var(--brand); color: var(--onBrand); font-si
 .line { margin-top: -.75pt; border: solid var(--accent); border-width: .75pt 1.5pt; }
 .short .line { padding: 0; }
 .short .line .cells > div { padding-top: 7.5pt; padding-bottom: 7.5pt; }
-.line:last-child { border-bottom-width: 1.5pt; }
+.last-block .line { border-bottom-width: 1.5pt; }
 .summary { padding-top: 12pt; }
 .total-row { padding: 4.5pt 5.25pt 4.5pt 9pt; border: solid var(--accent); border-width: 0 1.5pt .75pt; }
 .total-row:first-child { border-top-width: 1.5pt; }

@@ -14,8 +14,7 @@ export const letterhead = {
 </header>
 {{>heading}}
 <div class="row parties">{{>client}}{{>facts}}</div>
-{{>lines}}
-{{>summary}}
+{{>wideCharges}}
 {{>closing}}`,
 
   css: `
@@ -40,7 +39,7 @@ h2, .columns { color: var(--accent); font-size: 7.5pt; font-weight: 700; letter-
 .lines { margin-top: 16pt; }
 .columns { padding: 5pt 0; border: solid var(--accent); border-width: .75pt 0; }
 .line { padding: 4.5pt 0; border-bottom: .75pt solid var(--rule); }
-.line:last-child { border-color: var(--accent); }
+.last-block .line { border-color: var(--accent); }
 .total-row.strong { font-weight: 700; }
 .total-row.primary { margin: 5pt 0 2pt; padding: 5pt 0; border-top: .75pt solid var(--accent); border-bottom: 3pt double var(--accent); font-size: 12.5pt; font-weight: 700; }
 .legal { font-style: italic; text-align: center; }

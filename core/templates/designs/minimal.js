@@ -14,8 +14,7 @@ export const minimal = {
 {{>facts}}
 {{>sender}}
 {{>client}}
-{{>lines}}
-{{>summary}}
+{{>wideCharges}}
 {{>closing}}`,
 
   css: `

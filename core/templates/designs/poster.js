@@ -13,8 +13,7 @@ export const poster = {
 </header>
 <div class="row strip">{{>facts}}{{>headline}}</div>
 <div class="row parties">{{>client}}{{>sender}}</div>
-{{>lines}}
-{{>summary}}
+{{>wideCharges}}
 {{>closing}}`,
 
   css: `

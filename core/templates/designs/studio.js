@@ -10,8 +10,7 @@ export const studio = {
 <aside>{{>logo}}{{>businessName}}{{>businessDetails}}{{>client}}{{>facts}}</aside>
 <div class="content">
   <header class="row">{{>heading}}{{>headline}}</header>
-  {{>lineList}}
-  {{>stackedSummary}}
+  {{>narrowCharges}}
   {{>closing}}
 </div>`,
 

@@ -66,6 +66,8 @@ export function buildLineTable(document, { lineTotals }, formatters) {
 
   return {
     lines,
+    leadingLines: lines.slice(0, -1),
+    lastLine: lines.at(-1),
     taxColumn,
     columnLengths,
     hasUnits: lines.some(line => line.unit),
