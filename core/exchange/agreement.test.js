@@ -2,7 +2,7 @@
 import fc from 'fast-check';
 import { documentsArbitrary } from '../../test/support/arbitraryBooks.js';
 import { TEST_CONTEXT } from '../../test/support/bookkeeping.js';
-import { parseCsvRows } from '../../test/support/csv.js';
+import { parseCsvRows, parseMinorUnits } from '../../test/support/csv.js';
 import {
   buildSpreadsheets,
   createRollup,
@@ -19,9 +19,6 @@ const OPTIONS = { today: '2027-12-31', locale: 'en-US' };
 const PERIOD = { from: '2027-03-12', to: '2027-08-17' };
 const TOTAL_ROW =
   /class="total-row.*?<bdi>(.*?)<\/bdi>.*?class="figure">(.*?)</g;
-
-// Independent of core's parser: an amount printed with the wrong number of decimals fails.
-const parseMinorUnits = text => Number(text.replace(/[^\d-]/g, ''));
 
 const sumColumn = (rows, heading) =>
   sumAmounts(rows.map(row => parseMinorUnits(row[heading])));
