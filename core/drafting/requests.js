@@ -4,6 +4,7 @@ import {
   MAX_PROMPT_DESCRIPTION_LENGTH,
   MAX_RELEVANT_PRICES,
 } from '../pricing/matching/priceMatcher.js';
+import { getBase64Length } from '../requests/index.js';
 import {
   LIMITS,
   amountSchema,
@@ -13,13 +14,14 @@ import {
   ratePctSchema,
   tradeSchema,
 } from '../schemas/index.js';
+import { isBase64 } from '../text/index.js';
 
 const MAX_LOCALE_LENGTH = 64;
 // The base64 form of each format's leading bytes.
 const IMAGE_SIGNATURES = { 'image/jpeg': '/9j/', 'image/png': 'iVBORw0KGg' };
 const NOT_A_PHOTO = "That file isn't a JPEG or PNG photo.";
 
-export const MAX_PHOTO_BASE64_LENGTH = Math.ceil(LIMITS.photoBytes / 3) * 4;
+export const MAX_PHOTO_BASE64_LENGTH = getBase64Length(LIMITS.photoBytes);
 
 // The callable protocol sends undefined as null.
 const withDefault = (schema, defaultValue) =>
@@ -49,8 +51,7 @@ const photoSchema = z
   })
   .refine(
     ({ mimeType, base64 }) =>
-      base64.startsWith(IMAGE_SIGNATURES[mimeType]) &&
-      !/[^A-Za-z0-9+/=]/.test(base64),
+      base64.startsWith(IMAGE_SIGNATURES[mimeType]) && isBase64(base64),
     NOT_A_PHOTO,
   );
 

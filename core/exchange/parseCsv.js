@@ -29,6 +29,10 @@ export const parseCsv = (text, { delimiter, maxRowCount }) => {
     }
   };
 
+  // Only an excerpt is shown, and a regex can overflow its stack on megabytes of text.
+  const addUnreadableRow = (rowText, error) =>
+    addRow([rowText.trim().slice(0, MAX_ROW_LENGTH)], error);
+
   /** Returns the text after the first line of the first unreadable row, or '' if there is none. */
   const parseUntilError = input => {
     let rowOffset = 0;
@@ -37,8 +41,8 @@ export const parseCsv = (text, { delimiter, maxRowCount }) => {
 
     const skipLine = parser => {
       const [line] = input.slice(rowOffset).split('\n', 1);
-      addRow(
-        [line],
+      addUnreadableRow(
+        line,
         line.length >= MAX_ROW_LENGTH ? LENGTH_ERROR : QUOTE_ERROR,
       );
       errorCount += 1;
@@ -56,7 +60,7 @@ export const parseCsv = (text, { delimiter, maxRowCount }) => {
           return;
         }
         if (meta.cursor - rowOffset > MAX_ROW_LENGTH) {
-          addRow([input.slice(rowOffset, meta.cursor)], LENGTH_ERROR);
+          addUnreadableRow(input.slice(rowOffset, meta.cursor), LENGTH_ERROR);
         } else {
           addRow(data, null);
         }

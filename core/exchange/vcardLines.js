@@ -1,6 +1,9 @@
 // ical.js parses vCard 3.0 and 4.0. Android and Outlook write 2.1, whose lines are upgraded here.
-const USED_PROPERTY = /^(?:[\w-]+\.)?(?:FN|N|ORG|EMAIL|TEL|ADR|NOTE)[;:]/i;
-const QUOTED_PRINTABLE = /^[^:]*QUOTED-PRINTABLE/i;
+
+// Bounded repetition, because a photo's line can overflow the regex engine's stack.
+const USED_PROPERTY =
+  /^(?:[\w-]{1,100}\.)?(?:FN|N|ORG|EMAIL|TEL|ADR|NOTE)[;:]/i;
+const QUOTED_PRINTABLE = /^[^:]{0,1000}QUOTED-PRINTABLE/i;
 
 /** Joins folded lines, and quoted-printable lines that end with a soft break. */
 const unfoldLines = text => {

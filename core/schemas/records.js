@@ -1,5 +1,6 @@
 // Stored records. These schemas only validate: parsing never changes a value.
 import { z } from 'zod';
+import { isBase64 } from '../text/index.js';
 import { activityEntrySchema } from './activity.js';
 import { DOCUMENT_TYPES, PROFILE_ID } from './constants.js';
 import { LIMITS } from './limits.js';
@@ -204,7 +205,7 @@ const imageShape = {
   base64: z
     .string()
     .max(LIMITS.mediaRecordBytes, 'That picture is too large.')
-    .regex(/^[A-Za-z0-9+/]+={0,2}$/),
+    .refine(isBase64),
 };
 
 const mediaSchema = z.strictObject({
