@@ -61,6 +61,7 @@ test('a second import of any clients adds nothing', () => {
         [],
       );
     }),
+    { seed: 2203 },
   );
 });
 

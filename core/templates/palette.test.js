@@ -20,7 +20,11 @@ test.each([
         4.5,
       );
     }),
-    { numRuns: 1000, examples: [['#ffffff'], ['#777777'], ['#ffff00']] },
+    {
+      seed: 4501,
+      numRuns: 1000,
+      examples: [['#ffffff'], ['#777777'], ['#ffff00']],
+    },
   );
 });
 

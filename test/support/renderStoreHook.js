@@ -1,3 +1,4 @@
+import './configureTestingLibrary.js';
 import { renderHook } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 

@@ -1,3 +1,4 @@
+import './configureTestingLibrary.js';
 import { NavigationContainer } from '@react-navigation/native';
 import { render } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
