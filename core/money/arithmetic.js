@@ -10,18 +10,18 @@ export const MAX_DECIMAL_DIGITS = 4;
 
 /** Rounds `value` to integer minor units, halves away from zero. Throws above MAX_AMOUNT. */
 export const roundAmount = value => {
-  const rounded = new Big(value).round(0, Big.roundHalfUp);
-  if (rounded.abs().gt(MAX_AMOUNT)) {
+  const rounded = new Big(value).round(0, Big.roundHalfUp).toNumber();
+  if (Math.abs(rounded) > MAX_AMOUNT) {
     throw new UserFacingError('amount-too-large', 'That amount is too large.');
   }
-  return rounded.toNumber();
+  return rounded;
 };
 
 export const sumAmounts = amounts =>
   amounts.reduce((sum, amount) => sum + amount, 0);
 
 export const computePercentage = (amount, pct) =>
-  roundAmount(new Big(amount).times(pct).div(100));
+  roundAmount(new Big(amount).times(pct).times(0.01));
 
 export const toMinorUnits = (majorUnits, currency) =>
   roundAmount(new Big(majorUnits).times(10 ** currencyDigits(currency)));

@@ -40,7 +40,7 @@ const localizeSeparator = (text, locale) =>
 /** Formats `amount` for a text field: no symbol, no grouping. Inverse of parseAmount. */
 export const formatAmountInput = (amount, { currency, locale }) =>
   localizeSeparator(
-    new Big(toMajorUnits(amount, currency)).toFixed(currencyDigits(currency)),
+    toMajorUnits(amount, currency).toFixed(currencyDigits(currency)),
     locale,
   );
 

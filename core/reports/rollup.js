@@ -19,17 +19,23 @@ const accumulateSums = (target, source, sign) => {
   return target;
 };
 
-const omitZeroSums = sums =>
-  Object.fromEntries(
-    Object.entries(sums)
-      .map(([key, value]) => [
-        key,
-        typeof value === 'number' ? value : omitZeroSums(value),
-      ])
-      .filter(([, value]) =>
-        typeof value === 'number' ? value !== 0 : Object.keys(value).length > 0,
-      ),
-  );
+const isZeroSum = sum =>
+  typeof sum === 'number' ? sum === 0 : Object.keys(sum).length === 0;
+
+/** Returns `sums` plus `delta`, sharing the branches that `delta` does not touch. */
+const applyDelta = (sums, delta) => {
+  const result = { ...sums };
+  for (const [key, value] of Object.entries(delta)) {
+    result[key] =
+      typeof value === 'number'
+        ? (sums[key] ?? 0) + value
+        : applyDelta(sums[key] ?? {}, value);
+    if (isZeroSum(result[key])) {
+      delete result[key];
+    }
+  }
+  return result;
+};
 
 /** Returns the partial rollups that `summary` contributes. */
 const listContributions = summary => {
@@ -56,14 +62,14 @@ const listContributions = summary => {
 
 /** Subtracts the `removed` summaries and adds the `added` ones. An edit is one of each. */
 export const updateRollup = (rollup, { removed, added }) => {
-  const sums = accumulateSums({}, rollup, 1);
+  const delta = {};
   for (const contribution of removed.flatMap(listContributions)) {
-    accumulateSums(sums, contribution, -1);
+    accumulateSums(delta, contribution, -1);
   }
   for (const contribution of added.flatMap(listContributions)) {
-    accumulateSums(sums, contribution, 1);
+    accumulateSums(delta, contribution, 1);
   }
-  return omitZeroSums(sums);
+  return applyDelta(rollup, delta);
 };
 
 export const createRollup = summaries =>
