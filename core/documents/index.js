@@ -33,7 +33,11 @@ export {
   undoReceived,
   withdrawPayment,
 } from './payments.js';
-export { getPrintedVersion } from './printedVersion.js';
+export {
+  cacheContentHash,
+  getContentHash,
+  getPrintedVersion,
+} from './printedVersion.js';
 export {
   applyLiveSnapshots,
   createClientSnapshot,

@@ -52,6 +52,11 @@ export const getContentHash = document => {
   return contentHashesByDocument.get(document);
 };
 
+/** Accepts the server's result of getContentHash for `document`. SHA-1 is slow in Hermes. */
+export const cacheContentHash = (document, contentHash) => {
+  contentHashesByDocument.set(document, contentHash);
+};
+
 /** What a sent entry records about the version that went out. */
 export const getPrintedVersion = document => ({
   number: document.number,

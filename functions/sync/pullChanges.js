@@ -1,4 +1,4 @@
-import { PROFILE_ID, SYNC_PAGE } from '@chalkbill/core';
+import { PROFILE_ID, SYNC_PAGE, getContentHash } from '@chalkbill/core';
 
 import { createRefs } from './refs.js';
 import { toValidRecord } from './storedRecords.js';
@@ -48,6 +48,16 @@ const readRecords = async (firestore, uid, keys) => {
   return result;
 };
 
+const hashDocuments = changes =>
+  Object.fromEntries(
+    changes
+      .filter(
+        ({ collection, record }) =>
+          collection === 'documents' && !record.deleted,
+      )
+      .map(({ record }) => [record.id, getContentHash(record)]),
+  );
+
 /**
  * Reads one page of the records changed after `cursor`, less `knownSequences`.
  * A restore (cursor 0) starts with the profile, whatever its sequence number.
@@ -74,8 +84,11 @@ export const pullChanges = async (
         ]
       : unknownEntries;
 
+  const { changes, unreadable } = await readRecords(firestore, uid, keys);
   return {
-    ...(await readRecords(firestore, uid, keys)),
+    changes,
+    unreadable,
+    contentHashes: hashDocuments(changes),
     cursor: nextCursor,
     hasMore: nextCursor < state.sequence,
     recordCount: state.recordCount,

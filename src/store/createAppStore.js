@@ -7,6 +7,9 @@ import { deviceSlice } from './deviceSlice.js';
 import { sessionSlice } from './sessionSlice.js';
 import { syncSlice } from './syncSlice.js';
 
+// How long subscribers wait for actions marked SHOULD_AUTOBATCH; see publishAccountChange.
+const AUTO_BATCH = { type: 'timer', timeout: 1000 };
+
 export const createAppStore = (services, { getTime = Date.now } = {}) =>
   configureStore({
     reducer: {
@@ -26,6 +29,8 @@ export const createAppStore = (services, { getTime = Date.now } = {}) =>
         },
       },
     },
+    enhancers: getDefaultEnhancers =>
+      getDefaultEnhancers({ autoBatch: AUTO_BATCH }),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         // Both checks walk every summary on every action.

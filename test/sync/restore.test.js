@@ -1,16 +1,29 @@
 import { SYNC_PAGE, UserFacingError, countJsonBytes } from '@chalkbill/core';
 
-import { listClients, saveClients } from '../../src/services/clients/index.js';
+import {
+  listClients,
+  saveClient,
+  saveClients,
+} from '../../src/services/clients/index.js';
+import {
+  markSent,
+  updateDocument,
+} from '../../src/services/documents/index.js';
 import { updateProfile } from '../../src/services/profile/index.js';
+import { loadSummaries } from '../../src/services/records/index.js';
 import { selectRestoreProgress } from '../../src/services/sync/index.js';
 import {
   runTransaction,
   selectProfile,
   selectSession,
 } from '../../src/store/index.js';
-import { createMemoryServer } from '../support/syncServer.js';
+import {
+  createMemoryServer,
+  listServerRecords,
+} from '../support/syncServer.js';
 import {
   createPhone,
+  createSharedDocument,
   createTwoPhones,
   readRecord,
   syncInOrder,
@@ -86,6 +99,93 @@ describe('a restore interrupted after its first page', () => {
   });
 });
 
+describe('a restore of three pages', () => {
+  // The profile changed first, so its reserved slot stays empty.
+  const FIRST_PAGE_COUNT = SYNC_PAGE.recordCount - 1;
+  let server;
+  let newPhone;
+
+  const getRestoredCount = () =>
+    selectRestoreProgress(newPhone.getState()).restoredCount;
+
+  beforeEach(async () => {
+    server = await createMemoryServer();
+    const oldPhone = await createPhone(server, { profile: {} });
+    await oldPhone.dispatch(
+      saveClients(Array(CLIENT_COUNT).fill({ name: 'Ann' })),
+    );
+    await syncInOrder(oldPhone);
+    newPhone = await createPhone(server);
+  });
+
+  afterEach(() => jest.useRealTimers());
+
+  test('reads the stored clients once for each page', async () => {
+    const getMany = jest.spyOn(newPhone.storage, 'getMany');
+
+    await syncInOrder(newPhone);
+
+    const clientReads = getMany.mock.calls
+      .flat()
+      .filter(([key]) => key.includes('/record/clients/'));
+    expect(clientReads).toHaveLength(3);
+  });
+
+  test('requests each page once, before the previous one is stored', async () => {
+    const restoredCounts = [];
+    newPhone.api.sync.mockImplementation(request => {
+      restoredCounts.push(getRestoredCount());
+      return server.handleSync(request);
+    });
+
+    await syncInOrder(newPhone);
+
+    expect(restoredCounts).toEqual([0, 0, FIRST_PAGE_COUNT]);
+  });
+
+  test('pushes a change that is saved after it began', async () => {
+    newPhone.api.sync.mockImplementationOnce(async request => {
+      await newPhone.dispatch(saveClient({ name: 'Bo' }));
+      return server.handleSync(request);
+    });
+
+    await syncInOrder(newPhone);
+
+    expect(await listServerRecords(server, 'clients')).toHaveLength(
+      CLIENT_COUNT + 1,
+    );
+  });
+
+  test('does not notify subscribers of the middle page at once', async () => {
+    jest.useFakeTimers();
+    const notifiedCounts = new Set();
+    newPhone.subscribe(() => notifiedCounts.add(getRestoredCount()));
+
+    await syncInOrder(newPhone);
+
+    expect([...notifiedCounts]).toEqual([0, FIRST_PAGE_COUNT]);
+  });
+});
+
+test.each([
+  [{}, false],
+  [{ notes: 'Edited' }, true],
+])(
+  'a sent document with the later changes %j is restored with changedSinceSent %s',
+  async (changes, changedSinceSent) => {
+    const { server, phoneA, id } = await createSharedDocument();
+    await phoneA.dispatch(markSent(id, { channel: 'share' }));
+    await phoneA.dispatch(updateDocument(id, changes));
+    const newPhone = await createPhone(server);
+
+    await syncInOrder(phoneA, newPhone);
+
+    expect(await newPhone.dispatch(loadSummaries('documents'))).toMatchObject([
+      { changedSinceSent },
+    ]);
+  },
+);
+
 test('large pictures are pushed and pulled in pages within the byte limit', async () => {
   const { phoneA, phoneB } = await createTwoPhones();
   const picture = {
@@ -116,23 +216,4 @@ test('large pictures are pushed and pulled in pages within the byte limit', asyn
     Math.max(...[...requests, ...replies].map(countJsonBytes)),
   ).toBeLessThan(SYNC_PAGE.byteCount);
   expect(await readRecord(phoneB, 'media', 'logo-7')).toMatchObject(picture);
-});
-
-test('a restore reads the stored clients once for each page', async () => {
-  const server = await createMemoryServer();
-  const oldPhone = await createPhone(server, { profile: {} });
-  await oldPhone.dispatch(
-    saveClients(Array(CLIENT_COUNT).fill({ name: 'Ann' })),
-  );
-  const newPhone = await createPhone(server);
-  const getMany = jest.spyOn(newPhone.storage, 'getMany');
-
-  await syncInOrder(oldPhone, newPhone);
-
-  const clientReads = getMany.mock.calls
-    .flat()
-    .filter(([key]) => key.includes('/record/clients/'));
-  expect(clientReads).toHaveLength(
-    Math.ceil(CLIENT_COUNT / SYNC_PAGE.recordCount),
-  );
 });

@@ -1,5 +1,7 @@
 // Callers hold `runSessionChange`, so at most one of these runs at a time.
 
+import { SHOULD_AUTOBATCH } from '@reduxjs/toolkit';
+
 import { getErrorMessage } from '../../config/errorMessages.js';
 import {
   INDEXED_COLLECTIONS,
@@ -10,6 +12,7 @@ import {
   accountChanged,
   accountClosed,
   accountOpened,
+  selectLocalValue,
   sessionClosed,
   sessionFailed,
   sessionOpened,
@@ -19,6 +22,7 @@ import {
   reportUnreadableValue,
   setLocalValue,
 } from '../records/index.js';
+import { LOCAL_NAMES } from '../sync/localNames.js';
 
 export const removeUid = (uids, uid) => uids.filter(other => other !== uid);
 
@@ -43,6 +47,21 @@ const loadRemainingPages = account => async dispatch => {
   }
 };
 
+/** The pages between a restore's first and last share renders; other changes show at once. */
+const publishAccountChange = change => (dispatch, getState) => {
+  const previousProgress = selectLocalValue(
+    getState(),
+    LOCAL_NAMES.restoreProgress,
+  );
+  const progress = change.snapshot.local[LOCAL_NAMES.restoreProgress];
+  const isIntermediatePage =
+    Boolean(previousProgress && progress) && progress !== previousProgress;
+  dispatch({
+    ...accountChanged(change),
+    meta: { [SHOULD_AUTOBATCH]: isIntermediatePage },
+  });
+};
+
 /** Opens `user`'s data from this phone alone. A failure becomes the session's status. */
 export const openAccount =
   (user, { isNewAccount = false, isPasswordOffered = false } = {}) =>
@@ -61,7 +80,7 @@ export const openAccount =
         await openAccountRepository({
           storage,
           identity: { uid: user.uid, deviceId, getTime },
-          onChange: change => dispatch(accountChanged(change)),
+          onChange: change => dispatch(publishAccountChange(change)),
           onProblem: problem => dispatch(reportUnreadableValue(problem)),
         });
       accountRef.current = account;

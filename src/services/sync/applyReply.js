@@ -1,3 +1,5 @@
+import { cacheContentHash } from '@chalkbill/core';
+
 import { applyChange } from './applyChange.js';
 import { LOCAL_NAMES } from './localNames.js';
 import {
@@ -18,6 +20,14 @@ const updateClockOffset = (transaction, { reply, sentAt, receivedAt }) => {
     LOCAL_NAMES.clockOffsetMs,
     Math.max(minimumMs, Math.min(offsetMs, maximumMs)),
   );
+};
+
+const cacheContentHashes = ({ changes, contentHashes }) => {
+  for (const { collection, record } of changes) {
+    if (collection === 'documents' && !record.deleted) {
+      cacheContentHash(record, contentHashes[record.id]);
+    }
+  }
 };
 
 const acknowledgeEntry = async (transaction, entry) => {
@@ -90,6 +100,7 @@ const updateRestoreProgress = (transaction, { request, reply }) => {
 export const applyReply = async (transaction, exchange) => {
   const { reply, receivedAt } = exchange;
   updateClockOffset(transaction, exchange);
+  cacheContentHashes(reply);
   await transaction.preloadRecords(
     reply.changes.map(({ collection, record }) => ({
       collection,

@@ -15,6 +15,7 @@ import { buildRequest, listPushableEntries } from './buildRequest.js';
 import { expireJobFiles } from './jobFiles.js';
 import { LOCAL_NAMES } from './localNames.js';
 import { deleteReleasedPhotos, hasPhotoDeletion } from './printedPhotos.js';
+import { createRequestSender } from './requestSender.js';
 
 // Keyed by the account's handle, so that nothing outlives a sign-out.
 const runnersByAccount = new WeakMap();
@@ -45,39 +46,37 @@ const resetCursorForProblems = async (account, problems) => {
 };
 
 /** Makes one round trip, and resolves to whether more is left to push or pull. */
-const exchangePage =
-  (account, renumberIds) =>
-  async (dispatch, getState, { api, getTime }) => {
-    const { request, entries } = await account.runTransaction(buildRequest);
-    const sentAt = getTime();
-    const reply = await api.sync({ ...request, renumberIds });
-    const exchange = { request, entries, reply, sentAt, receivedAt: getTime() };
-    if (hasPhotoDeletion(reply.changes)) {
-      // applyReply looks for each deleted photo in every document's summary.
-      await account.loadSummaries('documents');
-    }
-    const hasPushableEntries = await account.runTransaction(
-      async transaction => {
-        await applyReply(transaction, exchange);
-        return listPushableEntries(transaction).length > 0;
-      },
-    );
-    return (
-      reply.hasMore ||
-      hasPushableEntries ||
-      dispatch(deleteReleasedPhotos(account))
-    );
-  };
+const exchangePage = (account, sendRequest, renumberIds) => async dispatch => {
+  const { request, entries } = await account.runTransaction(buildRequest);
+  const response = await sendRequest({ ...request, renumberIds });
+  const { reply } = response;
+  if (hasPhotoDeletion(reply.changes)) {
+    // applyReply looks for each deleted photo in every document's summary.
+    await account.loadSummaries('documents');
+  }
+  const hasPushableEntries = await account.runTransaction(async transaction => {
+    await applyReply(transaction, { request, entries, ...response });
+    return listPushableEntries(transaction).length > 0;
+  });
+  return (
+    reply.hasMore ||
+    hasPushableEntries ||
+    dispatch(deleteReleasedPhotos(account))
+  );
+};
 
 const exchangeAllPages =
-  (account, renumberIds) => async (dispatch, getState) => {
+  (account, renumberIds) => async (dispatch, getState, services) => {
+    const sendRequest = createRequestSender(services);
     const dispatchWhileOpen = action => account.isOpen() && dispatch(action);
     dispatchWhileOpen(syncStarted());
     try {
       await resetCursorForProblems(account, selectStorageProblems(getState()));
-      let hasMore = await dispatch(exchangePage(account, renumberIds));
+      let hasMore = await dispatch(
+        exchangePage(account, sendRequest, renumberIds),
+      );
       while (hasMore) {
-        hasMore = await dispatch(exchangePage(account, []));
+        hasMore = await dispatch(exchangePage(account, sendRequest, []));
       }
       await dispatch(expireJobFiles(account));
       dispatchWhileOpen(syncSucceeded());
