@@ -1,4 +1,9 @@
+const { availableParallelism } = require('node:os');
 const { defineConfig } = require('@playwright/test');
+
+// All workers share one set of emulators and one PDF printer, which need a CPU too.
+const MAX_WORKER_COUNT = 4;
+const spareCpuCount = Math.max(availableParallelism() - 1, 1);
 
 module.exports = defineConfig({
   testDir: 'test/browser',
@@ -7,8 +12,7 @@ module.exports = defineConfig({
   outputDir: `test-results/${process.env.DEV_PORT_OFFSET ?? 'default'}`,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  // The remaining CPU serves the emulators and the PDF printer.
-  workers: '75%',
+  workers: Math.min(spareCpuCount, MAX_WORKER_COUNT),
   // Generous, because these bound a hang; speed is measured by `npm run bench`.
   timeout: 180000,
   expect: { timeout: 20000 },
