@@ -61,11 +61,12 @@ const differsFromSent = (sent, document, total) =>
 
 /**
  * Derives status, balance and labels from a document's content and activity.
- * Without `today`, the labels omit Overdue and Expired.
+ * Without `today`, the labels omit Overdue and Expired. A caller that already knows
+ * `changedSinceSent` passes it, which saves hashing the content.
  */
 export const deriveDocumentState = (
   document,
-  { today, sourceEstimate } = {},
+  { today, sourceEstimate, changedSinceSent } = {},
 ) => {
   const { id, type, currency, dueDate, validUntil } = document;
   const entries = listActiveEntries(document);
@@ -99,7 +100,8 @@ export const deriveDocumentState = (
     depositRequested,
     depositDue: Math.max(depositRequested - paid, 0),
     lastSent,
-    changedSinceSent: differsFromSent(lastSent, document, total),
+    changedSinceSent:
+      changedSinceSent ?? differsFromSent(lastSent, document, total),
     isReadOnly: outcome === 'converted' || outcome === 'void',
     // A concurrent currency change can leave a payment in another currency; the owner may then change it back.
     isCurrencyLocked: payments.some(payment => payment.currency === currency),

@@ -1,4 +1,4 @@
-import { mapAllItems } from './mapItems.js';
+import { mapSingleBatch } from './mapBatches.js';
 import { resolveDocuments } from './resolveDocuments.js';
 
 const FULL_COPY_VERSION = 1;
@@ -12,9 +12,9 @@ const addDerivedFields = ({ document, state }) => {
 /** Returns every record of an account as JSON text. Amounts are integer minor units. */
 export const buildFullCopy = async (
   records,
-  { today, mapItems = mapAllItems },
+  { today, mapBatches = mapSingleBatch },
 ) => {
-  const documents = await resolveDocuments(records, { today, mapItems });
+  const documents = await resolveDocuments(records, { today, mapBatches });
   return JSON.stringify({
     format: 'chalkbill',
     version: FULL_COPY_VERSION,

@@ -1,7 +1,6 @@
 // Each column is [heading, type, getValue]; see writeCsv.
 import { hasBalanceDue } from '../documents/index.js';
 import {
-  computeLineTotal,
   findSecondTaxRow,
   formatAmountInput,
   formatDecimal,
@@ -101,7 +100,11 @@ export const LINE_COLUMNS = [
   ['Unit', 'text', ({ line }) => line.unit],
   CURRENCY_COLUMN,
   ['Unit price', 'amount', ({ line }) => line.unitPrice],
-  ['Line total', 'amount', ({ line }) => computeLineTotal(line)],
+  [
+    'Line total',
+    'amount',
+    ({ state, lineIndex }) => state.totals.lineTotals[lineIndex],
+  ],
   [
     'Tax rate %',
     'decimal',

@@ -1,5 +1,5 @@
 import { compareStrings } from '../text/index.js';
-import { mapAllItems } from './mapItems.js';
+import { mapSingleBatch } from './mapBatches.js';
 import { resolveDocuments } from './resolveDocuments.js';
 import {
   CLIENT_COLUMNS,
@@ -56,9 +56,9 @@ const SPREADSHEETS = {
 export const SPREADSHEET_NAMES = Object.keys(SPREADSHEETS);
 
 /**
- * Resolves to {[name]: CSV text} for `records` ({profile, clients, documents}). `period`
+ * Resolves to {[name]: CSV text} for `records` (see resolveDocuments). `period`
  * ({from, to} or null) selects documents by issue date and payments by their own date.
- * Calls `mapItems` once for the documents, then once for each of `names`.
+ * Calls `mapBatches` once for the documents, then once for each of `names`.
  */
 export const buildSpreadsheets = async (
   records,
@@ -67,17 +67,17 @@ export const buildSpreadsheets = async (
     period = null,
     today,
     locale,
-    mapItems = mapAllItems,
+    mapBatches = mapSingleBatch,
   },
 ) => {
-  const documents = await resolveDocuments(records, { today, mapItems });
+  const documents = await resolveDocuments(records, { today, mapBatches });
   const source = { clients: records.clients, documents, period, locale };
   const textsByName = {};
   for (const name of names) {
     const { columns, listRows } = SPREADSHEETS[name];
     textsByName[name] = await writeCsv(listRows(source), columns, {
       locale,
-      mapItems,
+      mapBatches,
     });
   }
   return textsByName;

@@ -113,3 +113,14 @@ test('a period selects a payment by its own date, not the issue date', async () 
   expect(parseCsvRows(documents)).toHaveLength(0);
   expect(parseCsvRows(payments)).toHaveLength(1);
 });
+
+test('writes an amount that repeats the row above in its own currency', async () => {
+  const draft = createTestDraft();
+  const { documents } = await exportRecords({
+    documents: [draft, { ...draft, id: 'yen', currency: 'JPY' }],
+  });
+  expect(parseCsvRows(documents).map(row => row.Total)).toEqual([
+    '500.00',
+    '50000',
+  ]);
+});

@@ -13,24 +13,40 @@ const CELL_FORMATTERS = {
   amount: formatAmountInput,
 };
 
+// Most cells repeat the one above them, such as the client on each line of a document.
+const createCellFormatter = ([, type, getValue], locale) => {
+  let previous = {};
+  return row => {
+    const { currency } = row;
+    const value = getValue(row) ?? '';
+    if (value === '') {
+      return null;
+    }
+    if (value !== previous.value || currency !== previous.currency) {
+      const cell = CELL_FORMATTERS[type](value, { currency, locale });
+      previous = { value, currency, cell };
+    }
+    return previous.cell;
+  };
+};
+
 /**
  * Writes `rows` under `columns` ([heading, type, getValue]); an amount is in its row's
  * `currency`. Decimal separator and delimiter are those that spreadsheets use in `locale`.
  */
-export const writeCsv = async (rows, columns, { locale, mapItems }) => {
-  const formatRow = row =>
-    columns.map(([, type, getValue]) => {
-      const value = getValue(row) ?? '';
-      return value === ''
-        ? null
-        : CELL_FORMATTERS[type](value, { currency: row.currency, locale });
-    });
+export const writeCsv = async (rows, columns, { locale, mapBatches }) => {
+  const cellFormatters = columns.map(column =>
+    createCellFormatter(column, locale),
+  );
+  const formatRow = row => cellFormatters.map(formatCell => formatCell(row));
   const config = {
     delimiter: getDecimalSeparator(locale) === ',' ? ';' : ',',
     quotes: columns.map(([, type]) => type === 'text'),
   };
-  const formatLine = cells => `${Papa.unparse([cells], config)}\r\n`;
-  const header = formatLine(columns.map(([heading]) => heading));
-  const lines = await mapItems(rows, row => formatLine(formatRow(row)));
-  return `${BYTE_ORDER_MARK}${header}${lines.join('')}`;
+  const formatLines = table => `${Papa.unparse(table, config)}\r\n`;
+  const header = formatLines([columns.map(([heading]) => heading)]);
+  const chunks = await mapBatches(rows, batch => [
+    formatLines(batch.map(formatRow)),
+  ]);
+  return `${BYTE_ORDER_MARK}${header}${chunks.join('')}`;
 };

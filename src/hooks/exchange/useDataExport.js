@@ -10,6 +10,9 @@ import { useAccountActions } from '../common/useAccountActions.js';
 
 const ACTIONS = { writeFullCopy, writeSpreadsheets };
 
+// Each increment re-renders the screen.
+const PROGRESS_INCREMENT_COUNT = 10;
+
 const INCOMPLETE_EXPORT_DIALOG = {
   title: 'This export is incomplete',
   message:
@@ -25,9 +28,11 @@ export const useDataExport = () => {
   const actions = useAccountActions(ACTIONS);
   const [progress, setProgress] = useState(0);
 
-  // Rounded to a percent, so that a large export re-renders at most 100 times.
   const onProgress = (doneSteps, stepCount) =>
-    setProgress(Math.round((100 * doneSteps) / stepCount) / 100);
+    setProgress(
+      Math.round((PROGRESS_INCREMENT_COUNT * doneSteps) / stepCount) /
+        PROGRESS_INCREMENT_COUNT,
+    );
 
   const sharing = useMutation({
     onMutate: () => setProgress(0),

@@ -1,11 +1,13 @@
 import { LIMITS } from '@chalkbill/core';
 
+import { parseCsvRows } from '../../../test/support/csv.js';
 import {
   createTestStore,
   saveTestDocument,
 } from '../../../test/support/testStore.js';
 import { runTransaction } from '../../store/index.js';
 import { listClients } from '../clients/index.js';
+import { markSent, updateDocument } from '../documents/index.js';
 import { listPrices } from '../prices/index.js';
 import { updateProfile } from '../profile/index.js';
 import {
@@ -130,6 +132,19 @@ test('the full copy holds the records of every collection', async () => {
     prices: [{ unitPrice: 6500 }],
     media: [logo],
   });
+});
+
+test('the documents spreadsheet labels a document that changed since it was sent', async () => {
+  const { store } = await openStore();
+  const { id } = await saveTestDocument(store, { dueDate: null });
+  await store.dispatch(markSent(id, { channel: 'share' }));
+  await store.dispatch(updateDocument(id, { notes: 'Edited' }));
+
+  const { files } = await store.dispatch(
+    writeSpreadsheets({ names: ['documents'] }),
+  );
+
+  expect(parseCsvRows(files[0].text)[0].Labels).toBe('Changed since sent');
 });
 
 test('an export counts the records that it could not read', async () => {

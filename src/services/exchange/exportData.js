@@ -21,7 +21,10 @@ const PREPARATION_STEP_COUNT = 2;
 // A media record is up to 300 KB.
 const MEDIA_BATCH_SIZE = 10;
 
-/** Returns {records: {[collection]: records}, unreadableCount}. */
+/**
+ * Returns {records: {[collection]: records, summaries}, unreadableCount}. `summaries`
+ * omits any document that sync changed during the read.
+ */
 const readCollections = async (
   dispatch,
   { account, collections, onProgress },
@@ -29,7 +32,8 @@ const readCollections = async (
   const summaryLists = await Promise.all(
     collections.map(collection => account.loadSummaries(collection)),
   );
-  const totalCount = summaryLists.flat().length;
+  const initialSummaries = new Set(summaryLists.flat());
+  const totalCount = initialSummaries.size;
   const records = {};
   let readCount = 0;
   const options = {
@@ -41,6 +45,9 @@ const readCollections = async (
     );
     readCount += records[collection].length;
   }
+  records.summaries = (await account.loadSummaries('documents')).filter(
+    summary => initialSummaries.has(summary),
+  );
   return { records, unreadableCount: Math.max(totalCount - readCount, 0) };
 };
 
@@ -63,7 +70,7 @@ export const writeSpreadsheets =
     const profile = selectProfile(getState());
     const today = selectToday(getState());
     const { locale } = selectLocaleSettings(getState());
-    const { reportStepProgress, mapItems } = createExportProgress({
+    const { reportStepProgress, mapBatches } = createExportProgress({
       stepCount: PREPARATION_STEP_COUNT + names.length,
       onProgress,
     });
@@ -74,7 +81,7 @@ export const writeSpreadsheets =
     });
     const textsByName = await buildSpreadsheets(
       { ...records, profile },
-      { names, period, today, locale, mapItems },
+      { names, period, today, locale, mapBatches },
     );
     const getDateLabel = name =>
       period && name !== 'clients' ? `${period.from} to ${period.to}` : today;
@@ -97,7 +104,7 @@ export const writeFullCopy =
     const account = dispatch(getOpenAccount());
     const profile = selectProfile(getState());
     const today = selectToday(getState());
-    const { reportStepProgress, mapItems } = createExportProgress({
+    const { reportStepProgress, mapBatches } = createExportProgress({
       stepCount: PREPARATION_STEP_COUNT,
       onProgress,
     });
@@ -112,7 +119,7 @@ export const writeFullCopy =
       mimeType: 'application/json',
       text: await buildFullCopy(
         { ...records, profile, media },
-        { today, mapItems },
+        { today, mapBatches },
       ),
     });
     return { files: [file], unreadableCount };

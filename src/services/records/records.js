@@ -7,12 +7,17 @@ import {
 import { getOpenAccount, runTransaction } from '../../store/index.js';
 import { assertWithinRecordLimit } from './recordLimits.js';
 
+// A yield can wait a whole frame, which is longer than most batches take.
+const YIELD_INTERVAL_MS = 50;
+
 export const mapBatches = async (items, mapBatch, { onProgress } = {}) => {
   const results = [];
   let doneCount = 0;
+  let lastYieldTime = Date.now();
   for (const batch of splitIntoBatches(items, MAX_TRANSACTION_RECORDS)) {
-    if (doneCount > 0) {
+    if (Date.now() - lastYieldTime >= YIELD_INTERVAL_MS) {
       await yieldToEventLoop();
+      lastYieldTime = Date.now();
     }
     results.push(...(await mapBatch(batch)));
     doneCount += batch.length;
