@@ -1,10 +1,12 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useEffect, useEffectEvent } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import { radii, spacing, useTheme } from '../../theme/index.js';
 import Icon from '../atoms/Icon.js';
 import Text from '../atoms/Text.js';
 import Touchable from '../atoms/Touchable.js';
+import { useSwipeGesture } from './useSwipeGesture.js';
 
 const ACTION_WIDTH = 84;
 
@@ -37,66 +39,71 @@ const SwipeAction = ({ action, onPress }) => {
  * A change of `recyclingKey` closes a row that a list reuses for another item.
  */
 const SwipeRow = ({ actions, recyclingKey, children, style }) => {
-  const swipeableRef = useRef(null);
-  const [isRevealed, setIsRevealed] = useState(false);
-  // Swipeable rebuilds its gestures when one of these changes.
-  const handleOpen = useCallback(() => setIsRevealed(true), []);
-  const handleClose = useCallback(() => setIsRevealed(false), []);
+  const actionsWidth = actions.length * ACTION_WIDTH;
+  const { gesture, rowStyle, isRevealed, closeRow, resetRow } =
+    useSwipeGesture(actionsWidth);
 
-  const previousKeyRef = useRef(recyclingKey);
-  useEffect(() => {
-    if (isRevealed && previousKeyRef.current !== recyclingKey) {
-      swipeableRef.current.reset();
-      setIsRevealed(false);
+  const handleRecycle = useEffectEvent(() => {
+    if (isRevealed) {
+      resetRow();
     }
-    previousKeyRef.current = recyclingKey;
-  }, [isRevealed, recyclingKey]);
+  });
+  useEffect(() => handleRecycle(), [recyclingKey]);
 
   const runAction = action => {
-    swipeableRef.current.close();
+    closeRow();
     action.onPress();
   };
-
-  // The buttons mount only while revealed, so they cannot take focus unseen.
-  const renderActions = () => (
-    <View style={[styles.actions, { width: actions.length * ACTION_WIDTH }]}>
-      {isRevealed &&
-        actions.map(action => (
-          <SwipeAction
-            key={action.label}
-            action={action}
-            onPress={() => runAction(action)}
-          />
-        ))}
-    </View>
-  );
 
   const rowProps = {
     accessibilityActions: actions.map(({ label }) => ({ name: label, label })),
     onAccessibilityAction: ({ nativeEvent }) =>
       runAction(actions.find(({ label }) => label === nativeEvent.actionName)),
-    // Ending a swipe, or tapping to close it, must not also open the row.
+    // Ending a swipe must not also open the row.
     ...(isRevealed && { onPress: ignorePress, onLongPress: ignorePress }),
   };
 
   return (
-    <Swipeable
-      ref={swipeableRef}
-      overshootRight={false}
-      rightThreshold={ACTION_WIDTH / 2}
-      renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={handleOpen}
-      onSwipeableWillOpen={handleOpen}
-      onSwipeableClose={handleClose}
-      containerStyle={style}
-    >
-      {children(rowProps)}
-    </Swipeable>
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View collapsable={false} style={[styles.container, style]}>
+        {isRevealed && (
+          <View style={[styles.actions, { width: actionsWidth }]}>
+            {actions.map(action => (
+              <SwipeAction
+                key={action.label}
+                action={action}
+                onPress={() => runAction(action)}
+              />
+            ))}
+          </View>
+        )}
+        <Animated.View style={rowStyle}>
+          {children(rowProps)}
+          {isRevealed && (
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={() => closeRow()}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </Animated.View>
+      </View>
+    </GestureDetector>
   );
 };
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: spacing.sm, paddingStart: spacing.sm },
+  container: { overflow: 'hidden' },
+  actions: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingStart: spacing.sm,
+  },
   action: {
     flex: 1,
     alignItems: 'center',

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { spacing } from '../../../theme/index.js';
 import IconButton from '../../atoms/IconButton.js';
 import Card from '../../molecules/Card.js';
@@ -15,7 +16,8 @@ const DocumentCard = ({
   onOpenMenu,
   onDelete,
 }) => {
-  const openMenu = () => onOpenMenu(summary.id);
+  // Stable, so that a recycled card does not re-render its menu button.
+  const openMenu = useLatestCallback(() => onOpenMenu(summary.id));
   const deleteAction = {
     label: 'Delete',
     icon: 'trash-outline',
