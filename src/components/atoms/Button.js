@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import {
   CONTROL_HEIGHT,
   createThemedStyles,
@@ -97,4 +98,4 @@ const useStyles = createThemedStyles(({ colors, shadows, tones }) => ({
   label: { flexShrink: 1 },
 }));
 
-export default Button;
+export default memo(Button);

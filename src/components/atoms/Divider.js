@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../theme/index.js';
 
@@ -11,4 +12,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   divider: { height: 1, backgroundColor: colors.border },
 }));
 
-export default Divider;
+export default memo(Divider);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import Ionicons from '@react-native-vector-icons/ionicons/static';
 import { useTheme } from '../../theme/index.js';
 
@@ -16,4 +17,4 @@ const Icon = ({ name, size = 20, color = 'text', style }) => {
   );
 };
 
-export default Icon;
+export default memo(Icon);

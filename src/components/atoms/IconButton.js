@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import {
   createThemedStyles,
   MIN_TARGET_SIZE,
@@ -47,4 +48,4 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   primary: { backgroundColor: colors.primary, boxShadow: shadows.glow },
 }));
 
-export default IconButton;
+export default memo(IconButton);

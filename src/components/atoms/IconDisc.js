@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, useTheme } from '../../theme/index.js';
 import Gradient from './Gradient.js';
@@ -48,4 +49,4 @@ const useStyles = createThemedStyles(({ shadows }) => ({
   glow: { boxShadow: shadows.glow },
 }));
 
-export default IconDisc;
+export default memo(IconDisc);

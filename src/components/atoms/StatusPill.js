@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getStatusTone } from '../../config/statusTones.js';
 import { radii, spacing, useTheme } from '../../theme/index.js';
@@ -30,4 +31,4 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1 },
 });
 
-export default StatusPill;
+export default memo(StatusPill);

@@ -1,9 +1,9 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
 import {
+  createThemedStyles,
   MAX_FONT_SCALE,
   MAX_FONT_SIZE,
   typography,
-  useTheme,
 } from '../../theme/index.js';
 
 const getMaxFontScale = variant =>
@@ -17,7 +17,7 @@ const Text = ({
   style,
   ...textProps
 }) => {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
 
   return (
     <NativeText
@@ -25,7 +25,8 @@ const Text = ({
       aria-level={textProps.role === 'heading' ? 1 : undefined}
       style={[
         styles[variant],
-        { color: colors[color], textAlign: align },
+        colorStyles[color],
+        align && { textAlign: align },
         tabular && styles.tabular,
         textProps.adjustsFontSizeToFit && styles.shrinkable,
         style,
@@ -34,6 +35,12 @@ const Text = ({
     />
   );
 };
+
+const useColorStyles = createThemedStyles(({ colors }) =>
+  Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [name, { color }]),
+  ),
+);
 
 const styles = StyleSheet.create({
   ...typography,

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/index.js';
 import Icon from '../atoms/Icon.js';
@@ -47,4 +47,4 @@ const styles = StyleSheet.create({
   content: { gap: spacing.lg, padding: spacing.lg },
 });
 
-export default Collapsible;
+export default memo(Collapsible);

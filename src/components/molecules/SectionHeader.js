@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/index.js';
 import Button from '../atoms/Button.js';
@@ -39,4 +40,4 @@ const styles = StyleSheet.create({
   action: { maxWidth: '55%', marginVertical: -10, marginEnd: -spacing.md },
 });
 
-export default SectionHeader;
+export default memo(SectionHeader);

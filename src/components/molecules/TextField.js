@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { TextInput } from 'react-native';
 import {
   createThemedStyles,
@@ -134,4 +134,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   suffix: { marginEnd: spacing.md },
 }));
 
-export default TextField;
+export default memo(TextField);

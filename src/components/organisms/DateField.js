@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { formatDate, getToday } from '@chalkbill/core';
 import { useServices } from '../../context/index.js';
@@ -70,4 +70,4 @@ const DateField = ({
   );
 };
 
-export default DateField;
+export default memo(DateField);

@@ -23,6 +23,9 @@ const Sheet = ({
   const navigation = useNavigation();
   const isScreenFocused = useIsFocused();
   const [isMounted, setIsMounted] = useState(visible);
+  if (visible && !isMounted) {
+    setIsMounted(true);
+  }
   // Owners clear their data on close; the exit animation shows the last content.
   const lastContentRef = useRef(null);
   const content = visible
@@ -35,14 +38,13 @@ const Sheet = ({
 
   useEffect(() => {
     if (visible) {
-      setIsMounted(true);
       return;
     }
     const timer = setTimeout(() => setIsMounted(false), ANIMATION_DURATION_MS);
     return () => clearTimeout(timer);
   }, [visible]);
 
-  if (!visible && !isMounted) {
+  if (!isMounted) {
     return null;
   }
 

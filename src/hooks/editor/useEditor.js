@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { ROUTES } from '../../config/routes.js';
 import { useSnackbar } from '../../context/index.js';
@@ -26,7 +27,7 @@ export const useEditor = ({ storedView, unsavedInput }) => {
   const draft = useEditorDraft({ storedDocument, unsavedInput });
   const lineList = useEditorLines(draft.form, scroll);
   const confirmEdit = useEditConfirmation(storedDocument);
-  const { saveDocument, changeCurrency } = useEditorCommands({
+  const commands = useEditorCommands({
     draft,
     storedView,
     lineActions: lineList.actions,
@@ -53,7 +54,7 @@ export const useEditor = ({ storedView, unsavedInput }) => {
     runTask(async () => {
       // A pending Undo would change the form behind the saved document.
       hideSnackbar();
-      const saved = await saveDocument(options);
+      const saved = await commands.saveDocument(options);
       if (saved) {
         await callback(saved);
       }
@@ -65,6 +66,27 @@ export const useEditor = ({ storedView, unsavedInput }) => {
     showSnackbar({ message: `Converted to ${invoice.number}` });
   };
 
+  // Stable, so that the memoized top bar, footer and sections skip the Editor's renders.
+  const saveDraft = useLatestCallback(() =>
+    runAfterSave(({ number }) =>
+      showSnackbar({ message: `Saved as ${number}` }),
+    ),
+  );
+  const openPreview = useLatestCallback(() =>
+    runAfterSave(({ id }) =>
+      navigation.navigate(ROUTES.Preview, { documentId: id }),
+    ),
+  );
+  const startSend = useLatestCallback(() =>
+    runAfterSave(() => openSheet('send'), { isSending: true }),
+  );
+  const openMenu = useLatestCallback(() =>
+    openSheet(
+      draft.isStored && !draft.hasUnsavedChanges() ? 'menu' : 'unsaved',
+    ),
+  );
+  const changeCurrency = useLatestCallback(commands.changeCurrency);
+
   return {
     draft,
     lineList,
@@ -75,19 +97,10 @@ export const useEditor = ({ storedView, unsavedInput }) => {
     closeSheet: () => setSheetName(null),
     changeCurrency,
     exitToDetail,
-    saveDraft: () =>
-      runAfterSave(({ number }) =>
-        showSnackbar({ message: `Saved as ${number}` }),
-      ),
-    openPreview: () =>
-      runAfterSave(({ id }) =>
-        navigation.navigate(ROUTES.Preview, { documentId: id }),
-      ),
-    startSend: () => runAfterSave(() => openSheet('send'), { isSending: true }),
-    openMenu: () =>
-      openSheet(
-        draft.isStored && !draft.hasUnsavedChanges() ? 'menu' : 'unsaved',
-      ),
+    saveDraft,
+    openPreview,
+    startSend,
+    openMenu,
     saveAndOpenMenu: () => runAfterSave(() => openSheet('menu')),
     convertToInvoice: () => runAfterSave(openInvoice),
   };

@@ -84,4 +84,4 @@ const styles = StyleSheet.create({
   section: { gap: spacing.lg, marginTop: spacing.sm },
 });
 
-export default DatesSection;
+export default memo(DatesSection);

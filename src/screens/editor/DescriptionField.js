@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { FormTextField } from '../../components/index.js';
 import DraftLineChips from '../../components/organisms/editor/DraftLineChips.js';
 import { useCompletions } from '../../hooks/editor/useCompletions.js';
@@ -20,10 +21,10 @@ const DescriptionField = ({
     setTypedText(text);
   };
 
-  const handleSelect = draftLine => {
+  const handleSelect = useLatestCallback(draftLine => {
     setTypedText('');
     onComplete(draftLine);
-  };
+  });
 
   return (
     <>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/index.js';
 import ToolButton from '../../components/organisms/editor/ToolButton.js';
@@ -25,4 +26,4 @@ const styles = StyleSheet.create({
   send: { flexGrow: 10 },
 });
 
-export default EditorFooter;
+export default memo(EditorFooter);

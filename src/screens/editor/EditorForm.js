@@ -36,7 +36,7 @@ const EditorForm = ({ storedView, unsavedInput }) => {
         padded={false}
         header={
           <EditorTopBar
-            document={document}
+            title={document.number || `New ${document.type}`}
             status={state?.status ?? 'Draft'}
             onOpenMenu={editor.openMenu}
           />
@@ -115,7 +115,9 @@ const EditorForm = ({ storedView, unsavedInput }) => {
           </View>
         </Animated.ScrollView>
       </Screen>
-      <EditorSheets editor={editor} currency={currency} />
+      <Deferred>
+        <EditorSheets editor={editor} currency={currency} />
+      </Deferred>
     </LiveTotalsProvider>
   );
 };

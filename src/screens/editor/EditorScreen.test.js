@@ -93,7 +93,7 @@ const recordQuantityKeystroke = async lineCount => {
 
 describe('rendering', () => {
   it('re-renders only the edited row and the totals on a keystroke', async () => {
-    const rowTexts = ['Quantity', 'You said', '$30.00'];
+    const rowTexts = ['Quantity', '$30.00'];
     const totalsTexts = ['Subtotal', 'Total', '$140.00'];
 
     const renderedTexts = await recordQuantityKeystroke(12);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { IconButton, TopBar } from '../../components/index.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
@@ -11,12 +12,12 @@ const RunningTotal = ({ status }) => {
 };
 
 /** Shows the total where neither scrolling nor the keyboard hides it. */
-const EditorTopBar = ({ document, status, onOpenMenu }) => {
+const EditorTopBar = ({ title, status, onOpenMenu }) => {
   const navigation = useNavigation();
 
   return (
     <TopBar
-      title={document.number || `New ${document.type}`}
+      title={title}
       subtitle={<RunningTotal status={status} />}
       onBack={navigation.goBack}
       actions={
@@ -30,4 +31,4 @@ const EditorTopBar = ({ document, status, onOpenMenu }) => {
   );
 };
 
-export default EditorTopBar;
+export default memo(EditorTopBar);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { SelectField } from '../../components/index.js';
 import { LINE_PAGE_SIZE } from '../../hooks/editor/useEditorLines.js';
 
@@ -21,4 +22,4 @@ const LinePager = ({ lineCount, pageIndex, onChange }) =>
     />
   );
 
-export default LinePager;
+export default memo(LinePager);

@@ -14,7 +14,7 @@ const LineTaxFields = ({ control, name }) => {
         control={control}
         name={name}
         label="Rate for this item"
-        placeholder="Same as the rest"
+        hint="Leave this empty to use the same rate as the rest."
         suffix="%"
       />
       <SwitchRow

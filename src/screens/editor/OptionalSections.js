@@ -138,7 +138,7 @@ const JobSection = props => {
         control={control}
         name="jobAddress"
         label="Job address"
-        placeholder="If it isn't the client's address"
+        hint="If it isn’t the client’s address."
         multiline
       />
       <FormField

@@ -24,7 +24,7 @@ const QuickEntryForm = ({ documentId, currency, onAddLines, onClose }) => {
     <>
       <TextField
         label="Items and prices"
-        placeholder="2.5 hrs labor at 90, 3 taps 45 each, disposal 30"
+        hint="For example: 2.5 hrs labor at 90, 3 taps 45 each, disposal 30"
         multiline
         autoFocus
         value={text}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import {
   Button,
   EmptyState,
@@ -40,6 +41,7 @@ const PriceBookScreen = ({ navigation }) => {
   const [query, setQuery] = useState('');
   const { prices, totalCount, isLoading, loadMore } = usePrices({ query });
   const priceForm = usePriceForm();
+  const openForm = useLatestCallback(priceForm.openForm);
   const hasPrices = totalCount > 0;
 
   return (
@@ -62,11 +64,7 @@ const PriceBookScreen = ({ navigation }) => {
         />
       }
       footer={
-        <Button
-          icon="add"
-          label="Add a price"
-          onPress={() => priceForm.openForm(null)}
-        />
+        <Button icon="add" label="Add a price" onPress={() => openForm(null)} />
       }
     >
       {hasPrices && (
@@ -80,9 +78,7 @@ const PriceBookScreen = ({ navigation }) => {
       <RecordList
         resetKey={query}
         data={prices}
-        renderItem={({ item }) => (
-          <PriceRow price={item} onPress={priceForm.openForm} />
-        )}
+        renderItem={({ item }) => <PriceRow price={item} onPress={openForm} />}
         ListEmptyComponent={
           <EmptyPriceList isLoading={isLoading} hasPrices={hasPrices} />
         }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Text } from '../../components/index.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
@@ -48,4 +49,4 @@ const styles = StyleSheet.create({
   amount: { alignItems: 'flex-end' },
 });
 
-export default PriceRow;
+export default memo(PriceRow);

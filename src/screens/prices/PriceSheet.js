@@ -21,7 +21,7 @@ const PriceFields = ({ control, isNew }) => {
         control={control}
         name="description"
         label="Description"
-        placeholder="What do you charge for?"
+        placeholder="What is it?"
         autoFocus={isNew}
       />
       <FieldRow minWidths={[156, 100]}>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { formatAmount } from '@chalkbill/core';
 import Chip from '../../atoms/Chip.js';
 import ChipRow from '../../molecules/ChipRow.js';
@@ -29,4 +30,4 @@ const DraftLineChips = ({
   </ChipRow>
 );
 
-export default DraftLineChips;
+export default memo(DraftLineChips);

@@ -21,6 +21,8 @@ const AmountRow = ({ label, amount, format, emphasized = false }) => (
     <Text
       variant={emphasized ? 'headline' : 'bodyStrong'}
       tabular
+      numberOfLines={1}
+      adjustsFontSizeToFit
       style={styles.amount}
     >
       {formatAmount(amount, format)}

@@ -1,5 +1,5 @@
 import { renderTemplateThumbnail, templates } from '@chalkbill/core';
-import { useRef } from 'react';
+import { memo, useCallback, useRef } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import {
@@ -16,21 +16,82 @@ import Touchable from '../../atoms/Touchable.js';
 const THUMBNAIL_SIZE = { width: 60, height: 84 };
 const COMPACT_THUMBNAIL_SIZE = { width: 35, height: 49 };
 
+const Thumbnail = memo(({ templateId, brandColor, size }) => (
+  <SvgXml xml={renderTemplateThumbnail(templateId, { brandColor })} {...size} />
+));
+
+const TemplateOption = memo(
+  ({
+    template: { id, name },
+    brandColor,
+    isSelected,
+    isLocked,
+    onSelect,
+    onSelectedLayout,
+  }) => {
+    const styles = useStyles();
+    const size = useIsCompactHeight() ? COMPACT_THUMBNAIL_SIZE : THUMBNAIL_SIZE;
+
+    const handleLayout = event => {
+      if (isSelected) {
+        onSelectedLayout(event.nativeEvent.layout);
+      }
+    };
+
+    return (
+      <Touchable
+        role="radio"
+        label={isLocked ? `${name}, locked` : name}
+        aria-checked={isSelected}
+        onLayout={handleLayout}
+        onPress={() => onSelect(id)}
+        style={styles.option}
+      >
+        <View
+          aria-hidden
+          style={[styles.ring, isSelected && styles.selectedRing]}
+        >
+          <View style={styles.thumbnail}>
+            <View style={size}>
+              <Deferred>
+                <Thumbnail
+                  templateId={id}
+                  brandColor={brandColor}
+                  size={size}
+                />
+              </Deferred>
+            </View>
+          </View>
+          {isLocked && (
+            <View style={styles.lock}>
+              <Icon name="lock-closed" size={12} color="onPrimary" />
+            </View>
+          )}
+        </View>
+        <Text
+          variant="tag"
+          color={isSelected ? 'primaryText' : 'textSecondary'}
+        >
+          {name}
+        </Text>
+      </Touchable>
+    );
+  },
+);
+
 const TemplateStrip = ({ value, brandColor, isTemplateLocked, onChange }) => {
   const styles = useStyles();
-  const window = useWindowDimensions();
+  const { width: windowWidth } = useWindowDimensions();
   const scrollRef = useRef(null);
-  const size = useIsCompactHeight() ? COMPACT_THUMBNAIL_SIZE : THUMBNAIL_SIZE;
 
-  const handleOptionLayout = (id, { x, width }) => {
-    if (id === value) {
-      const centeredOffset = x - (window.width - width) / 2;
+  const centerOption = useCallback(
+    ({ x, width }) =>
       scrollRef.current?.scrollTo({
-        x: Math.max(centeredOffset, 0),
+        x: Math.max(x - (windowWidth - width) / 2, 0),
         animated: false,
-      });
-    }
-  };
+      }),
+    [windowWidth],
+  );
 
   return (
     <ScrollView
@@ -43,49 +104,17 @@ const TemplateStrip = ({ value, brandColor, isTemplateLocked, onChange }) => {
       style={styles.strip}
       contentContainerStyle={styles.content}
     >
-      {templates.map(({ id, name }) => {
-        const isSelected = id === value;
-        const isLocked = isTemplateLocked(id);
-
-        return (
-          <Touchable
-            key={id}
-            role="radio"
-            label={isLocked ? `${name}, locked` : name}
-            aria-checked={isSelected}
-            onLayout={event => handleOptionLayout(id, event.nativeEvent.layout)}
-            onPress={() => onChange(id)}
-            style={styles.option}
-          >
-            <View
-              aria-hidden
-              style={[styles.ring, isSelected && styles.selectedRing]}
-            >
-              <View style={styles.thumbnail}>
-                <View style={size}>
-                  <Deferred>
-                    <SvgXml
-                      xml={renderTemplateThumbnail(id, { brandColor })}
-                      {...size}
-                    />
-                  </Deferred>
-                </View>
-              </View>
-              {isLocked && (
-                <View style={styles.lock}>
-                  <Icon name="lock-closed" size={12} color="onPrimary" />
-                </View>
-              )}
-            </View>
-            <Text
-              variant="tag"
-              color={isSelected ? 'primaryText' : 'textSecondary'}
-            >
-              {name}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {templates.map(template => (
+        <TemplateOption
+          key={template.id}
+          template={template}
+          brandColor={brandColor}
+          isSelected={template.id === value}
+          isLocked={isTemplateLocked(template.id)}
+          onSelect={onChange}
+          onSelectedLayout={centerOption}
+        />
+      ))}
     </ScrollView>
   );
 };
