@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import {
   groupByDaysOverdue,
@@ -31,12 +31,11 @@ export const useDocumentList = (routeFilter = NO_FILTER) => {
   }
 
   const isOverdue = filter.status === 'Overdue';
-  const deferredQuery = useDeferredValue(query);
   const { documents, ...list } = useDocuments({
     type: filter.type,
     status: isOverdue ? undefined : filter.status,
     isOverdue,
-    query: deferredQuery,
+    query,
   });
   const groupDocuments = isOverdue ? groupByDaysOverdue : groupByIssueDate;
   const items = useMemo(
@@ -47,7 +46,7 @@ export const useDocumentList = (routeFilter = NO_FILTER) => {
   return {
     ...list,
     items,
-    criteriaKey: JSON.stringify([filter, deferredQuery]),
+    criteriaKey: JSON.stringify([filter, query]),
     query,
     setQuery,
     filter,

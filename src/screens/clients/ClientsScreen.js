@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Button,
@@ -31,10 +31,7 @@ const NoMatchesState = ({ isLoading }) =>
 
 const ClientsScreen = ({ navigation }) => {
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
-  const { clients, totalCount, isLoading, loadMore } = useClients({
-    query: deferredQuery,
-  });
+  const { clients, totalCount, isLoading, loadMore } = useClients({ query });
   const { isRestoring } = useRestoreProgress();
   const { isRefreshing, refresh } = useSyncRefresh();
 
@@ -108,7 +105,7 @@ const ClientsScreen = ({ navigation }) => {
       <RecordList
         data={clients}
         renderItem={renderItem}
-        resetKey={deferredQuery}
+        resetKey={query}
         refreshing={isRefreshing}
         onRefresh={refresh}
         onEndReached={loadMore}
