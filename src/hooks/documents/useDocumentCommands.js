@@ -13,7 +13,7 @@ import { useDocument } from './useDocument.js';
 import { useDocumentActions } from './useDocumentActions.js';
 import { useExclusiveRunner } from '../common/useExclusiveRunner.js';
 import { useOpenDocument } from './useOpenDocument.js';
-import { usePaymentForm } from './usePaymentForm.js';
+import { usePaymentEntry } from './usePaymentEntry.js';
 import { useProfile } from '../profile/useProfile.js';
 
 const SENDING_ACTIONS = { recordSend };
@@ -33,7 +33,7 @@ export const useDocumentCommands = (documentId, { onDeleted } = {}) => {
   const { confirm } = useDialog();
   const { showSnackbar, showError } = useSnackbar();
   const runTask = useExclusiveRunner();
-  const paymentForm = usePaymentForm(view);
+  const paymentEntry = usePaymentEntry(view);
   const [sendSheet, setSendSheet] = useState({
     visible: false,
     purpose: 'document',
@@ -83,8 +83,8 @@ export const useDocumentCommands = (documentId, { onDeleted } = {}) => {
     send: () => openSendSheet('document'),
     remind: () => openSendSheet('reminder'),
     sendReceipt: () => openSendSheet('receipt'),
-    recordPayment: () => paymentForm.openNewEntry('payment'),
-    recordRefund: () => paymentForm.openNewEntry('refund'),
+    recordPayment: () => paymentEntry.openNewEntry('payment'),
+    recordRefund: () => paymentEntry.openNewEntry('refund'),
     markSent: () =>
       changeStatus(
         id => sendingActions.recordSend(id, { channel: 'manual' }),
@@ -141,7 +141,7 @@ export const useDocumentCommands = (documentId, { onDeleted } = {}) => {
       }),
       onPress: () => runTask(handlersById[id]).catch(showError),
     })),
-    paymentForm,
+    paymentEntry,
     sendSheet,
     closeSendSheet: () =>
       setSendSheet(current => ({ ...current, visible: false })),

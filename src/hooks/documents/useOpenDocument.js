@@ -1,14 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
+import pTimeout from 'p-timeout';
 import { useCallback } from 'react';
+import { useDispatch } from 'react-redux';
 
 import { ROUTES } from '../../config/routes.js';
+import { loadDocument } from '../../services/documents/index.js';
+
+const PRELOAD_TIMEOUT_MS = 80;
 
 /** Opens a Draft in the Editor, and any other document in its detail screen. */
 export const useOpenDocument = () => {
   const navigation = useNavigation();
+  const dispatch = useDispatch();
 
   const openDocument = useCallback(
-    ({ id, status }) => {
+    async ({ id, status }) => {
+      // Spares the screen its loading state. It shows a slow or failed load itself.
+      await pTimeout(dispatch(loadDocument(id)), {
+        milliseconds: PRELOAD_TIMEOUT_MS,
+      }).catch(() => {});
+
       const routeName =
         status === 'Draft' ? ROUTES.Editor : ROUTES.DocumentDetail;
       const { routes, index } = navigation.getState();
@@ -19,7 +30,7 @@ export const useOpenDocument = () => {
         navigation.navigate(routeName, { documentId: id });
       }
     },
-    [navigation],
+    [dispatch, navigation],
   );
 
   return openDocument;

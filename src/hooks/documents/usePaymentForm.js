@@ -1,4 +1,4 @@
-import { createId, createPaymentFormSchema } from '@chalkbill/core';
+import { createPaymentFormSchema } from '@chalkbill/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -12,60 +12,33 @@ import { useAccountActions } from '../common/useAccountActions.js';
 import { useDiscardConfirmation } from '../common/useDiscardConfirmation.js';
 import { useExclusiveTask } from '../common/useExclusiveTask.js';
 import { useFormatters } from '../common/useFormatters.js';
-import { useToday } from '../common/useToday.js';
 
 const ACTIONS = { applyPaymentChange, checkPaymentChange };
-const DEFAULT_METHOD = 'transfer';
 const RECORD_OPERATIONS = { payment: 'recordPayment', refund: 'recordRefund' };
 
 const resolveValues = (values, context, options) =>
   zodResolver(createPaymentFormSchema(context))(values, context, options);
 
-const getSuggestedAmount = (kind, { document, state }) => {
-  if (kind === 'refund') {
-    return state.overpaid > 0 ? state.overpaid : state.paid;
-  }
-  return document.type === 'estimate' ? state.depositDue : state.balance;
-};
-
-/** The form that records, corrects and removes a payment or refund of `view`, from `useDocument`. */
-export const usePaymentForm = view => {
-  const { document, state } = view;
+/** The form that records, corrects and removes the entry of `usePaymentEntry`. */
+export const usePaymentForm = ({ document, state }, { entry, closeEntry }) => {
   const actions = useAccountActions(ACTIONS);
-  const { locale, formatAmount, formatAmountInput } = useFormatters();
-  const today = useToday();
+  const { locale, formatAmount } = useFormatters();
   const { confirm } = useDialog();
   const confirmDiscard = useDiscardConfirmation();
   const { showSnackbar } = useSnackbar();
   const { isRunning, runTask } = useExclusiveTask();
-  const [isOpen, setIsOpen] = useState(false);
-  const [entry, setEntry] = useState(null);
   const [error, setError] = useState(null);
-  const isNewRefund = entry?.isNew && entry.kind === 'refund';
+  const isNewRefund = entry.isNew && entry.kind === 'refund';
   const form = useForm({
+    defaultValues: entry.defaultValues,
     resolver: resolveValues,
     context: {
       locale,
-      currency: entry?.currency,
-      maxAmount: isNewRefund ? state?.paid : null,
+      currency: entry.currency,
+      maxAmount: isNewRefund ? state.paid : null,
     },
   });
   const { isDirty } = form.formState;
-
-  const openForm = ({ amount, date, method, note, ...identity }) => {
-    form.reset({
-      amount:
-        amount === 0
-          ? ''
-          : formatAmountInput(Math.abs(amount), identity.currency),
-      date,
-      method: method ?? DEFAULT_METHOD,
-      note,
-    });
-    setEntry(identity);
-    setError(null);
-    setIsOpen(true);
-  };
 
   const confirmOverpayment = message =>
     confirm({
@@ -86,7 +59,7 @@ export const usePaymentForm = view => {
     });
     if (warning === null || (await confirmOverpayment(warning))) {
       await actions.applyPaymentChange(change);
-      setIsOpen(false);
+      closeEntry();
       showSnackbar({ message: successMessage });
     }
   };
@@ -122,34 +95,12 @@ export const usePaymentForm = view => {
 
   return {
     control: form.control,
-    entry,
     error,
-    isOpen,
     isSaving: isRunning,
-
-    /** `kind` is 'payment' or 'refund'. The id is fixed here, so a repeated save records once. */
-    openNewEntry: kind =>
-      openForm({
-        id: createId(),
-        isNew: true,
-        kind,
-        documentId: document.id,
-        currency: document.currency,
-        amount: getSuggestedAmount(kind, view),
-        date: today,
-        method: state.payments.at(-1)?.method,
-        note: '',
-      }),
-
-    openStoredEntry: id =>
-      openForm({
-        ...state.payments.find(payment => payment.id === id),
-        isNew: false,
-      }),
 
     closeForm: async () => {
       if (!isDirty || (await confirmDiscard())) {
-        setIsOpen(false);
+        closeEntry();
       }
     },
 

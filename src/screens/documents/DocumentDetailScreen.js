@@ -43,7 +43,7 @@ const DocumentDetailScreen = ({ route, navigation }) => {
   const commands = useDocumentCommands(documentId, {
     onDeleted: navigation.goBack,
   });
-  const { view, invoiceView, actions, paymentForm } = commands;
+  const { view, invoiceView, actions, paymentEntry } = commands;
   const { document, state } = view;
   const { formatAmount, formatDate } = useFormatters();
   const today = useToday();
@@ -110,7 +110,7 @@ const DocumentDetailScreen = ({ route, navigation }) => {
           view={view}
           // A carried deposit is corrected on the invoice, whose balance it changes.
           onSelectPayment={
-            invoiceView.document ? undefined : paymentForm.openStoredEntry
+            invoiceView.document ? undefined : paymentEntry.openStoredEntry
           }
         />
         <JobInputSection document={document} />

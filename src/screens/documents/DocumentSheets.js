@@ -6,7 +6,7 @@ import PaymentSheet from './PaymentSheet.js';
 
 /** The menu of `useDocumentCommands`, and the sheets that its actions open. */
 const DocumentSheets = ({ commands, isMenuOpen, onCloseMenu }) => {
-  const { view, actions, paymentForm, sendSheet, closeSendSheet } = commands;
+  const { view, actions, paymentEntry, sendSheet, closeSendSheet } = commands;
   const { document } = view;
   const isInEditor = useRoute().name === ROUTES.Editor;
 
@@ -30,8 +30,12 @@ const DocumentSheets = ({ commands, isMenuOpen, onCloseMenu }) => {
         purpose={sendSheet.purpose}
         onClose={closeSendSheet}
       />
-      {paymentForm.entry && (
-        <PaymentSheet view={view} paymentForm={paymentForm} />
+      {paymentEntry.entry && (
+        <PaymentSheet
+          key={paymentEntry.entry.formKey}
+          view={view}
+          paymentEntry={paymentEntry}
+        />
       )}
     </>
   );

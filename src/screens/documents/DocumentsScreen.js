@@ -10,7 +10,7 @@ import DocumentFilters from '../../components/organisms/lists/DocumentFilters.js
 import { useDashboard } from '../../hooks/documents/useDashboard.js';
 import { useDocumentList } from '../../hooks/documents/useDocumentList.js';
 import { useSyncRefresh } from '../../hooks/sync/useSyncRefresh.js';
-import { spacing } from '../../theme/index.js';
+import { spacing, useIsLargeText } from '../../theme/index.js';
 import RestoreBanner from '../sync/RestoreBanner.js';
 import SyncStatusButton from '../sync/SyncStatusButton.js';
 import DocumentList from './DocumentList.js';
@@ -31,6 +31,7 @@ const NoMatchesState = ({ isLoading, onClear }) =>
 
 const DocumentsScreen = ({ route }) => {
   const list = useDocumentList(route.params?.filter);
+  const isLargeText = useIsLargeText();
   const { overdueCount } = useDashboard();
   const { isRefreshing, refresh } = useSyncRefresh();
   const header = (
@@ -49,7 +50,7 @@ const DocumentsScreen = ({ route }) => {
     <Screen header={header} scroll={false} padded={false}>
       <SearchField
         label="Search documents"
-        placeholder="Client or number"
+        placeholder={isLargeText ? 'Search' : 'Client or number'}
         value={list.query}
         onChangeText={list.setQuery}
         style={styles.search}

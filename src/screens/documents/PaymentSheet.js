@@ -10,6 +10,7 @@ import {
 import PaymentMethodPicker from '../../components/organisms/detail/PaymentMethodPicker.js';
 import { getErrorMessage } from '../../config/errorMessages.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { usePaymentForm } from '../../hooks/documents/usePaymentForm.js';
 import NumberField from '../editor/NumberField.js';
 
 const getEntryNoun = (entry, document) => {
@@ -21,8 +22,11 @@ const getEntryNoun = (entry, document) => {
   return isOnEstimate ? 'deposit' : 'payment';
 };
 
-const PaymentSheet = ({ view: { document, state }, paymentForm }) => {
-  const { control, entry, error } = paymentForm;
+const PaymentSheet = ({ view, paymentEntry }) => {
+  const { document, state } = view;
+  const { entry, isOpen } = paymentEntry;
+  const paymentForm = usePaymentForm(view, paymentEntry);
+  const { control, error } = paymentForm;
   const { locale, formatAmount } = useFormatters();
   const noun = getEntryNoun(entry, document);
   const hasOnlyDate = entry.kind === 'settled';
@@ -31,7 +35,7 @@ const PaymentSheet = ({ view: { document, state }, paymentForm }) => {
 
   return (
     <Sheet
-      visible={paymentForm.isOpen}
+      visible={isOpen}
       title={entry.isNew ? `Record ${noun}` : `Correct ${noun}`}
       subtitle={`${document.number} · ${paid} of ${total} paid`}
       onClose={paymentForm.closeForm}
