@@ -75,8 +75,14 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   },
   focused: { borderColor: colors.primaryText, boxShadow: shadows.focusRing },
   invalid: { borderColor: colors.danger, boxShadow: shadows.errorRing },
-  footer: { flexDirection: 'row', gap: spacing.sm },
-  message: { flex: 1 },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
+  // With large text, minWidth wraps the counter onto a row of its own.
+  message: { flex: 1, minWidth: '68%' },
 }));
 
 export default Field;

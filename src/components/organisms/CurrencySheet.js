@@ -27,6 +27,7 @@ const CurrencyList = ({ value, onSelect }) => {
     <>
       <SearchField
         label="Search currencies"
+        placeholder="Search"
         value={query}
         onChangeText={setQuery}
         style={styles.search}

@@ -39,7 +39,8 @@ const JobForm = ({ newDocument }) => {
       />
       <TextField
         label="Describe the job"
-        placeholder={`For example: ${getExampleText(trade, currency)}`}
+        placeholder="What needs doing?"
+        hint={`For example: ${getExampleText(trade, currency)}`}
         multiline
         characterLimit={LIMITS.jobTextLength}
         value={job.text}

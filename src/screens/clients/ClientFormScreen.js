@@ -44,7 +44,7 @@ const ClientForm = ({ client, onClose, onSaved }) => {
         name="name"
         label="Name"
         icon="person-outline"
-        placeholder="A person or a company"
+        hint="A person or a company."
         autoCapitalize="words"
         autoCorrect={false}
         autoFocus={!client}

@@ -32,7 +32,7 @@ const EmailStep = ({ flow, isSending, onBack }) => {
         control={control}
         name="to"
         label="To"
-        placeholder="client@example.com"
+        placeholder="Email address"
         inputMode="email"
         autoCapitalize="none"
         autoCorrect={false}

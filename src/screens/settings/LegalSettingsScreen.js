@@ -54,8 +54,7 @@ const LegalSettingsScreen = () => {
           control={control}
           name="legalNote"
           label="Legal note"
-          placeholder="A tax exemption, your registered office, a licensing notice"
-          hint="Printed on every document."
+          hint="Printed on every document: a tax exemption, your registered office, a licensing notice."
           multiline
         />
       </FormSection>

@@ -28,7 +28,7 @@ const PaymentSettingsScreen = () => {
           control={control}
           name="paymentInstructions"
           label="Payment instructions"
-          placeholder="Your bank details, or other ways to pay you"
+          hint="Your bank details, or other ways to pay you."
           multiline
         />
         <FormTextField
@@ -73,7 +73,7 @@ const PaymentSettingsScreen = () => {
           control={control}
           name="terms"
           label="Terms"
-          placeholder="Late fees, warranty, cancellations"
+          hint="Late fees, warranty, cancellations."
           multiline
         />
       </FormSection>
