@@ -1,9 +1,16 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Logo, Screen } from '../../components/index.js';
 
 const LaunchScreen = () => (
   <Screen scroll={false} style={styles.content}>
-    <Logo size={96} />
+    <View
+      accessible
+      role="heading"
+      aria-level={1}
+      aria-label="Opening Chalkbill"
+    >
+      <Logo size={96} />
+    </View>
   </Screen>
 );
 
