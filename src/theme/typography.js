@@ -1,3 +1,5 @@
+import { MAX_FONT_SCALE } from './metrics.js';
+
 // Each weight is a family of its own, named by its PostScript name (iOS) and
 // file name (Android). Setting fontWeight would make Android ignore the family.
 export const fonts = {
@@ -43,3 +45,10 @@ export const typography = {
     textTransform: 'uppercase',
   },
 };
+
+// Large text grows less but stays larger. This line fits iOS's titles at the
+// size that doubles 15-point text (AX2): 20 to 37, 28 to 43 and 34 to 48 points.
+const getMaxTitleSize = fontSize => 22 + 0.75 * fontSize;
+
+export const getMaxFontScale = fontSize =>
+  Math.min(MAX_FONT_SCALE, getMaxTitleSize(fontSize) / fontSize);

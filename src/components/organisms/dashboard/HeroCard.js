@@ -3,6 +3,7 @@ import {
   createThemedStyles,
   radii,
   spacing,
+  useHeroAmountVariant,
   useTheme,
 } from '../../../theme/index.js';
 import Gradient from '../../atoms/Gradient.js';
@@ -10,16 +11,6 @@ import Icon from '../../atoms/Icon.js';
 import Text from '../../atoms/Text.js';
 import Touchable from '../../atoms/Touchable.js';
 import Figure from './Figure.js';
-
-// The longest amount that each variant fits on a 320-point screen.
-const AMOUNT_VARIANTS = [
-  { variant: 'display', maxLength: 11 },
-  { variant: 'headline', maxLength: 15 },
-  { variant: 'heading', maxLength: Infinity },
-];
-
-const getAmountVariant = amount =>
-  AMOUNT_VARIANTS.find(({ maxLength }) => amount.length <= maxLength).variant;
 
 const HeroFigure = figureProps => (
   <Figure labelColor="onPrimary" amountColor="onPrimary" {...figureProps} />
@@ -53,6 +44,7 @@ const HeroCard = ({
   const { gradients } = useTheme();
   const { currency } = figures;
   const outstanding = formatAmount(figures.outstanding, currency);
+  const outstandingVariant = useHeroAmountVariant(outstanding);
 
   return (
     <View role="group" aria-label={`${currency} totals`} style={styles.card}>
@@ -68,7 +60,7 @@ const HeroCard = ({
         label="Outstanding"
         amount={outstanding}
         labelVariant="eyebrow"
-        amountVariant={getAmountVariant(outstanding)}
+        amountVariant={outstandingVariant}
         style={styles.mainFigure}
       />
       <View style={styles.strip}>

@@ -1,12 +1,15 @@
 import { View } from 'react-native';
-import { createThemedStyles, radii, spacing } from '../../../theme/index.js';
+import {
+  createThemedStyles,
+  radii,
+  spacing,
+  useHeroAmountVariant,
+} from '../../../theme/index.js';
 import IconDisc from '../../atoms/IconDisc.js';
 import ProgressBar from '../../atoms/ProgressBar.js';
 import StatusPill from '../../atoms/StatusPill.js';
 import Text from '../../atoms/Text.js';
 import Card from '../../molecules/Card.js';
-
-const MAX_DISPLAY_LENGTH = 11;
 
 /** `payment` is `{progress, text}` while the total is part paid, otherwise null. */
 const StatusHero = ({
@@ -19,6 +22,7 @@ const StatusHero = ({
   payment,
 }) => {
   const styles = useStyles();
+  const amountVariant = useHeroAmountVariant(amountText);
 
   return (
     <Card label="Status" tone={tone} style={styles.hero}>
@@ -27,11 +31,7 @@ const StatusHero = ({
         <Text variant="eyebrow" color="textSecondary" align="center">
           {amountLabel}
         </Text>
-        <Text
-          variant={amountText.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
-          align="center"
-          tabular
-        >
+        <Text variant={amountVariant} align="center" tabular>
           {amountText}
         </Text>
         <Text variant="label" color="textSecondary" align="center">
