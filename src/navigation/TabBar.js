@@ -17,7 +17,7 @@ const TAB_ICONS = {
   [ROUTES.Settings]: 'settings',
 };
 
-// As in the system tab bar, labels do not scale; a long press enlarges them.
+// As in both systems' tab bars, labels do not scale. On iOS a long press enlarges them.
 const Tab = ({ name, selected, onPress }) => {
   const styles = useStyles();
   const color = selected ? 'primaryText' : 'textSecondary';

@@ -16,6 +16,4 @@ export const radii = { small: 8, control: 12, card: 16, hero: 24, pill: 999 };
 export const MIN_TARGET_SIZE = 44;
 export const CONTROL_HEIGHT = 52;
 export const MAX_FONT_SCALE = 2;
-// As in the systems' own type scales, text that is already large grows less.
-export const MAX_FONT_SIZE = 40;
 export const ANIMATION_DURATION_MS = 220;

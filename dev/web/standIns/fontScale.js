@@ -1,7 +1,7 @@
 // Simulates the phone's text size setting, which react-native-web lacks: it
 // always reports a fontScale of 1 and writes font sizes in pixels.
 import { Dimensions } from 'react-native';
-import { MAX_FONT_SIZE } from '../../../src/theme/index.js';
+import { getMaxFontScale } from '../../../src/theme/index.js';
 import {
   getDeviceSetting,
   subscribeToDeviceSetting,
@@ -17,7 +17,7 @@ const scaleStyleRules = () => {
   for (const { style } of rules) {
     if (style.fontSize.endsWith('px')) {
       // The maxFontSizeMultiplier that the app's Text sets.
-      const maxScale = MAX_FONT_SIZE / parseFloat(style.fontSize);
+      const maxScale = getMaxFontScale(parseFloat(style.fontSize));
       style.setProperty('--text-scale', `min(var(--font-scale), ${maxScale})`);
       style.fontSize = `calc(${style.fontSize} * var(--text-scale))`;
     }

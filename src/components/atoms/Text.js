@@ -1,13 +1,9 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
 import {
   createThemedStyles,
-  MAX_FONT_SCALE,
-  MAX_FONT_SIZE,
+  getMaxFontScale,
   typography,
 } from '../../theme/index.js';
-
-const getMaxFontScale = variant =>
-  Math.min(MAX_FONT_SCALE, MAX_FONT_SIZE / typography[variant].fontSize);
 
 const Text = ({
   variant = 'body',
@@ -21,7 +17,7 @@ const Text = ({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      maxFontSizeMultiplier={getMaxFontScale(typography[variant].fontSize)}
       aria-level={textProps.role === 'heading' ? 1 : undefined}
       style={[
         styles[variant],
