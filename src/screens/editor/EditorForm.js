@@ -101,7 +101,7 @@ const EditorForm = ({ storedView, unsavedInput }) => {
                   control={control}
                   name="notes"
                   label="Notes"
-                  placeholder="Anything your client should know"
+                  placeholder="For your client"
                   multiline
                 />
               </View>
