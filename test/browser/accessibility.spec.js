@@ -4,7 +4,7 @@ import { signInToTourBusiness } from '../support/accessibility/business.js';
 import {
   runSteps,
   SIGNED_IN_TOURS,
-  SIGNED_OUT_TOUR,
+  SIGNED_OUT_TOURS,
 } from '../support/accessibility/tours.js';
 import { expect, test } from '../support/fixtures.js';
 
@@ -29,7 +29,10 @@ const auditTour = async (phone, stops) => {
 };
 
 test('the tours visit every route', () => {
-  const touredRoutes = [SIGNED_OUT_TOUR, ...Object.values(SIGNED_IN_TOURS)]
+  const touredRoutes = Object.values({
+    ...SIGNED_OUT_TOURS,
+    ...SIGNED_IN_TOURS,
+  })
     .flat()
     .map(stop => stop.route);
   // Tabs is a navigator, with no screen of its own.
@@ -42,11 +45,13 @@ test('the tours visit every route', () => {
   );
 });
 
-test('tour of signing up', async ({ openPhone }) => {
-  const phone = await openPhone({ reducedMotion: 'reduce' });
+for (const [name, stops] of Object.entries(SIGNED_OUT_TOURS)) {
+  test(`tour of ${name}`, async ({ openPhone }) => {
+    const phone = await openPhone({ reducedMotion: 'reduce' });
 
-  await auditTour(phone, SIGNED_OUT_TOUR);
-});
+    await auditTour(phone, stops);
+  });
+}
 
 for (const [name, stops] of Object.entries(SIGNED_IN_TOURS)) {
   test(`tour of ${name}`, async ({ openPhone }) => {

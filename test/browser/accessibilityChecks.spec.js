@@ -27,6 +27,14 @@ const FAULTS = [
     expectedProblem: /^Broken word: "\$12,350.00"/,
   },
   {
+    html: '<input aria-label="Unit" placeholder="Square feet" style="width: 100px; height: 44px; font: inherit">',
+    expectedProblem: /^Clipped placeholder: "Square feet"/,
+  },
+  {
+    html: '<textarea aria-label="Notes" placeholder="Gate code" style="width: 100px; height: 44px; font: inherit"></textarea>',
+    expectedProblem: /^Clipped placeholder: "Gate code"/,
+  },
+  {
     html: '<p class="dim-when-light">Light</p>',
     expectedProblem: /^Light theme, axe color-contrast.*>Light</s,
   },

@@ -2,9 +2,9 @@ import { expect, test } from '../support/fixtures.js';
 import {
   createEmailAddress,
   getAdmin,
+  readCode,
   signInUser,
   urls,
-  waitForEmail,
 } from '../support/index.js';
 import { getButton, getField } from '../support/locators.js';
 
@@ -16,11 +16,6 @@ const submitPassword = async (page, { email, password }) => {
   await getField(page, 'Email').fill(email);
   await getField(page, 'Password').fill(password);
   await getButton(page, 'Continue').click();
-};
-
-const readCode = async (email, { count = 1 } = {}) => {
-  const { subject } = await waitForEmail(email, { count });
-  return subject.match(/\d{6}/)[0];
 };
 
 const requestCode = async (page, email, buttonName = 'Email me a code') => {

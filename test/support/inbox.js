@@ -30,6 +30,12 @@ export const waitForEmail = (address, { subject = /(?:)/, count = 1 } = {}) =>
     { description: `${count} email(s) to ${address} matching ${subject}` },
   );
 
+/** Waits for `count` emails to `address`; returns the newest one's sign-in code. */
+export const readCode = async (address, { count = 1 } = {}) => {
+  const { subject } = await waitForEmail(address, { count });
+  return subject.match(/\d{6}/)[0];
+};
+
 export const readAttachment = async (email, index = 0) => {
   const { filename, generatedFileName } = email.attachments[index];
   const response = await fetchFromInbox(

@@ -1,6 +1,6 @@
 export { closeAdmin, getAdmin } from './admin.js';
 export { createBusiness, grantPro, seedRecords } from './business.js';
-export { listEmails, readAttachment, waitForEmail } from './inbox.js';
+export { listEmails, readAttachment, readCode, waitForEmail } from './inbox.js';
 export { readPdf, readPdfText, renderPdfPages } from './pdf.js';
 export {
   callFunction,

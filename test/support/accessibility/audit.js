@@ -1,5 +1,6 @@
 import axe from 'axe-core';
 import {
+  findClippedPlaceholders,
   findClippedTexts,
   findSmallTargets,
   waitForStableLayout,
@@ -39,7 +40,8 @@ const listAxeViolations = async page => {
       preload: false,
       resultTypes: ['violations'],
     });
-    if (!passes.some(({ id }) => id === 'color-contrast')) {
+    const hasText = document.body.innerText.trim() !== '';
+    if (hasText && !passes.some(({ id }) => id === 'color-contrast')) {
       throw new Error('axe measured the color-contrast of no text');
     }
     return violations.flatMap(({ id, nodes }) =>
@@ -59,6 +61,7 @@ export const auditScreen = async phone => {
 
   await setDisplay(phone, LARGE_TEXT_DISPLAY);
   const clippedTexts = await body.evaluate(findClippedTexts);
+  const clippedPlaceholders = await body.evaluate(findClippedPlaceholders);
 
   // axe runs at the default size, because it accepts less contrast in large text.
   await page.setViewportSize({ ...viewport, height: AXE_VIEWPORT_HEIGHT });
@@ -74,6 +77,7 @@ export const auditScreen = async phone => {
 
   return [
     ...clippedTexts,
+    ...clippedPlaceholders,
     ...lightViolations.map(violation => `Light theme, ${violation}`),
     ...darkViolations.map(violation => `Dark theme, ${violation}`),
     ...smallTargets,

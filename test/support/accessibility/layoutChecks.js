@@ -107,6 +107,34 @@ export const findClippedTexts = root => {
     });
 };
 
+/** Describes each placeholder that does not fit its field, even a filled one. */
+export const findClippedPlaceholders = root => {
+  const TOLERANCE_PX = 2;
+
+  // A placeholder has no scroll size, so a copy of the field takes it as its value.
+  const isPlaceholderClipped = field => {
+    const copy = field.cloneNode();
+    copy.value = field.placeholder;
+    Object.assign(copy.style, {
+      position: 'fixed',
+      width: `${field.offsetWidth}px`,
+      height: `${field.offsetHeight}px`,
+    });
+    field.after(copy);
+    const isClipped =
+      copy.scrollWidth > copy.clientWidth ||
+      copy.scrollHeight > copy.clientHeight + TOLERANCE_PX;
+    copy.remove();
+    return isClipped;
+  };
+
+  return [...root.querySelectorAll('[placeholder]')]
+    .filter(field => field.checkVisibility())
+    .filter(field => !field.closest('[aria-hidden="true"]'))
+    .filter(isPlaceholderClipped)
+    .map(field => `Clipped placeholder: "${field.placeholder}"`);
+};
+
 /** Resolves once no element has moved or resized for `frameCount` frames in a row. */
 export const waitForStableLayout = async (root, frameCount) => {
   const serializeLayout = () =>

@@ -3,6 +3,12 @@ import { createPhotoFile } from '../newDocumentPage.js';
 import { advanceToTradeStep, signUp } from '../onboardingPage.js';
 import { openTab, pressButton } from '../tabsPage.js';
 import { createEmailAddress } from '../users.js';
+import {
+  restartWithNewerDataFormat,
+  restartWithPendingStorage,
+  signInWithForgottenPassword,
+  suspendSync,
+} from './sessionSteps.js';
 
 const CLIENTS_FILE = {
   name: 'clients.csv',
@@ -18,6 +24,9 @@ const fillField = (name, text) => phone =>
   phone.page.getByRole('textbox', { name, exact: true }).fill(text);
 const waitForButton = name => phone =>
   phone.page.getByRole('button', { name }).waitFor();
+const waitForHeading = name => phone =>
+  phone.page.getByRole('heading', { name }).waitFor();
+const waitForText = text => phone => phone.page.getByText(text).waitFor();
 const chooseFile = (buttonName, file) => phone =>
   phone.chooseFiles(() => pressButton(phone.page, buttonName), file);
 
@@ -31,26 +40,49 @@ const visitRoute = (route, ...steps) => ({ name: route, route, steps });
 const visitDialog = (dialog, ...steps) => ({ name: dialog, dialog, steps });
 const visitState = (name, ...steps) => ({ name, steps });
 
-export const SIGNED_OUT_TOUR = [
-  visitRoute(ROUTES.Welcome),
-  visitState('Welcome with errors', 'Continue'),
-  visitRoute(
-    ROUTES.OneTimeCode,
-    fillField('Email', createEmailAddress()),
-    'Email me a code',
-  ),
-  visitState('Onboarding: business', 'Back', phone => signUp(phone.page)),
-  visitState('Onboarding: trade', phone => advanceToTradeStep(phone.page)),
-  visitState(
-    'Onboarding: money',
-    selectOption('Painting'),
-    'Next',
-    waitForButton(/^Currency/),
-  ),
-  visitState('Onboarding: contact', 'Next', waitForButton('Finish')),
-  visitRoute(ROUTES.Paywall, 'Finish', waitForButton('Start free trial')),
-  visitState('Empty Dashboard', 'Close', waitForButton('Create')),
-];
+/** Each starts on Welcome. */
+export const SIGNED_OUT_TOURS = {
+  'signing up': [
+    visitRoute(ROUTES.Welcome),
+    visitState('Welcome with errors', 'Continue'),
+    visitRoute(
+      ROUTES.OneTimeCode,
+      fillField('Email', createEmailAddress()),
+      'Email me a code',
+    ),
+    visitState('Onboarding: business', 'Back', phone => signUp(phone.page)),
+    visitState('Onboarding: trade', phone => advanceToTradeStep(phone.page)),
+    visitState(
+      'Onboarding: money',
+      selectOption('Painting'),
+      'Next',
+      waitForButton(/^Currency/),
+    ),
+    visitState('Onboarding: contact', 'Next', waitForButton('Finish')),
+    visitRoute(ROUTES.Paywall, 'Finish', waitForButton('Start free trial')),
+    visitState('Empty Dashboard', 'Close', waitForButton('Create')),
+  ],
+  'opening an account': [
+    visitState('New password', suspendSync, signInWithForgottenPassword),
+    visitState(
+      'New password with an error',
+      'Save password',
+      waitForText(/^Use at least/),
+    ),
+    visitState('Restore', 'Not now', waitForHeading('Opening your account')),
+    visitState(
+      'Restore while offline',
+      phone => phone.setAirplaneMode(true),
+      waitForHeading('Offline'),
+    ),
+    visitState(
+      'Storage error',
+      restartWithNewerDataFormat,
+      waitForHeading('Couldn’t open your books'),
+    ),
+    visitState('Launch', restartWithPendingStorage),
+  ],
+};
 
 /** Each starts on the Dashboard of signInToTourBusiness. */
 export const SIGNED_IN_TOURS = {
@@ -75,8 +107,9 @@ export const SIGNED_IN_TOURS = {
     visitDialog('Mark up prices', 'Markup'),
     visitDialog('Ask for a change', 'Close', 'Ask for a change'),
     visitDialog('Client', 'Close', /Ann Lee/),
+    visitState('New client form', /^New client/, waitForButton('Add client')),
     visitState('Editor while reordering', 'Close', 'Reorder'),
-    visitState('Editor with an open line', 'Done', /^Siding/),
+    visitState('Editor with an open line', 'Done', /^Siding/, 'Item tax'),
   ],
   'describing a job': [
     visitRoute(ROUTES.NewDocument, 'New'),
