@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures.js';
 import { createBusiness } from '../support/index.js';
+import { getButton } from '../support/locators.js';
 import {
   deleteFromMenu,
   describeInvoice,
@@ -30,7 +31,7 @@ const openDocuments = async (phone, documents = DOCUMENTS) => {
 const expectNumbers = (page, expected) =>
   expect.poll(() => listRowMatches(page, /(EST|INV)-\d+/)).toEqual(expected);
 
-const swipeToDelete = async (page, number) => {
+const swipeRow = async (page, number) => {
   const { x, y, width, height } = await getDocumentRow(
     page,
     number,
@@ -39,6 +40,10 @@ const swipeToDelete = async (page, number) => {
   await page.mouse.down();
   await page.mouse.move(x + width - 160, y + height / 2, { steps: 10 });
   await page.mouse.up();
+};
+
+const swipeToDelete = async (page, number) => {
+  await swipeRow(page, number);
   await pressButton(page, 'Delete');
 };
 
@@ -84,6 +89,37 @@ test('a swipe deletes only after confirmation', async ({ phone, page }) => {
   await pressButton(page.getByRole('dialog'), 'Delete');
 
   await expectNumbers(page, ['EST-0001', 'INV-0001']);
+});
+
+test('a tap closes a swiped row without opening it', async ({
+  phone,
+  page,
+}) => {
+  await openDocuments(phone);
+  await swipeRow(page, 'INV-0001');
+  await expect(getButton(page, 'Delete')).toBeVisible();
+
+  const { x, y, width, height } = await getDocumentRow(
+    page,
+    'INV-0001',
+  ).boundingBox();
+  await page.mouse.click(x + width / 2, y + height / 2);
+
+  await expect(getButton(page, 'Delete')).toHaveCount(0);
+  await expect(page.getByRole('searchbox')).toBeVisible();
+});
+
+test('a swiped row closes when the list reuses it', async ({ phone, page }) => {
+  await openDocuments(phone);
+  await page.getByRole('searchbox').fill('INV-0001');
+  await expectNumbers(page, ['INV-0001']);
+  await swipeRow(page, 'INV-0001');
+  await expect(getButton(page, 'Delete')).toBeVisible();
+
+  await page.getByRole('searchbox').fill('INV-0002');
+
+  await expectNumbers(page, ['INV-0002']);
+  await expect(getButton(page, 'Delete')).toHaveCount(0);
 });
 
 test("a row's menu deletes without a gesture", async ({ phone, page }) => {
