@@ -22,29 +22,29 @@ const Sheet = ({
 }) => {
   const navigation = useNavigation();
   const isScreenFocused = useIsFocused();
-  const [isMounted, setIsMounted] = useState(visible);
-  if (visible && !isMounted) {
-    setIsMounted(true);
-  }
   // Owners clear their data on close; the exit animation shows the last content.
   const lastContentRef = useRef(null);
   const content = visible
     ? { title, subtitle, children }
     : lastContentRef.current;
+  const [closedContent, setClosedContent] = useState(null);
+  const isClosing = !visible && content !== closedContent;
 
   useEffect(() => {
     lastContentRef.current = content;
   });
 
   useEffect(() => {
-    if (visible) {
-      return;
+    if (isClosing) {
+      const timer = setTimeout(
+        () => setClosedContent(lastContentRef.current),
+        ANIMATION_DURATION_MS,
+      );
+      return () => clearTimeout(timer);
     }
-    const timer = setTimeout(() => setIsMounted(false), ANIMATION_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [visible]);
+  }, [isClosing]);
 
-  if (!isMounted) {
+  if (!visible && !isClosing) {
     return null;
   }
 
