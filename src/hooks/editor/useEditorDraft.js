@@ -2,7 +2,6 @@ import isEqual from 'fast-deep-equal';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import {
-  EMPTY_REVIEW,
   cloneEditorValues,
   createEditorInput,
   discardUnsavedDraft,
@@ -10,6 +9,7 @@ import {
   toEditorValues,
 } from '../../services/editor/index.js';
 import { useAccountActions } from '../common/useAccountActions.js';
+import { useDraftReview } from './useDraftReview.js';
 import { useEditorForm } from './useEditorForm.js';
 import { useFormatters } from '../common/useFormatters.js';
 
@@ -31,7 +31,8 @@ export const useEditorDraft = ({ storedDocument, unsavedInput }) => {
   const baselineRef = useRef(initialBaseline);
   const isDiscardedRef = useRef(false);
   const form = useEditorForm(initialInput?.values ?? initialBaseline.values);
-  const [review, setReview] = useState(initialInput?.review ?? EMPTY_REVIEW);
+  const currentDocument = storedDocument ?? initialBaseline.document;
+  const { review, updateReview } = useDraftReview(currentDocument);
   const [isRestored, setIsRestored] = useState(
     Boolean(initialInput && storedDocument),
   );
@@ -44,7 +45,6 @@ export const useEditorDraft = ({ storedDocument, unsavedInput }) => {
     const input = createEditorInput({
       document: baselineRef.current.document,
       values: cloneEditorValues(getValues()),
-      review,
     });
     const shouldKeep =
       !isDiscardedRef.current && hasUnsavedChanges() && !isBlankDraft(input);
@@ -84,21 +84,21 @@ export const useEditorDraft = ({ storedDocument, unsavedInput }) => {
       }),
     [subscribe],
   );
-  useEffect(() => handleInputChange(), [review]);
+  // On mount, removes the stored input of a draft that is still blank.
+  useEffect(() => handleInputChange(), []);
   useEffect(() => handleStoredChange(storedDocument), [storedDocument]);
 
   return {
     form,
-    document: storedDocument ?? initialBaseline.document,
+    document: currentDocument,
     review,
+    updateReview,
     isStored: Boolean(storedDocument),
     isRestored,
     isDeleted: !storedDocument && baselineRef.current.document.number !== '',
     hasUnsavedChanges,
 
     hasKeptInput: () => buildKeptInput() !== null,
-
-    updateReview: changes => setReview(current => ({ ...current, ...changes })),
 
     discardChanges: () => loadDocument(storedDocument),
 

@@ -6,7 +6,9 @@ import { spacing } from '../../theme/index.js';
 
 /** What the generated draft assumed, and the extras that it may have missed. */
 const ReviewCard = ({ review, currency, onAddLines, onChange }) => {
-  const { assumptions, extras } = review;
+  const { assumptions } = review;
+  // The extras are priced in the currency in which the draft was generated.
+  const extras = review.currency === currency ? review.extras : [];
   const { locale } = useFormatters();
 
   if (assumptions.length === 0 && extras.length === 0) {

@@ -5,5 +5,10 @@ export {
   readDocument,
   readDocumentContext,
 } from './documentContext.js';
+export {
+  EMPTY_REVIEW,
+  selectDraftReview,
+  updateDraftReview,
+} from './draftReviews.js';
 export * from './markSent.js';
 export * from './saveDocument.js';

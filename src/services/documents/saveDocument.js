@@ -26,6 +26,7 @@ import {
 import { listSendingLocalNames } from '../sending/localNames.js';
 import { releasePhotos } from './attachments.js';
 import { loadLiveDocument, readDocumentContext } from './documentContext.js';
+import { removeDraftReview } from './draftReviews.js';
 import { releaseJobFiles } from './jobFiles.js';
 
 /** An unsaved Draft with an id and the profile's defaults. It takes no number. */
@@ -132,6 +133,7 @@ export const updateDocument = (id, changes) =>
 export const deleteDocument = id =>
   editDocument(id, transaction => {
     transaction.setLocal(getUnsavedInputName(getEditorInputKey(id)), null);
+    removeDraftReview(transaction, id);
     listSendingLocalNames(id)
       .filter(name => transaction.getLocal(name) !== null)
       .forEach(name => transaction.setLocal(name, null));

@@ -3,29 +3,30 @@ import { createSelector } from '@reduxjs/toolkit';
 import { listJobFileIds } from '../../repositories/index.js';
 import {
   getOpenAccount,
+  runTransaction,
   selectLocalValue,
   selectLocalValues,
   selectLocaleSettings,
 } from '../../store/index.js';
+import {
+  addDraftReview,
+  removeDraftReview,
+} from '../documents/draftReviews.js';
 import { removeUnusedJobFiles } from '../documents/jobFiles.js';
 import {
   getEditorInputKey,
   getUnsavedInputName,
   reportBackgroundError,
-  setLocalValue,
 } from '../records/index.js';
 import { toEditorValues } from './editorValues.js';
-
-export const EMPTY_REVIEW = { notices: [], assumptions: [], extras: [] };
 
 const getLocalName = documentId =>
   getUnsavedInputName(getEditorInputKey(documentId));
 
 /** What the Editor stores between visits. The lines are stored once, in `values`. */
-export const createEditorInput = ({ document, values, review }) => ({
+export const createEditorInput = ({ document, values }) => ({
   document: { ...document, lines: [] },
   values,
-  review,
 });
 
 /** True for a never-saved draft in which nothing was described or typed. */
@@ -35,22 +36,31 @@ export const isBlankDraft = ({ document, values }) =>
   values.lines.length === 0 &&
   [values.notes, values.jobAddress, values.orderNumber].every(text => !text);
 
-export const storeUnsavedDraft = (document, review) => (dispatch, getState) =>
-  dispatch(
-    setLocalValue(
-      getLocalName(document.id),
-      createEditorInput({
-        document,
-        values: toEditorValues(document, selectLocaleSettings(getState())),
-        review: { ...EMPTY_REVIEW, ...review },
-      }),
-    ),
+/** `review` is given only for a generated draft. */
+export const storeUnsavedDraft = (document, review) => (dispatch, getState) => {
+  const input = createEditorInput({
+    document,
+    values: toEditorValues(document, selectLocaleSettings(getState())),
+  });
+  return dispatch(
+    runTransaction(async transaction => {
+      transaction.setLocal(getLocalName(document.id), input);
+      if (review) {
+        await addDraftReview(transaction, document, review);
+      }
+    }),
   );
+};
 
 export const discardUnsavedDraft = documentId => async (dispatch, getState) => {
   const account = dispatch(getOpenAccount());
   const input = selectLocalValue(getState(), getLocalName(documentId));
-  await dispatch(setLocalValue(getLocalName(documentId), null));
+  await dispatch(
+    runTransaction(transaction => {
+      transaction.setLocal(getLocalName(documentId), null);
+      removeDraftReview(transaction, documentId);
+    }),
+  );
   // The draft is already discarded, so a failure is reported instead of thrown.
   await dispatch(
     removeUnusedJobFiles(account, listJobFileIds(input?.document)),
