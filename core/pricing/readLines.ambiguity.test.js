@@ -94,6 +94,7 @@ describe('a number that may be a code or a price', () => {
     ['has four digits and is not round', 'replace cartridge 1222, labor 90'],
     ['numbers a location', 'fault on circuit 6, labor 90'],
     ['is a year', 'furnace installed 2010, labor 90'],
+    ['is a year after an expense', 'hosting 2027, labor 90'],
     ['is inside a phrase after an unknown word', 'aqualux 600 install 90'],
     ['is a house number', 'move to 1420 Bayview, labor 90'],
   ])('is not billed when it %s', (_name, text) => {
@@ -129,6 +130,8 @@ describe('a number that may be a code or a price', () => {
     ['"for"', 'reroof for 8437', 843700],
     ['a colon', 'Roof: 8437', 843700],
     ['the name of a charge', 'materials 1222', 122200],
+    ['a material that no preset names', 'lumber 312', 31200],
+    ['a material, with four uneven digits', 'concrete 1386', 138600],
     ['the name of a client', 'fix tap for Mrs Jones 80', 8000],
     ['known work in title case', 'Check Valve 38', 3800],
   ])('is billed after %s', (_name, text, unitPrice) => {

@@ -7,6 +7,7 @@ import { isPrice } from './tokenTypes.js';
 import {
   BRANDS,
   CHARGE_NOUNS,
+  EXPENSE_NOUNS,
   PARTICLES,
   SCHEDULE_WORDS,
   isCapitalized,
@@ -26,12 +27,20 @@ const NON_PRICE_PREPOSITIONS = createWordSet('in on from by since until with');
 const FEE_WORDS = createWordSet('call trip fee charge minimum diagnostic');
 // Under 100, or with the ending of a quoted price: 120, 185, 289, 1275, 1499.
 const USUAL_PRICE = /^(\d\d?|\d\d[59]|(?!19|20[1-4])\d+0|\d+([05]0|75|9[59]))$/;
+const YEAR = /^(19|20)\d\d$/;
 const NAME_CASE = /^\p{Lu}\p{Ll}|\p{Ll}\p{Lu}/u;
 const MIN_WEAK_SIGNAL_COUNT = 2;
 
 const isFeeWord = ({ word }) => CHARGE_NOUNS.has(word) || FEE_WORDS.has(word);
 
 const isRoundPrice = ({ value }) => value >= MIN_BARE_PRICE && value % 5 === 0;
+
+/** Matches "lumber 1386", but not "hosting 2027". */
+const isExpenseAmount = ({ before, number }) =>
+  EXPENSE_NOUNS.has(before.word) && !YEAR.test(number.text);
+
+const isUnusualPrice = candidate =>
+  !USUAL_PRICE.test(candidate.number.text) && !isExpenseAmount(candidate);
 
 const hasFourDigits = number => number.text.length === 4;
 
@@ -50,6 +59,7 @@ const isUnmarkedInteger = ({ before, number, after }) =>
 const isKnownWork = token =>
   isWorkVerb(token) ||
   isFeeWord(token) ||
+  EXPENSE_NOUNS.has(token.word) ||
   PARTICLES.has(token.word) ||
   SCHEDULE_WORDS.has(token.word) ||
   (!BRANDS.has(token.word) && isPresetWord(token.word));
@@ -128,7 +138,7 @@ const hasStrongSignal = (candidate, style) => {
     opensName(candidate, style) ||
     (isPunctuated && isInsidePhrase(candidate) && !endsSegment) ||
     (hasProperName && !isRoundPrice(number)) ||
-    (!USUAL_PRICE.test(number.text) &&
+    (isUnusualPrice(candidate) &&
       (before === BOUNDARY || (hasFourDigits(number) && isSubjectWord(before))))
   );
 };
@@ -136,7 +146,7 @@ const hasStrongSignal = (candidate, style) => {
 const countWeakSignals = (candidate, style) => {
   const { before, number, after } = candidate;
   return [
-    !USUAL_PRICE.test(number.text),
+    isUnusualPrice(candidate),
     isInsidePhrase(candidate) &&
       (!isRunOn(candidate) ||
         hasFourDigits(number) ||

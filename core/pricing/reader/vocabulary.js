@@ -63,6 +63,16 @@ export const CHARGE_NOUNS = createWordSet(`
   parts materials supplies sundries consumables fixings fees expenses extras
   labor labour callout disposal delivery travel parking`);
 
+/** Costs that are billed from a receipt, so an uneven amount is usual: "lumber 1386". */
+export const EXPENSE_NOUNS = createWordSet(`
+  lumber timber wood plywood hardware fasteners screws nails fittings fixtures
+  drywall sheetrock plasterboard mud concrete cement mortar sand gravel stone
+  pavers bricks rebar shingles flashing insulation sealant glue sod soil topsoil
+  mulch plants shrubs flooring carpet underlay decking siding cabinets glass
+  chemicals fuel diesel tolls dumpster scaffolding rental hire equipment tools
+  shipping freight postage printing hosting groceries food flowers hotel flights
+  subcontractor electrician plumber helper`);
+
 /** A number directly after one of these names a model. */
 export const BRANDS = createWordSet(`
   aprilaire audi badger baxi behr bmw bosch bryant canon carrier cat chamberlain
