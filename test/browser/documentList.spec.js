@@ -130,6 +130,25 @@ test("a row's menu deletes without a gesture", async ({ phone, page }) => {
   await expectNumbers(page, ['INV-0002', 'INV-0001']);
 });
 
+test('a double tap opens a linked document once', async ({ phone, page }) => {
+  await openDocuments(phone, [
+    describeInvoice(10000, ['send', 'accept', 'convert', 'send'], {
+      type: 'estimate',
+    }),
+  ]);
+  await getDocumentRow(page, 'INV-0001').click();
+
+  // Both clicks run in one task, so the second arrives during the preload.
+  await getButton(page, /From estimate/).evaluate(link => {
+    link.click();
+    link.click();
+  });
+  await expect(page.getByRole('heading', { name: 'EST-0001' })).toBeVisible();
+  await pressButton(page, 'Back');
+
+  await expect(page.getByRole('heading', { name: 'INV-0001' })).toBeVisible();
+});
+
 test('scrolling reaches the oldest of 120 documents', async ({
   phone,
   page,

@@ -19,6 +19,10 @@ export const useOpenDocument = () => {
       await pTimeout(dispatch(loadDocument(id)), {
         milliseconds: PRELOAD_TIMEOUT_MS,
       }).catch(() => {});
+      // Another tap navigated away during the preload.
+      if (!navigation.isFocused()) {
+        return;
+      }
 
       const routeName =
         status === 'Draft' ? ROUTES.Editor : ROUTES.DocumentDetail;
