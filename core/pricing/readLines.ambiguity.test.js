@@ -101,6 +101,23 @@ describe('a number that may be a code or a price', () => {
     expect(readStatedFigures(text)).toEqual([[1, 9000]]);
   });
 
+  test.each([
+    ['stone 57 10 tons at 40', [10, 4000]],
+    ['gravel 411 6 yards at 35', [6, 3500]],
+    ['concrete 3500 mix 5 yards at 160', [5, 16000]],
+  ])('is not billed as the grade of a material in "%s"', (text, expected) => {
+    expect(readStatedFigures(text)).toEqual([expected]);
+  });
+
+  test.each([
+    'callout 80 2 hours at 60',
+    'callout 80 20 miles at 0.65',
+    'prep 80 and 200 sq ft at 3',
+    'delivery 80 10 tons of stone at 40',
+  ])('is billed before a separate item in "%s"', text => {
+    expect(readStatedFigures(text)[0]).toEqual([1, 8000]);
+  });
+
   test.each(['reset error 30', '502 gateway fix', '500 error fix'])(
     'is not billed in "%s" after items that start with a price',
     item => {

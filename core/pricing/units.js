@@ -81,6 +81,11 @@ export const isPackageUnit = unit => Object.hasOwn(PACKAGE_UNITS, unit);
 
 export const isMeasuredUnit = unit => isTimeUnit(unit) || isPhysicalUnit(unit);
 
+/** True for a unit that, unlike hours or miles, does not say what is billed. */
+export const isMaterialUnit = unit =>
+  !['mile', 'km'].includes(unit) &&
+  (isPhysicalUnit(unit) || isPackageUnit(unit));
+
 /** True if a price per `priceUnit` can multiply a quantity in `quantityUnit`. */
 export const areUnitsCompatible = (quantityUnit, priceUnit) => {
   const units = [quantityUnit, priceUnit].map(normalizeUnit);

@@ -1,9 +1,10 @@
 import { isPresetWord } from '../matching/presetMatcher.js';
+import { isMaterialUnit } from '../units.js';
 import { createWordSet } from '../words.js';
 import { groupClauses } from './clauses.js';
 import { BOUNDARY } from './rewrite.js';
 import { MIN_BARE_PRICE } from './roles.js';
-import { isPrice } from './tokenTypes.js';
+import { isPrice, isQuantity } from './tokenTypes.js';
 import {
   BRANDS,
   CHARGE_NOUNS,
@@ -22,6 +23,7 @@ const LEADING_LABELS = createWordSet(`
   blinking ep episode chapter series season shade ticket route form score age aged
   buzzer claim policy odometer code model serial`);
 const TRAILING_LABELS = createWordSet('error errors code series');
+const GRADE_WORDS = createWordSet('mix grade blend');
 // Unlike "for" and "at", these never introduce a price.
 const NON_PRICE_PREPOSITIONS = createWordSet('in on from by since until with');
 const FEE_WORDS = createWordSet('call trip fee charge minimum diagnostic');
@@ -97,6 +99,13 @@ const isInsidePhrase = ({ before, after }) =>
   isSubjectWord(after) &&
   !/(ed|^extra|^cash)$/.test(after.word);
 
+/** Matches "stone 57 10 tons at 40", where nothing else names what is measured. */
+const precedesUnnamedMeasure = ({ after, nextTokens }) =>
+  after === nextTokens[0] &&
+  (isQuantity(after) || GRADE_WORDS.has(after.word)) &&
+  nextTokens.some(token => isMaterialUnit(token.unit)) &&
+  nextTokens.filter(isSubjectWord).every(({ word }) => GRADE_WORDS.has(word));
+
 /** The capital that starts a segment is no evidence of a name. */
 const isProperName = token =>
   NAME_CASE.test(token.startsSegment ? token.text.slice(1) : token.text) &&
@@ -136,6 +145,7 @@ const hasStrongSignal = (candidate, style) => {
     followsNonPricePreposition(candidate) ||
     isLocationNumber(candidate) ||
     opensName(candidate, style) ||
+    precedesUnnamedMeasure(candidate) ||
     (isPunctuated && isInsidePhrase(candidate) && !endsSegment) ||
     (hasProperName && !isRoundPrice(number)) ||
     (isUnusualPrice(candidate) &&
@@ -188,13 +198,14 @@ const listCandidates = segment => {
     if (index === -1) {
       return [];
     }
+    const nextTokens = segment[clauseIndex + 1]?.tokens ?? [];
     return {
       tokens,
+      nextTokens,
       preceding: tokens.slice(0, index),
       before: tokens[index - 1] ?? BOUNDARY,
       number: tokens[index],
-      after:
-        tokens[index + 1] ?? segment[clauseIndex + 1]?.tokens[0] ?? BOUNDARY,
+      after: tokens[index + 1] ?? nextTokens[0] ?? BOUNDARY,
       segmentPriceCount: prices.length,
       endsSegment: tokens[index] === prices.at(-1),
     };
