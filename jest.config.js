@@ -82,7 +82,7 @@ module.exports = {
     {
       ...nodeProject,
       displayName: 'server',
-      setupFiles: ['<rootDir>/test/functions/support/disableKeepAlive.js'],
+      setupFiles: ['<rootDir>/test/support/disableKeepAlive.js'],
       testMatch: ['<rootDir>/test/{functions,rules}/**/*.test.js'],
     },
   ],

@@ -1,3 +1,4 @@
+import './disableKeepAlive.js';
 import { getPorts, getUrls } from '../../dev/addresses.js';
 import { createEmulatorClient } from '../../dev/emulatorClient.js';
 import { createModelControl } from '../../dev/model/modelControl.js';

@@ -1,5 +1,5 @@
-// Jest transforms a lazily imported module synchronously. If that blocks the event
-// loop past a server's keep-alive timeout, the next fetch reuses a closed socket.
+// Transforming a module, generating data or parsing a PDF can block the event loop
+// past a server's keep-alive timeout. The next fetch would then reuse a closed socket.
 const fetchWithKeepAlive = global.fetch;
 
 global.fetch = (url, options = {}) => {
