@@ -4,6 +4,7 @@ import {
   describeInvoice,
   getDashboardTotal,
   getDocumentRow,
+  listRowMatches,
   openTab,
   pressButton,
 } from '../support/tabsPage.js';
@@ -59,10 +60,9 @@ test('Overdue opens the late invoices, oldest first', async ({
 
   await pressButton(page, '2 invoices overdue $200.00');
 
-  await expect(getDocumentRow(page, 'INV-')).toHaveText([
-    /INV-0001/,
-    /INV-0002/,
-  ]);
+  await expect
+    .poll(() => listRowMatches(page, /INV-\d+/))
+    .toEqual(['INV-0001', 'INV-0002']);
 });
 
 test('offers to continue a draft that was never saved', async ({
