@@ -32,10 +32,10 @@ const expectNumbers = (page, expected) =>
   expect.poll(() => listRowMatches(page, /(EST|INV)-\d+/)).toEqual(expected);
 
 const swipeRow = async (page, number) => {
-  const { x, y, width, height } = await getDocumentRow(
-    page,
-    number,
-  ).boundingBox();
+  const row = getDocumentRow(page, number);
+  // Unlike boundingBox, hover waits until the row has stopped moving.
+  await row.hover();
+  const { x, y, width, height } = await row.boundingBox();
   await page.mouse.move(x + width - 20, y + height / 2);
   await page.mouse.down();
   await page.mouse.move(x + width - 160, y + height / 2, { steps: 10 });

@@ -4,6 +4,12 @@ import {
 } from '../support/editorPage.js';
 import { expect, test } from '../support/fixtures.js';
 
+// The sortable list ignores touches until it has positioned its rows absolutely.
+const isDraggable = handle =>
+  handle.closest('[style*="position:"]')?.style.position === 'absolute';
+
+const getTop = async locator => (await locator.boundingBox()).y;
+
 test('keeps unsaved typing after leaving and a restart', async ({
   phone,
   page,
@@ -66,11 +72,16 @@ test('reorders lines by dragging and by button', async ({ phone, page }) => {
   const editor = await openSeededDocument(phone);
   await editor.getButton('Reorder').click();
   const handles = page.getByTestId('drag-handle');
+  await expect.poll(() => handles.first().evaluate(isDraggable)).toBe(true);
   await handles.first().hover();
   const target = await handles.last().boundingBox();
 
   await page.mouse.down();
   await page.mouse.move(target.x + 20, target.y + target.height, { steps: 30 });
+  // The list reorders on a later frame than the move.
+  await expect
+    .poll(() => getTop(editor.getButton('Move Cleanup up')))
+    .toBeLessThan(target.y - target.height / 2);
   await page.mouse.up();
   await expect(editor.getButton('Move Walls down')).toBeDisabled();
   await editor.getButton('Move Cleanup up').click();

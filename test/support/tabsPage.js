@@ -36,6 +36,8 @@ export const deleteFromMenu = async (page, number) => {
     page.getByRole('dialog', { name: `Delete ${number}?` }),
     'Delete',
   );
+  // The rows below move when the deletion is stored.
+  await getGroup(page, number).waitFor({ state: 'hidden' });
 };
 
 /** The first match of `pattern` in each row, top to bottom. A recycling list's DOM order differs. */
