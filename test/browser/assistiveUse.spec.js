@@ -9,18 +9,26 @@ import {
   waitForSync,
 } from '../support/tabsPage.js';
 
+const FRAME_COUNT = 30;
+const FRAME_DURATION_MS = 16;
+// Longer than a test's timeout, because pauseAt refuses a time in the page's past.
+const PAUSE_OFFSET_MS = 5 * 60 * 1000;
+
 const getButton = (page, name) =>
   page.getByRole('button', { name, exact: true });
 
-/** Runs in the page. Presses a switch, and counts the styles that its thumb passes through. */
+/** Presses a switch, and counts the styles that its thumb passes through. */
 const countThumbPositions = async control => {
-  const FRAME_COUNT = 30;
-  const thumb = control.querySelector('[style*="translateX"]');
-  const transforms = new Set([thumb.style.transform]);
-  control.click();
+  const { clock } = control.page();
+  const thumb = control.locator('[style*="translateX"]');
+  const readTransform = () => thumb.evaluate(({ style }) => style.transform);
+  // On the real clock, one slow frame can outlast the whole animation.
+  await clock.pauseAt(Date.now() + PAUSE_OFFSET_MS);
+  const transforms = new Set([await readTransform()]);
+  await control.click();
   for (let frame = 0; frame < FRAME_COUNT; frame += 1) {
-    await new Promise(requestAnimationFrame);
-    transforms.add(thumb.style.transform);
+    await clock.runFor(FRAME_DURATION_MS);
+    transforms.add(await readTransform());
   }
   return transforms.size;
 };
@@ -92,12 +100,14 @@ test("the Paywall's button needs no scrolling on a small phone", async ({
 
 test.describe('a switch', () => {
   const toggleSwitch = async (phone, account) => {
+    await phone.page.clock.install();
+    await phone.restart();
     await phone.signIn(account);
     await openTab(phone.page, 'Settings');
     await pressButton(phone.page, /^Currency and tax/);
-    return phone.page
-      .getByRole('switch', { name: 'Prices include tax' })
-      .evaluate(countThumbPositions);
+    return countThumbPositions(
+      phone.page.getByRole('switch', { name: 'Prices include tax' }),
+    );
   };
 
   test('slides by default', async ({ phone, account }) => {
