@@ -19,6 +19,7 @@ import PriceBookScreen from '../screens/prices/PriceBookScreen.js';
 import ExportDataScreen from '../screens/exchange/ExportDataScreen.js';
 import ImportDataScreen from '../screens/exchange/ImportDataScreen.js';
 import ReportsScreen from '../screens/reports/ReportsScreen.js';
+import { scopeActionsToSource } from './scopeActionsToSource.js';
 import TabNavigator from './TabNavigator.js';
 import { useStackOptions } from './useStackOptions.js';
 
@@ -28,7 +29,10 @@ const MainNavigator = () => {
   const { screenOptions, slideUpOptions } = useStackOptions();
 
   return (
-    <Stack.Navigator screenOptions={screenOptions}>
+    <Stack.Navigator
+      screenOptions={screenOptions}
+      UNSTABLE_router={scopeActionsToSource}
+    >
       <Stack.Screen name={ROUTES.Tabs} component={TabNavigator} />
       <Stack.Screen name={ROUTES.ClientDetail} component={ClientDetailScreen} />
       <Stack.Screen

@@ -21,9 +21,7 @@ const ConfirmEmailScreen = ({ navigation }) => {
   const handleSubmit = async code => {
     await confirmEmail(code);
     showSnackbar({ message: 'Email address confirmed' });
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    navigation.goBack();
   };
 
   return (

@@ -13,29 +13,24 @@ const PaywallScreen = ({ navigation, route }) => {
   // In large text a sticky checkout would fill over half of the window.
   const isCheckoutSticky = !useIsLargeText();
 
-  const handleClose = () => {
-    // The second tap of a double tap would also close the interrupted screen.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  };
-
   const header = (
     <TopBar
       title="Chalkbill Pro"
       backIcon="close"
       backLabel="Close"
-      onBack={handleClose}
+      onBack={navigation.goBack}
     />
   );
   const benefits = <ProBenefits allowance={paywall.allowance} />;
-  const checkout = <PaywallCheckout paywall={paywall} onClose={handleClose} />;
+  const checkout = (
+    <PaywallCheckout paywall={paywall} onClose={navigation.goBack} />
+  );
 
   if (paywall.allowance.isPro) {
     return (
       <Screen
         header={header}
-        footer={<Button label="Continue" onPress={handleClose} />}
+        footer={<Button label="Continue" onPress={navigation.goBack} />}
       >
         <PaywallPitch reason="subscribed" />
         {benefits}
