@@ -4,8 +4,20 @@ import Dialog from './Dialog.js';
 import OverlayHost from './OverlayHost.js';
 
 const createDialogApi = enqueueRequest => {
-  const choose = dialogProps =>
-    new Promise(resolve => enqueueRequest({ dialogProps, resolve }));
+  const pendingTitles = new Set();
+
+  const choose = async dialogProps => {
+    // A double tap requests the same dialog twice; the duplicate is canceled.
+    if (pendingTitles.has(dialogProps.title)) {
+      return null;
+    }
+    pendingTitles.add(dialogProps.title);
+    const value = await new Promise(resolve =>
+      enqueueRequest({ dialogProps, resolve }),
+    );
+    pendingTitles.delete(dialogProps.title);
+    return value;
+  };
 
   const confirm = async ({ confirmLabel = 'Continue', ...dialogProps }) => {
     const variant = dialogProps.tone === 'danger' ? 'danger' : 'primary';

@@ -63,3 +63,36 @@ test('a second dialog waits until the first is answered', () => {
 
   expect(screen.getByText('Second')).toBeOnTheScreen();
 });
+
+test('a question that is asked twice at once is shown once', () => {
+  const { confirm } = renderDialogApi();
+  openDialog(confirm, { title: 'Discard it?' });
+  openDialog(confirm, { title: 'Discard it?' });
+
+  pressButton('Continue');
+
+  expect(screen.queryByText('Discard it?')).toBeNull();
+});
+
+test('only the first of two identical questions is confirmed', async () => {
+  const { confirm } = renderDialogApi();
+  const results = [
+    openDialog(confirm, { title: 'Discard it?' }),
+    openDialog(confirm, { title: 'Discard it?' }),
+  ];
+
+  pressButton('Continue');
+
+  expect(await Promise.all(results)).toEqual([true, false]);
+});
+
+test('an answered question can be asked again', async () => {
+  const { confirm } = renderDialogApi();
+  const result = openDialog(confirm, { title: 'Discard it?' });
+  pressButton('Cancel');
+  await result;
+
+  openDialog(confirm, { title: 'Discard it?' });
+
+  expect(screen.getByText('Discard it?')).toBeOnTheScreen();
+});
