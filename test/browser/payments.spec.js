@@ -186,6 +186,7 @@ test('a reminder shows new payment details once the invoice is updated', async (
 
   await screen.tapButton('Use latest details');
   await screen.tapButton('Update');
+  await expect(page.getByText('Use latest details')).toHaveCount(0);
   await screen.tapButton('Send reminder');
   await screen.sendEmail();
 

@@ -58,6 +58,7 @@ test('an address saved after sending receives the reminder', async ({
   await screen.tapButton('Save address');
 
   await screen.tapButton('Send reminder');
+  await expect(screen.getButton(/^Email/)).toContainText(address);
   await screen.sendEmail();
 
   const reminder = await waitForEmail(address, { count: 2 });

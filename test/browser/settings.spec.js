@@ -140,6 +140,7 @@ test('asks for AI consent again once it is withdrawn', async ({
   await getButton(page, 'Agree and continue').click();
   await expect(consentSwitch).toBeChecked();
   await consentSwitch.click();
+  await expect(consentSwitch).not.toBeChecked();
 
   const screen = await openNewDocument(page);
   await screen.description.fill('repaint 2 bedrooms');
