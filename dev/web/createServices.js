@@ -3,6 +3,7 @@ import { connectAuthEmulator, indexedDBLocalPersistence } from 'firebase/auth';
 import { createFirebaseServices } from '../../src/api/index.js';
 import { FIREBASE_OPTIONS } from '../addresses.js';
 import { postJson } from '../http/postJson.js';
+import { signInAfterSignUp } from './signInAfterSignUp.js';
 import { modelName, urls } from './stack.js';
 import { createBillingClient } from './standIns/billingClient.js';
 import { blockInAirplaneMode, connectivity } from './standIns/connectivity.js';
@@ -34,7 +35,7 @@ export const createServices = () => {
       functionsOrigin: urls.functionsBase,
       aiProviderName: modelName ?? 'the local stand-in model',
     },
-    auth,
+    auth: signInAfterSignUp(auth),
     api,
     storage: createAsyncStorage('chalkbill'),
     pdfPrinter: { printHtml: job => postJson(`${urls.printer}/print`, job) },

@@ -98,8 +98,8 @@ describe('against the emulators', () => {
   });
 
   test('subscribers learn that the address was confirmed', async () => {
-    const email = createEmailAddress();
-    await auth.signInOrCreateAccount(email, PASSWORD);
+    const { email, password } = await createUser();
+    await auth.signInOrCreateAccount(email, password);
     const verifiedStates = [];
     const unsubscribe = auth.subscribe(user =>
       verifiedStates.push(user.emailVerified),
@@ -114,7 +114,8 @@ describe('against the emulators', () => {
   });
 
   test('deleteAccount can be repeated', async () => {
-    await auth.signInOrCreateAccount(createEmailAddress(), PASSWORD);
+    const { email, password } = await createUser();
+    await auth.signInOrCreateAccount(email, password);
     await api.deleteAccount();
 
     expect(await api.deleteAccount()).toEqual({});
