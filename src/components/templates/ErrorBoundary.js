@@ -1,4 +1,5 @@
 import { Component } from 'react';
+import { StyleSheet, View } from 'react-native';
 import ErrorState from '../molecules/ErrorState.js';
 import Screen from './Screen.js';
 
@@ -16,15 +17,21 @@ class ErrorBoundary extends Component {
     }
 
     return (
-      <Screen>
-        <ErrorState
-          message="That screen stopped working. Your documents and clients are safe on this phone."
-          actionLabel="Back to Chalkbill"
-          onRetry={() => this.setState({ hasError: false })}
-        />
-      </Screen>
+      <View role="main" style={styles.fill}>
+        <Screen>
+          <ErrorState
+            message="That screen stopped working. Your documents and clients are safe on this phone."
+            actionLabel="Back to Chalkbill"
+            onRetry={() => this.setState({ hasError: false })}
+          />
+        </Screen>
+      </View>
     );
   }
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});
 
 export default ErrorBoundary;

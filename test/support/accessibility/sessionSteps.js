@@ -1,4 +1,4 @@
-// Tour steps that reach the screens of RootNavigator that are not routes.
+// Tour steps that reach the screens that are not routes.
 import { DEVICE_KEY } from '../../../src/repositories/keys.js';
 import { createBusiness } from '../business.js';
 import { readCode } from '../inbox.js';
@@ -39,4 +39,14 @@ export const restartWithPendingStorage = async ({ page, restart }) => {
   });
   await restart();
   await page.getByRole('main').waitFor();
+};
+
+/** Makes Preview throw while it renders, which the error boundary catches. */
+export const injectPreviewFailure = ({ page, allowConsoleError }) => {
+  allowConsoleError(/Simulated render failure/);
+  return page.evaluate(() => {
+    window.devPhone.services.HtmlView = () => {
+      throw new Error('Simulated render failure');
+    };
+  });
 };

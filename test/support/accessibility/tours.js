@@ -4,6 +4,7 @@ import { advanceToTradeStep, signUp } from '../onboardingPage.js';
 import { openTab, pressButton } from '../tabsPage.js';
 import { createEmailAddress } from '../users.js';
 import {
+  injectPreviewFailure,
   restartWithNewerDataFormat,
   restartWithPendingStorage,
   signInWithForgottenPassword,
@@ -174,6 +175,20 @@ export const SIGNED_IN_TOURS = {
       'Import preview',
       chooseFile('Choose a file', CLIENTS_FILE),
       waitForButton('Import 1 client'),
+    ),
+  ],
+  'a render error': [
+    visitState(
+      'Error boundary',
+      injectPreviewFailure,
+      /EST-0001/,
+      'Preview',
+      waitForButton('Back to Chalkbill'),
+    ),
+    visitRoute(
+      ROUTES.Dashboard,
+      'Back to Chalkbill',
+      waitForButton(/EST-0001/),
     ),
   ],
 };
