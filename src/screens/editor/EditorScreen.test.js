@@ -9,6 +9,7 @@ import {
   saveTestDocument,
 } from '../../../test/support/testStore.js';
 import Text from '../../components/atoms/Text.js';
+import { DialogProvider } from '../../components/index.js';
 import { ROUTES } from '../../config/routes.js';
 import {
   buildDraft,
@@ -32,6 +33,14 @@ jest.mock('../../components/atoms/Text.js', () => ({
 
 const SERVICES = { settings: { aiProviderName: 'Test provider' } };
 
+// A finite gcTime starts a timer that keeps Jest from exiting.
+const QUERY_CLIENT_CONFIG = {
+  defaultOptions: {
+    queries: { gcTime: Infinity },
+    mutations: { gcTime: Infinity },
+  },
+};
+
 const createLines = lineCount =>
   Array.from({ length: lineCount }, (_, index) =>
     createLine({ description: `Room ${index + 1}`, unitPrice: 1000 }),
@@ -41,14 +50,17 @@ const renderEditor = async ({ store, services }, documentId) => {
   const Stack = createNativeStackNavigator();
   renderWithProviders(
     <Provider store={store}>
-      <QueryClientProvider client={new QueryClient()}>
-        <Stack.Navigator>
-          <Stack.Screen
-            name={ROUTES.Editor}
-            component={EditorScreen}
-            initialParams={{ documentId }}
-          />
-        </Stack.Navigator>
+      <QueryClientProvider client={new QueryClient(QUERY_CLIENT_CONFIG)}>
+        {/* Sheets render in the nearest DialogProvider, and need the store. */}
+        <DialogProvider>
+          <Stack.Navigator>
+            <Stack.Screen
+              name={ROUTES.Editor}
+              component={EditorScreen}
+              initialParams={{ documentId }}
+            />
+          </Stack.Navigator>
+        </DialogProvider>
       </QueryClientProvider>
     </Provider>,
     { services },
@@ -256,6 +268,61 @@ describe('saving', () => {
       notes: 'Two coats',
       templateId: 'minimal',
     });
+  });
+});
+
+describe('two presses before the next render', () => {
+  const pressTextTwice = async text => {
+    const button = await screen.findByText(text);
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+  };
+
+  it('add the lines of Quick entry once', async () => {
+    await openInvoice();
+    await pressText('Quick entry');
+    await typeText('Items and prices', '3 doors at 85');
+
+    await pressTextTwice('Add 1 item');
+
+    expect(screen.getByText(/^Draft ·/)).toHaveTextContent('Draft · $275.00');
+  });
+
+  it('apply a revision once', async () => {
+    const addedLine = createLine({ description: 'Disposal', unitPrice: 3000 });
+    const changes = [
+      { kind: 'add', lineId: null, before: null, after: addedLine },
+    ];
+    const testStore = await createTestStore({
+      services: {
+        ...SERVICES,
+        api: { reviseDocument: async () => ({ changes, notices: [] }) },
+        permissions: { checkPermission: async () => 'granted' },
+      },
+    });
+    const { id } = await saveTestDocument(testStore.store);
+    await renderEditor(testStore, id);
+    await pressText('Ask for a change');
+    await typeText('What should change?', 'Add disposal 30');
+    await pressText('Show changes');
+    await pressText('Agree and continue');
+
+    await pressTextTwice('Apply changes');
+
+    expect(screen.getByText(/^Draft ·/)).toHaveTextContent('Draft · $130.00');
+  });
+
+  it('apply a markup that Undo reverts', async () => {
+    await openInvoice();
+    await pressText('Markup');
+    await pressText('10%');
+    await pressTextTwice('Apply to 2 items');
+
+    await pressText('Undo');
+
+    expect(screen.getByText(/^Draft ·/)).toHaveTextContent('Draft · $20.00');
   });
 });
 

@@ -11,6 +11,7 @@ import {
   Sheet,
   TextField,
 } from '../../components/index.js';
+import { useExclusiveRunner } from '../../hooks/common/useExclusiveRunner.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { useMarkup } from '../../hooks/editor/useMarkup.js';
 import { spacing } from '../../theme/index.js';
@@ -45,6 +46,7 @@ const MarkupLineRow = ({ line, currency, selected, onPress }) => {
 
 const MarkupForm = ({ formLines, currency, onTransformLines, onClose }) => {
   const { locale } = useFormatters();
+  const runTask = useExclusiveRunner();
   const { markup, lineIds, text, setText, ...selection } = useMarkup(
     formLines,
     { currency, locale },
@@ -108,7 +110,7 @@ const MarkupForm = ({ formLines, currency, onTransformLines, onClose }) => {
       <Button
         label={`Apply to ${itemCount}`}
         disabled={markup === null || lineIds.length === 0}
-        onPress={handleApply}
+        onPress={() => runTask(handleApply)}
         style={styles.apply}
       />
     </>

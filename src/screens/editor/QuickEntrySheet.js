@@ -1,12 +1,14 @@
 import { formatCount } from '@chalkbill/core';
 import { Button, Sheet, Text, TextField } from '../../components/index.js';
 import { LINE_PAGE_SIZE } from '../../hooks/editor/useEditorLines.js';
+import { useExclusiveRunner } from '../../hooks/common/useExclusiveRunner.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { useQuickEntry } from '../../hooks/editor/useQuickEntry.js';
 import LineSummaryList from './LineSummaryList.js';
 
 const QuickEntryForm = ({ documentId, currency, onAddLines, onClose }) => {
   const { locale } = useFormatters();
+  const runTask = useExclusiveRunner();
   const { text, setText, draftLines, errorMessage } = useQuickEntry({
     documentId,
     currency,
@@ -48,7 +50,7 @@ const QuickEntryForm = ({ documentId, currency, onAddLines, onClose }) => {
           lineCount > 0 ? `Add ${formatCount(lineCount, 'item')}` : 'Add items'
         }
         disabled={lineCount === 0}
-        onPress={handleAdd}
+        onPress={() => runTask(handleAdd)}
       />
     </>
   );

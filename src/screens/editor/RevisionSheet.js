@@ -1,6 +1,7 @@
 import { applyChanges } from '@chalkbill/core';
 import { Banner, Button, Sheet } from '../../components/index.js';
 import ChangeList from '../../components/organisms/editor/ChangeList.js';
+import { useExclusiveRunner } from '../../hooks/common/useExclusiveRunner.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { useRevision } from '../../hooks/editor/useRevision.js';
 import { useUnsavedText } from '../../hooks/common/useUnsavedText.js';
@@ -15,6 +16,7 @@ const RevisionSteps = ({
 }) => {
   const { proposal, resetRevision } = revision;
   const { locale } = useFormatters();
+  const runTask = useExclusiveRunner();
   const [instruction, setInstruction] = useUnsavedText('revision', documentId);
 
   if (proposal === null) {
@@ -42,7 +44,7 @@ const RevisionSteps = ({
         <Banner key={index} tone="warning" message={notice.message} />
       ))}
       <ChangeList changes={proposal.changes} format={{ currency, locale }} />
-      <Button label="Apply changes" onPress={handleApply} />
+      <Button label="Apply changes" onPress={() => runTask(handleApply)} />
       <Button label="Ask differently" variant="ghost" onPress={resetRevision} />
     </>
   );
