@@ -113,7 +113,7 @@ const countSuccessfulRequests = calls =>
 const listIds = records => records.map(({ id }) => id).sort();
 
 beforeAll(async () => {
-  host = await startFunctionsHost({ timeoutMs: 20000 });
+  host = await startFunctionsHost();
   accounts = await Promise.all(
     Array.from({ length: ACCOUNT_COUNT }, (_, index) => runAccount(index)),
   );

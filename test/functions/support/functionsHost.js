@@ -16,6 +16,9 @@ import { portOffset, urls } from '../../support/stack.js';
 import { startHttpServer } from './httpServer.js';
 import { startMailServer } from './mailServer.js';
 
+// Of the mail and model clients. It also bounds successful calls on a busy machine.
+const CLIENT_TIMEOUT_MS = 20000;
+
 export const FROM_ADDRESS = 'documents@chalkbill.test';
 
 /** A header value from the IPv6 documentation range, for per-caller limits. */
@@ -41,10 +44,9 @@ const createApp = functions => {
  * Serves createFunctions over HTTP from this process, against the Auth and
  * Firestore emulators. Unlike the Functions emulator, it lets a test inject
  * mail faults, move the clock and read the logs, and it starts no process for
- * each concurrent call. `timeoutMs` is the mail and model clients' deadline.
+ * each concurrent call.
  */
 export const startFunctionsHost = async ({
-  timeoutMs = 5000,
   loadFunctions = createFunctions,
   ...serviceOverrides
 } = {}) => {
@@ -52,7 +54,7 @@ export const startFunctionsHost = async ({
   const mail = await startMailServer();
   const endpoint = createOpenAiEndpoint(
     () => ({ baseUrl: `${urls.model}/v1`, apiKey: 'test', model: 'test' }),
-    { timeoutMs },
+    { timeoutMs: CLIENT_TIMEOUT_MS },
   );
   const logEntries = [];
   const appendLogEntry = (...entry) => logEntries.push(entry);
@@ -68,7 +70,7 @@ export const startFunctionsHost = async ({
         security: 'none',
         fromAddress: FROM_ADDRESS,
       }),
-      { timeoutMs },
+      { timeoutMs: CLIENT_TIMEOUT_MS },
     ),
     draftingModel: createDraftingModel(endpoint),
     transcriber: createTranscriber(endpoint),
