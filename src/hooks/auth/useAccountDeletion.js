@@ -1,7 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { getErrorMessage } from '../../config/errorMessages.js';
 import { useDialog, useSnackbar } from '../../context/index.js';
+import { useExclusiveMutation } from '../common/useExclusiveMutation.js';
 import { useSession } from './useSession.js';
 import { useSessionActions } from './useSessionActions.js';
 
@@ -10,7 +9,7 @@ export const useAccountDeletion = () => {
   const { showSnackbar } = useSnackbar();
   const { user } = useSession();
   const { deleteAccount } = useSessionActions();
-  const deletion = useMutation({
+  const deletion = useExclusiveMutation({
     mutationFn: () => deleteAccount(),
     onSuccess: () => showSnackbar({ message: 'Your account was deleted.' }),
   });

@@ -1,7 +1,7 @@
 import { CODE_LENGTH } from '@chalkbill/core';
 import { useState } from 'react';
-import { useMutation } from '@tanstack/react-query';
 import { useSnackbar } from '../../context/index.js';
+import { useExclusiveMutation } from '../common/useExclusiveMutation.js';
 import { useCountdown } from './useCountdown.js';
 import { useSessionActions } from './useSessionActions.js';
 
@@ -16,7 +16,7 @@ export const useCodeEntry = ({ email, verifyCode }) => {
   const [code, setCode] = useState('');
   const [error, setError] = useState(null);
 
-  const verification = useMutation({
+  const verification = useExclusiveMutation({
     mutationFn: enteredCode => verifyCode(enteredCode),
     onMutate: () => setError(null),
     onError: verificationError => {
@@ -28,7 +28,7 @@ export const useCodeEntry = ({ email, verifyCode }) => {
     },
   });
 
-  const codeRequest = useMutation({
+  const codeRequest = useExclusiveMutation({
     mutationFn: () => requestCode(email),
     onMutate: () => setError(null),
     onError: requestError => setError(requestError),

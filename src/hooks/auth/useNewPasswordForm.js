@@ -1,8 +1,8 @@
 import { newPasswordFormSchema } from '@chalkbill/core';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useSnackbar } from '../../context/index.js';
+import { useExclusiveMutation } from '../common/useExclusiveMutation.js';
 import { useSessionActions } from './useSessionActions.js';
 
 export const useNewPasswordForm = () => {
@@ -13,7 +13,7 @@ export const useNewPasswordForm = () => {
     defaultValues: { password: '' },
   });
 
-  const passwordUpdate = useMutation({
+  const passwordUpdate = useExclusiveMutation({
     mutationFn: password => setPassword(password),
     onSuccess: () => showSnackbar({ message: 'Password saved' }),
   });

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { emailFormSchema, signInFormSchema } from '@chalkbill/core';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
+import { useExclusiveMutation } from '../common/useExclusiveMutation.js';
 import { useSessionActions } from './useSessionActions.js';
 
 const FIELDS_BY_ERROR_CODE = {
@@ -33,13 +33,13 @@ export const useSignInForm = ({ onCodeSent }) => {
     }
   };
 
-  const passwordSignIn = useMutation({
+  const passwordSignIn = useExclusiveMutation({
     mutationFn: credentials => signInWithPassword(credentials),
     onMutate: () => setFormError(null),
     onError: handleError,
   });
 
-  const codeRequest = useMutation({
+  const codeRequest = useExclusiveMutation({
     mutationFn: ({ email }) => requestCode(email),
     onMutate: () => setFormError(null),
     onError: handleError,

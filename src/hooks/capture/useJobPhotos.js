@@ -1,15 +1,15 @@
 import { LIMITS, UserFacingError } from '@chalkbill/core';
-import { useMutation } from '@tanstack/react-query';
 
 import { getErrorMessage } from '../../config/errorMessages.js';
 import { useServices } from '../../context/index.js';
+import { useExclusiveMutation } from '../common/useExclusiveMutation.js';
 import { usePermission } from './usePermission.js';
 
 export const useJobPhotos = ({ photoIds, onAdd, onRemove }) => {
   const { photos } = useServices();
   const cameraPermission = usePermission('camera');
 
-  const selection = useMutation({
+  const selection = useExclusiveMutation({
     mutationFn: async getImages => {
       const limit = LIMITS.jobPhotoCount - photoIds.length;
       if (limit === 0) {

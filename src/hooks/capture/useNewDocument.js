@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -8,6 +7,7 @@ import {
   hasJobInput,
 } from '../../services/drafting/index.js';
 import { useAccountActions } from '../common/useAccountActions.js';
+import { useExclusiveMutation } from '../common/useExclusiveMutation.js';
 import { useClient } from '../clients/useClient.js';
 import { useDraftLauncher } from '../editor/useDraftLauncher.js';
 import { useGeneration } from './useGeneration.js';
@@ -55,7 +55,7 @@ export const useNewDocument = initialFields => {
     onDraft: openInEditor,
     onError: setSubmitError,
   });
-  const blankDraft = useMutation({
+  const blankDraft = useExclusiveMutation({
     mutationFn: () => openInEditor({ document: actions.buildJobDraft(job) }),
     onError: error => setSubmitError(error),
   });

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -8,6 +7,7 @@ import {
   transcribeAudio,
 } from '../../services/drafting/index.js';
 import { useAccountActions } from '../common/useAccountActions.js';
+import { useExclusiveMutation } from '../common/useExclusiveMutation.js';
 import { useAiConsent } from './useAiConsent.js';
 import { useIsOnline } from '../common/useIsOnline.js';
 import { useMicrophone } from './useMicrophone.js';
@@ -28,7 +28,7 @@ export const useVoiceNote = ({ recording, onChange, onTranscript }) => {
   const [recordingError, setRecordingError] = useState(null);
   const playback = usePlayback(recording?.uri, { onError: setRecordingError });
 
-  const transcription = useMutation({
+  const transcription = useExclusiveMutation({
     mutationFn: async file =>
       (await ensureConsent()) ? actions.transcribeAudio(file) : null,
   });

@@ -1,5 +1,4 @@
 import { createId } from '@chalkbill/core';
-import { useMutation } from '@tanstack/react-query';
 import isEqual from 'fast-deep-equal';
 import { useRef } from 'react';
 
@@ -9,6 +8,7 @@ import {
   requestRevision,
 } from '../../services/editor/index.js';
 import { useAccountActions } from '../common/useAccountActions.js';
+import { useExclusiveMutation } from '../common/useExclusiveMutation.js';
 import { useAiConsent } from '../capture/useAiConsent.js';
 import { usePaidGate } from '../billing/usePaidGate.js';
 
@@ -32,7 +32,7 @@ export const useRevision = ({ form, documentType }) => {
     return proposal;
   };
 
-  const mutation = useMutation({
+  const mutation = useExclusiveMutation({
     mutationFn: async instruction => {
       // A retry may already be paid for, so only the server can refuse it.
       const hasAccess =

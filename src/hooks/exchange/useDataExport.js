@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useDialog, useServices, useSnackbar } from '../../context/index.js';
@@ -7,6 +6,7 @@ import {
   writeSpreadsheets,
 } from '../../services/exchange/index.js';
 import { useAccountActions } from '../common/useAccountActions.js';
+import { useExclusiveMutation } from '../common/useExclusiveMutation.js';
 
 const ACTIONS = { writeFullCopy, writeSpreadsheets };
 
@@ -34,7 +34,7 @@ export const useDataExport = () => {
         PROGRESS_INCREMENT_COUNT,
     );
 
-  const sharing = useMutation({
+  const sharing = useExclusiveMutation({
     onMutate: () => setProgress(0),
     mutationFn: async writeFiles => {
       const { files, unreadableCount } = await writeFiles();

@@ -1,10 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { getErrorMessage } from '../../config/errorMessages.js';
 import { useServices, useSnackbar } from '../../context/index.js';
 import { previewImport, saveImport } from '../../services/exchange/index.js';
 import { useAccountActions } from '../common/useAccountActions.js';
+import { useExclusiveMutation } from '../common/useExclusiveMutation.js';
 import { useProfile } from '../profile/useProfile.js';
 
 const ACTIONS = { previewImport, saveImport };
@@ -26,7 +26,7 @@ export const useImport = collection => {
   const [shouldUpdatePrices, setShouldUpdatePrices] = useState(false);
   const [progress, setProgress] = useState(0);
 
-  const reading = useMutation({
+  const reading = useExclusiveMutation({
     gcTime: 0,
     mutationFn: async () => {
       const file = await filePicker.pickFile();
@@ -35,7 +35,7 @@ export const useImport = collection => {
   });
   const preview = reading.data ?? null;
 
-  const saving = useMutation({
+  const saving = useExclusiveMutation({
     gcTime: 0,
     // Imports run in series, so that a second one sees the first one's records.
     scope: { id: 'import' },

@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import { getErrorMessage } from '../../config/errorMessages.js';
 import { useServices } from '../../context/index.js';
+import { useExclusiveMutation } from '../common/useExclusiveMutation.js';
 import { useMedia } from './useMedia.js';
 import { useMediaActions } from './useMediaActions.js';
 
@@ -10,7 +10,7 @@ export const useLogoPicker = ({ logoId, onChange }) => {
   const { saveLogo } = useMediaActions();
   const { uri } = useMedia(logoId);
 
-  const selection = useMutation({
+  const selection = useExclusiveMutation({
     mutationFn: async () => {
       const [image] = await photos.pickPhotos({ limit: 1 });
       if (image) {

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import {
   Button,
   PageIntro,
@@ -9,6 +8,7 @@ import {
 import { useSnackbar } from '../../context/index.js';
 import { useSession } from '../../hooks/auth/useSession.js';
 import { useSessionActions } from '../../hooks/auth/useSessionActions.js';
+import { useExclusiveMutation } from '../../hooks/common/useExclusiveMutation.js';
 import CodeEntry from './CodeEntry.js';
 import RequestErrorBanner from './RequestErrorBanner.js';
 
@@ -16,7 +16,9 @@ const ConfirmEmailScreen = ({ navigation }) => {
   const { email } = useSession().user;
   const { requestCode, confirmEmail } = useSessionActions();
   const { showSnackbar } = useSnackbar();
-  const codeRequest = useMutation({ mutationFn: () => requestCode(email) });
+  const codeRequest = useExclusiveMutation({
+    mutationFn: () => requestCode(email),
+  });
 
   const handleSubmit = async code => {
     await confirmEmail(code);
