@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'react-redux';
 
@@ -10,19 +10,31 @@ import { selectAccountUid } from '../../store/index.js';
 
 const WRITE_INTERVAL_MS = 400;
 
+// The store has an input only once it is committed, and a form can reopen sooner.
+const uncommittedWritesByStore = new WeakMap();
+
+const getUncommittedWrites = store => {
+  if (!uncommittedWritesByStore.has(store)) {
+    uncommittedWritesByStore.set(store, new Map());
+  }
+  return uncommittedWritesByStore.get(store);
+};
+
 /** Keeps a form's unsaved JSON input on the phone, so it survives the app being killed. */
 export const useUnsavedInput = key => {
   const store = useStore();
+  const uncommittedWrites = getUncommittedWrites(store);
   const pendingWriteRef = useRef(null);
 
   // Read without subscribing, so that storing the input re-renders nothing.
-  const { uid, initialInput } = useMemo(() => {
-    const state = store.getState();
-    return {
-      uid: selectAccountUid(state),
-      initialInput: selectUnsavedInput(state, key),
-    };
-  }, [key, store]);
+  const [uid] = useState(() => selectAccountUid(store.getState()));
+  const writeKey = `${uid}/${key}`;
+  const initialInput = useMemo(() => {
+    const uncommittedWrite = uncommittedWrites.get(writeKey);
+    return uncommittedWrite
+      ? uncommittedWrite.input
+      : selectUnsavedInput(store.getState(), key);
+  }, [key, store, uncommittedWrites, writeKey]);
 
   const flushInput = useCallback(async () => {
     const pendingWrite = pendingWriteRef.current;
@@ -30,8 +42,11 @@ export const useUnsavedInput = key => {
       pendingWriteRef.current = null;
       clearTimeout(pendingWrite.timer);
       await store.dispatch(storeUnsavedInput(uid, key, pendingWrite.input));
+      if (uncommittedWrites.get(writeKey) === pendingWrite) {
+        uncommittedWrites.delete(writeKey);
+      }
     }
-  }, [key, store, uid]);
+  }, [key, store, uid, uncommittedWrites, writeKey]);
 
   const saveInput = useCallback(
     input => {
@@ -39,8 +54,9 @@ export const useUnsavedInput = key => {
         pendingWriteRef.current?.timer ??
         setTimeout(flushInput, WRITE_INTERVAL_MS);
       pendingWriteRef.current = { input, timer };
+      uncommittedWrites.set(writeKey, pendingWriteRef.current);
     },
-    [flushInput],
+    [flushInput, uncommittedWrites, writeKey],
   );
 
   const clearInput = useCallback(() => {

@@ -1,7 +1,12 @@
 import { AppState } from 'react-native';
 
 import { renderStoreHook } from '../../../test/support/renderStoreHook.js';
-import { createTestStore } from '../../../test/support/testStore.js';
+import {
+  createTestStore,
+  createTestUser,
+} from '../../../test/support/testStore.js';
+import { storeUnsavedInput } from '../../services/records/index.js';
+import { openSession } from '../../services/session/index.js';
 import { selectStorageProblems } from '../../store/index.js';
 import { useUnsavedInput } from './useUnsavedInput.js';
 
@@ -62,4 +67,36 @@ test('a failed write is reported', async () => {
   expect(selectStorageProblems(store.getState())).toMatchObject([
     { message: expect.stringContaining('may be full') },
   ]);
+});
+
+describe('a form that opens before the write has finished', () => {
+  const readInitialInput = () => renderInput(store).result.current.initialInput;
+
+  test('starts from the latest input', () => {
+    hook.unmount();
+    expect(readInitialInput()).toEqual(INPUT);
+  });
+
+  test('starts from input that was saved after the unmount', () => {
+    hook.unmount();
+    hook.result.current.saveInput({ text: 'late' });
+    expect(readInitialInput()).toEqual({ text: 'late' });
+  });
+
+  test('does not start from cleared input', async () => {
+    await jest.advanceTimersByTimeAsync(400);
+    hook.result.current.clearInput();
+    expect(readInitialInput()).toBeNull();
+  });
+});
+
+test('written input that a service then removes is not restored', async () => {
+  await jest.advanceTimersByTimeAsync(400);
+  await store.dispatch(storeUnsavedInput('owner', 'job', null));
+  expect(renderInput(store).result.current.initialInput).toBeNull();
+});
+
+test('unwritten input is not shown to another account', async () => {
+  await store.dispatch(openSession(createTestUser('other')));
+  expect(renderInput(store).result.current.initialInput).toBeNull();
 });
