@@ -21,6 +21,7 @@ test('keeps unsaved typing after leaving and a restart', async ({
   await openFirstDocument(page);
   await expect(editor.total).toContainText('$850.00');
 
+  await phone.waitForStoredText('"quantity":"5"');
   await phone.restart();
   await openFirstDocument(page);
   await expect(editor.total).toContainText('$850.00');

@@ -162,6 +162,7 @@ test('generates a job captured offline after a restart', async ({
   await expect(screen.getButton('Play voice note')).toBeVisible();
   await expect(screen.getButton('Generate')).toBeDisabled();
 
+  await phone.waitForStoredText('"audioId":"');
   await phone.restart();
   await phone.setAirplaneMode(false);
   await openNewDocument(page);

@@ -132,15 +132,7 @@ test('the step and the answers survive a restart', async ({ phone, page }) => {
   await signUp(page);
   await advanceToMoneyStep(page);
   await getField(page, 'Sales tax rate').fill('8.25');
-  await waitUntil(
-    () =>
-      page.evaluate(async () => {
-        const { storage } = window.devPhone.services;
-        const values = await storage.getMany(await storage.getAllKeys());
-        return JSON.stringify(values).includes('8.25');
-      }),
-    { description: 'the typed rate to be stored' },
-  );
+  await phone.waitForStoredText('8.25');
 
   await phone.restart();
 

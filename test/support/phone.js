@@ -11,6 +11,13 @@ const PERMISSION_SETTINGS = {
   undetermined: 'prompt',
 };
 
+/** Runs in the page. */
+const hasStoredText = async text => {
+  const { storage } = window.devPhone.services;
+  const values = await storage.getMany(await storage.getAllKeys());
+  return Object.values(values).some(value => value?.includes(text));
+};
+
 const receiveDownloads = async (page, action, count) => {
   const downloads = [];
   await Promise.all([
@@ -87,6 +94,12 @@ export const createPhone = async (browser, contextOptions = {}) => {
         .getByRole('tab', { name: 'Dashboard' })
         .waitFor({ timeout: APP_START_TIMEOUT_MS });
     },
+
+    /** Unsaved input is stored in the background, so call this before a restart. */
+    waitForStoredText: text =>
+      waitUntil(() => page.evaluate(hasStoredText, text), {
+        description: `${text} to be stored`,
+      }),
 
     setPermission: async (name, status) => {
       const { targetInfo } = await pageSession.send('Target.getTargetInfo');
