@@ -8,6 +8,16 @@ import { ANIMATION_DURATION_MS } from '../../theme/index.js';
 import Overlay from './Overlay.js';
 import SheetPanel from './SheetPanel.js';
 
+const useOpenCount = visible => {
+  const [wasVisible, setWasVisible] = useState(visible);
+  const [openCount, setOpenCount] = useState(0);
+  if (visible !== wasVisible) {
+    setWasVisible(visible);
+    setOpenCount(visible ? openCount + 1 : openCount);
+  }
+  return openCount;
+};
+
 /**
  * A modal bottom sheet. Its children mount when it opens. While another route
  * covers its screen it is hidden and keeps its state.
@@ -22,6 +32,8 @@ const Sheet = ({
 }) => {
   const navigation = useNavigation();
   const isScreenFocused = useIsFocused();
+  // Each opening gets a new panel: one that is closing can ignore snapToIndex.
+  const openCount = useOpenCount(visible);
   // Owners clear their data on close; the exit animation shows the last content.
   const lastContentRef = useRef(null);
   const content = visible
@@ -54,6 +66,7 @@ const Sheet = ({
     <Overlay active={visible && isScreenFocused} onClose={handleClose}>
       <NavigationContext value={navigation}>
         <SheetPanel
+          key={openCount}
           visible={visible}
           covered={!isScreenFocused}
           scroll={scroll}

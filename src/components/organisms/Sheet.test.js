@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { screen } from '@testing-library/react-native';
 import { renderWithProviders } from '../../../test/support/renderWithProviders.js';
@@ -30,6 +31,22 @@ test('closing the sheet exposes the page again', () => {
 
   expect(screen.getByText('Page content')).toBeOnTheScreen();
   expect(screen.queryByText('Sheet content')).toBeNull();
+});
+
+test('reopening during the exit animation mounts the content again', () => {
+  const onMount = jest.fn();
+  const Content = () => useEffect(onMount, []);
+  const createSheet = visible => (
+    <Sheet title="Send" visible={visible}>
+      <Content />
+    </Sheet>
+  );
+  renderWithProviders(createSheet(true));
+  screen.rerender(createSheet(false));
+
+  screen.rerender(createSheet(true));
+
+  expect(onMount).toHaveBeenCalledTimes(2);
 });
 
 test("Android's back button closes the sheet instead of the screen", () => {
