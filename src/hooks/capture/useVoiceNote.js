@@ -85,7 +85,7 @@ export const useVoiceNote = ({ recording, onChange, onTranscript }) => {
       return microphone.startRecording();
     },
     transcribeRecording: () => {
-      resetStatus();
+      setRecordingError(null);
       transcription.mutate(recording);
     },
     deleteRecording: () => {
