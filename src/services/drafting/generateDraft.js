@@ -41,13 +41,6 @@ export const listGenerationStages = job => [
   'drafting',
 ];
 
-const transcribeStoredAudio =
-  ({ audioId, mimeType }) =>
-  async (dispatch, getState, { mediaStore }) =>
-    dispatch(
-      transcribeAudio({ uri: await mediaStore.getUri(audioId), mimeType }),
-    );
-
 const requestLines =
   request =>
   async (dispatch, getState, { api }) => {
@@ -77,7 +70,7 @@ export const generateDraft =
     const job = { ...capturedJob };
     if (needsTranscription(job)) {
       onStage('transcribing');
-      job.transcript = await runStep(transcribeStoredAudio(job.recording));
+      job.transcript = await runStep(transcribeAudio(job.recording));
       onTranscript(job.transcript);
     }
 

@@ -5,11 +5,12 @@ import { parseRequest } from './parseRequest.js';
 export const createInaudibleError = () =>
   new UserFacingError('inaudible', "Couldn't hear that.");
 
-/** Resolves to a non-empty transcript of an audio file. */
+/** Resolves to a non-empty transcript of the MediaStore file `audioId`, or else of `uri`. */
 export const transcribeAudio =
-  ({ uri, mimeType }) =>
-  async (dispatch, getState, { api, files }) => {
-    const audio = { mimeType, base64: await files.readBase64(uri) };
+  ({ audioId, uri, mimeType }) =>
+  async (dispatch, getState, { api, files, mediaStore }) => {
+    const audioUri = audioId ? await mediaStore.getUri(audioId) : uri;
+    const audio = { mimeType, base64: await files.readBase64(audioUri) };
     const { transcript } = await api.transcribe(
       parseRequest(transcribeRequestSchema, { audio }),
     );
